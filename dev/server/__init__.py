@@ -1,0 +1,1 @@
+"""The development server: the real Flask application with a fake mailbox, a movable clock and sample data."""

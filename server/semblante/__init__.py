@@ -1,0 +1,1 @@
+"""The Semblante server. `semblante.factory.create_app` builds it."""

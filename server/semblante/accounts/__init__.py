@@ -1,0 +1,1 @@
+"""Users, clinics, authentication, and the revision counter that orders a patient's writes."""

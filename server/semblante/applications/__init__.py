@@ -1,0 +1,1 @@
+"""Applications: one product or procedure applied on one date."""

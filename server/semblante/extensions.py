@@ -1,0 +1,18 @@
+"""Unbound Flask extensions. `create_app` binds them."""
+
+from flask_jwt_extended import JWTManager
+from flask_limiter import Limiter
+from flask_limiter.util import get_remote_address
+from flask_mail import Mail
+from flask_migrate import Migrate
+from flask_socketio import SocketIO
+from flask_sqlalchemy import SQLAlchemy
+
+from semblante.database import Model
+
+db = SQLAlchemy(metadata=Model.metadata, session_options={"expire_on_commit": False})
+jwt = JWTManager()
+limiter = Limiter(key_func=get_remote_address)
+mail = Mail()
+migrate = Migrate()
+socketio = SocketIO()

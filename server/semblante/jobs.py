@@ -1,0 +1,27 @@
+"""Creates the Celery application, whose tasks run inside the Flask application context."""
+
+from typing import Any
+
+from celery import Celery, Task
+from celery.schedules import crontab
+from flask import Flask
+
+# Times are in UTC.
+BEAT_SCHEDULE = {
+    "delete-expired-credentials": {
+        "task": "semblante.accounts.tasks.delete_expired_credentials",
+        "schedule": crontab(hour=5, minute=0),
+    },
+}
+
+
+def create_celery(app: Flask) -> Celery:
+    class AppContextTask(Task):  # type: ignore[type-arg]
+        def __call__(self, *args: Any, **kwargs: Any) -> Any:
+            with app.app_context():
+                return self.run(*args, **kwargs)
+
+    celery: Celery[Any] = Celery(app.name, task_cls=AppContextTask)
+    celery.conf.update(app.config["CELERY"], beat_schedule=BEAT_SCHEDULE)
+    celery.set_default()
+    return celery

@@ -1,0 +1,8 @@
+"""The synced collections. A parent precedes its children, because push applies them in this order."""
+
+from typing import Any
+
+from semblante.sync.collection import Collection
+from semblante.sync.collections.applications import applications
+
+COLLECTIONS: tuple[Collection[Any], ...] = (applications,)

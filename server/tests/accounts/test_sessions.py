@@ -1,0 +1,84 @@
+import pytest
+
+from semblante.extensions import socketio
+from tests.accounts_client import PASSWORD, create_bearer_header, sign_in_second_device
+from tests.factories import build_application
+
+NEW_PASSWORD = "a different password"
+
+
+def refresh_with(client, token):
+    return client.post("/auth/refresh", headers=create_bearer_header(token))
+
+
+@pytest.mark.parametrize("headers", [{}, {"Authorization": "Bearer malformed"}, {"Authorization": "Basic abc"}])
+def test_missing_or_malformed_token_is_401(client, headers):
+    assert client.get("/me", headers=headers).status_code == 401
+
+
+def test_refresh_token_is_not_an_access_token(client, patient):
+    assert client.get("/me", headers=create_bearer_header(patient.refresh_token)).status_code == 401
+
+
+def test_access_token_expires_after_15_minutes(patient, clock):
+    clock.advance(15 * 60 + 1)
+
+    assert patient.get("/me").status_code == 401
+
+
+def test_refresh_token_survives_a_lost_response(client, patient):
+    refresh_with(client, patient.refresh_token)
+
+    assert refresh_with(client, patient.refresh_token).status_code == 200
+
+
+def test_refresh_token_ends_when_its_successor_is_used(client, patient):
+    successor = refresh_with(client, patient.refresh_token).json["refreshToken"]
+    refresh_with(client, successor)
+
+    assert refresh_with(client, patient.refresh_token).status_code == 401
+
+
+def test_sign_out_ends_the_access_token_at_once(client, patient):
+    client.post("/auth/logout", headers=create_bearer_header(patient.refresh_token))
+
+    assert patient.get("/me").status_code == 401
+
+
+def test_new_password_ends_only_the_other_sessions(patient):
+    second_device = sign_in_second_device(patient)
+    patient.put("/me/password", json={"password": NEW_PASSWORD})
+
+    assert (patient.get("/me").status_code, second_device.get("/me").status_code) == (200, 401)
+
+
+@pytest.mark.parametrize(("current_password", "expected_status"), [(PASSWORD, 204), ("wrong", 403), (None, 403)])
+def test_password_session_needs_the_current_password(patient, current_password, expected_status):
+    body = {"password": NEW_PASSWORD, "currentPassword": current_password}
+
+    assert sign_in_second_device(patient).put("/me/password", json=body).status_code == expected_status
+
+
+def test_emailed_sign_in_replaces_the_current_password_for_15_minutes_only(patient, clock):
+    clock.advance(15 * 60)
+    patient.refresh()
+
+    assert patient.put("/me/password", json={"password": NEW_PASSWORD}).json["code"] == "verification_required"
+
+
+def test_socket_receives_a_change_event_after_a_push(app, patient):
+    socket = socketio.test_client(app, auth={"token": patient.access_token})
+    patient.push(applications=[build_application()])
+
+    assert [event["name"] for event in socket.get_received()] == ["changed"]
+
+
+def test_socket_receives_no_event_of_another_user(app, patient, other_patient):
+    socket = socketio.test_client(app, auth={"token": other_patient.access_token})
+    patient.push(applications=[build_application()])
+
+    assert socket.get_received() == []
+
+
+def test_socket_refuses_a_refresh_token(app, patient):
+    assert not socketio.test_client(app, auth={"token": patient.refresh_token}).is_connected()
