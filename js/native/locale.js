@@ -1,0 +1,6 @@
+import {getLocales} from 'react-native-localize';
+
+export const locale = {
+  /** Returns the phone's language tags, most preferred first. */
+  listLanguageTags: () => getLocales().map(({languageTag}) => languageTag),
+};

@@ -1,0 +1,104 @@
+import {createStore as createObservableState} from 'zustand/vanilla';
+import {createPublicClient} from '../api/createApiClient';
+import {openSession} from './openSession';
+
+const USER_KEY = 'signedInUser';
+const SIGNED_OUT_STATE = {status: 'signedOut', user: null, session: null, entryReason: null, endReason: null};
+
+/**
+ * Owns the signed-in account. `state.status` is `loading`, `failed`, `signedOut` or `signedIn`.
+ * `entryReason` tells the first screen why the user signed in. `endReason` is `expired` or `deleted`.
+ */
+export function createSessionManager({services, apiUrl}) {
+  const {storage, keychain, network} = services;
+  const state = createObservableState(() => ({...SIGNED_OUT_STATE, status: 'loading'}));
+  const connectivity = createObservableState(() => ({isOffline: false}));
+  const publicClient = createPublicClient({apiUrl});
+
+  async function activateSession(user, tokens, entryReason = null) {
+    const session = await openSession({services, apiUrl, publicClient, connectivity, user, tokens, onEnd: endSession});
+    state.setState({status: 'signedIn', user, session, entryReason, endReason: null});
+  }
+
+  /** Resumes the stored account. A failed read sets the status `failed`, and erases nothing. */
+  async function restoreSession() {
+    state.setState({status: 'loading'});
+    try {
+      const [texts, tokens] = await Promise.all([storage.getMany([USER_KEY]), keychain.readTokens()]);
+      const user = JSON.parse(texts[USER_KEY] ?? 'null');
+      if (user && tokens?.userId === user.id) {
+        await activateSession(user, tokens);
+        return;
+      }
+      // The iOS keychain survives a reinstallation, and the storage does not.
+      await keychain.clearTokens();
+      state.setState(SIGNED_OUT_STATE);
+    } catch {
+      state.setState({status: 'failed'});
+    }
+  }
+
+  async function saveUser(user) {
+    await storage.setMany({[USER_KEY]: JSON.stringify(user)});
+  }
+
+  /** Takes the response of a sign-in or sign-up. */
+  async function startSession({user, accessToken, refreshToken}, entryReason) {
+    await keychain.writeTokens({userId: user.id, accessToken, refreshToken});
+    await saveUser(user);
+    await activateSession(user, {accessToken, refreshToken}, entryReason);
+  }
+
+  /** Only the reason `expired` keeps the local data, for the same account's next sign-in. */
+  async function endSession(endReason = null) {
+    const {session} = state.getState();
+    if (!session) {
+      return;
+    }
+    session.close();
+    state.setState({status: 'loading', session: null});
+    try {
+      // The credentials go last: after an interruption, the next launch still finds the account.
+      if (endReason !== 'expired') {
+        await session.eraseLocalData();
+      }
+      await storage.removeMany([USER_KEY]);
+      await keychain.clearTokens();
+      state.setState({...SIGNED_OUT_STATE, endReason});
+    } catch {
+      state.setState({status: 'failed'});
+    }
+  }
+
+  function signOut() {
+    // Signing out also works offline. The server then ends the session when its refresh token expires.
+    state
+      .getState()
+      .session.client.revokeSession()
+      .catch(() => {});
+    return endSession();
+  }
+
+  async function updateUser(user) {
+    if (state.getState().session?.userId === user.id) {
+      state.setState({user});
+      await saveUser(user);
+    }
+  }
+
+  /** Returns a function that stops the manager. */
+  function start() {
+    const unsubscribeFromNetwork = network.subscribe((isOffline) => {
+      if (isOffline !== connectivity.getState().isOffline) {
+        connectivity.setState({isOffline});
+      }
+    });
+    restoreSession();
+    return () => {
+      unsubscribeFromNetwork();
+      state.getState().session?.close();
+    };
+  }
+
+  return {state, connectivity, publicClient, start, restoreSession, startSession, endSession, signOut, updateUser};
+}

@@ -1,0 +1,80 @@
+import {QueryClient} from '@tanstack/react-query';
+import {isTransientError} from '../api/ApiError';
+import {createApiClient} from '../api/createApiClient';
+import {createAccountStorage} from '../store/createAccountStorage';
+import {createStore} from '../store/createStore';
+import {connectLiveUpdates} from '../sync/connectLiveUpdates';
+import {createSyncEngine} from '../sync/createSyncEngine';
+
+const MAX_QUERY_RETRY_COUNT = 2;
+
+function createQueryClient(isOffline) {
+  const retry = (retryCount, error) => !isOffline() && isTransientError(error) && retryCount < MAX_QUERY_RETRY_COUNT;
+  // With the network mode `always`, an offline call fails and the screen says so. The default would send it later.
+  return new QueryClient({
+    defaultOptions: {queries: {networkMode: 'always', retry}, mutations: {networkMode: 'always', gcTime: 0}},
+  });
+}
+
+/** Loads the account's store, and creates everything that lives as long as the account is signed in. */
+export async function openSession({services, apiUrl, publicClient, connectivity, user, tokens, onEnd}) {
+  const isOffline = () => connectivity.getState().isOffline;
+  const isPatient = user.role === 'patient';
+  let isClosed = false;
+
+  const accountStorage = createAccountStorage(services.storage, user.id);
+  const store = await createStore({accountStorage});
+  // A response that arrives after `close` must not touch the keychain or the session of the next account.
+  const client = createApiClient({
+    publicClient,
+    tokens,
+    onTokensChange: (newTokens) => !isClosed && services.keychain.writeTokens({userId: user.id, ...newTokens}),
+    onSessionEnd: (reason) => !isClosed && onEnd(reason),
+  });
+  const queryClient = createQueryClient(isOffline);
+  const syncEngine = createSyncEngine({client, store, isOffline});
+
+  /** Syncs, and refetches the queries that are on screen. */
+  function refresh() {
+    return Promise.all([isPatient && syncEngine.requestSync(), queryClient.invalidateQueries()]);
+  }
+
+  const liveUpdates = connectLiveUpdates({apiUrl, client, onChange: refresh});
+  const unsubscribeFromConnectivity = connectivity.subscribe(() => {
+    if (!isOffline()) {
+      liveUpdates.reconnect();
+      refresh();
+    }
+  });
+  if (isPatient) {
+    syncEngine.start();
+  }
+
+  function close() {
+    isClosed = true;
+    unsubscribeFromConnectivity();
+    liveUpdates.close();
+    syncEngine.stop();
+    queryClient.clear();
+  }
+
+  return {
+    userId: user.id,
+    accountStorage,
+    client,
+    queryClient,
+    store,
+    syncEngine,
+    refresh,
+    close,
+    /** Continues with the tokens of a newer sign-in of the same account. */
+    async replaceTokens(newTokens) {
+      await client.replaceTokens(newTokens);
+      liveUpdates.reconnect();
+    },
+    /** Removes everything of the account from this device. Call `close` first. */
+    async eraseLocalData() {
+      await accountStorage.erase();
+    },
+  };
+}

@@ -1,0 +1,38 @@
+// Hooks that read the signed-in account's store, and render again when the result changes.
+import {useMemo, useSyncExternalStore} from 'react';
+import {useStore} from 'zustand';
+import {selectHistory} from '../domain/applications';
+import {useSession} from './SessionContext';
+
+/** `readValue` receives the store. It must return an identical value while the store is unchanged. */
+export function useStoreValue(readValue) {
+  const {store} = useSession();
+  return useSyncExternalStore(store.subscribe, () => readValue(store));
+}
+
+export function useRecords(collection) {
+  return useStoreValue((store) => store.listRecords(collection));
+}
+
+export function useRecord(collection, id) {
+  return useStoreValue((store) => store.getRecord(collection, id));
+}
+
+/** Returns the confirmed applications, newest first. */
+export function useHistory() {
+  const applications = useRecords('applications');
+  return useMemo(() => selectHistory(applications), [applications]);
+}
+
+export function useSyncQueue() {
+  return useStoreValue((store) => store.listQueue());
+}
+
+export function useSyncStatus() {
+  return useStore(useSession().syncEngine.status);
+}
+
+/** Returns false until the first page has arrived. Before that, an empty store does not mean an empty account. */
+export function useHasPulled() {
+  return useStoreValue((store) => store.getCursor() !== '');
+}

@@ -1,0 +1,45 @@
+import {io} from 'socket.io-client';
+import {fetchProfile} from '../api/accounts';
+
+const REAUTHENTICATION_DELAY_MS = 5000;
+
+/** Calls `onChange` on every `changed` event, and on every connection, because events are not replayed. */
+export function connectLiveUpdates({apiUrl, client, onChange}) {
+  const socket = io(apiUrl, {
+    transports: ['websocket'],
+    forceNew: true,
+    reconnectionDelayMax: 30000,
+    auth: (provideAuth) => provideAuth({token: client.getAccessToken()}),
+  });
+  let isClosed = false;
+  let timer;
+
+  async function reauthenticate() {
+    // Any request refreshes an expired access token. If it fails, the next refusal schedules another attempt.
+    await fetchProfile(client).catch(() => {});
+    if (!isClosed) {
+      socket.connect();
+    }
+  }
+
+  socket.on('connect', onChange);
+  socket.on('changed', onChange);
+  socket.on('connect_error', () => {
+    // Socket.IO reconnects by itself after a network failure, but not after the server has refused the token.
+    if (!socket.active) {
+      timer = setTimeout(reauthenticate, REAUTHENTICATION_DELAY_MS);
+    }
+  });
+
+  return {
+    reconnect() {
+      clearTimeout(timer);
+      socket.disconnect().connect();
+    },
+    close() {
+      isClosed = true;
+      clearTimeout(timer);
+      socket.disconnect();
+    },
+  };
+}
