@@ -1,0 +1,24 @@
+import {FakeDatePicker} from './FakeDatePicker';
+import {createFakeKeychain} from './keychain';
+import {createFakeLinks} from './links';
+import {createFakeNetwork} from './network';
+import {createFakeStorage} from './storage';
+
+function createFakeSystemSettings() {
+  const systemSettings = {openCount: 0, open: async () => (systemSettings.openCount += 1)};
+  return systemSettings;
+}
+
+/** Returns a fake of every service. `createMap(name)` provides the Map in which a fake keeps its persistent strings. */
+export function createFakeServices({createMap = () => new Map(), languageTags = ['pt-BR']} = {}) {
+  return {
+    DatePicker: FakeDatePicker,
+    keychain: createFakeKeychain(createMap('keychain')),
+    links: createFakeLinks(),
+    locale: {listLanguageTags: () => languageTags},
+    network: createFakeNetwork(),
+    splash: {hide: async () => {}},
+    storage: createFakeStorage(createMap('storage')),
+    systemSettings: createFakeSystemSettings(),
+  };
+}

@@ -1,0 +1,7 @@
+export function createFakeKeychain(values = new Map()) {
+  return {
+    readTokens: async () => JSON.parse(values.get('tokens') ?? 'null'),
+    writeTokens: async (tokens) => values.set('tokens', JSON.stringify(tokens)),
+    clearTokens: async () => values.delete('tokens'),
+  };
+}

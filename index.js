@@ -1,0 +1,34 @@
+import 'react-native-get-random-values';
+import {API_URL} from '@env';
+import {AppRegistry} from 'react-native';
+import {name as appName} from './app.json';
+import {App} from './js/App';
+import {DatePicker} from './js/native/DatePicker';
+import {keychain} from './js/native/keychain';
+import {links} from './js/native/links';
+import {locale} from './js/native/locale';
+import {createNetwork} from './js/native/network';
+import {splash} from './js/native/splash';
+import {createStorage} from './js/native/storage';
+import {systemSettings} from './js/native/systemSettings';
+
+if (!API_URL || (!__DEV__ && !API_URL.startsWith('https://'))) {
+  throw new Error('API_URL must be set, and must use HTTPS in a release build.');
+}
+
+const services = {
+  DatePicker,
+  keychain,
+  links,
+  locale,
+  network: createNetwork(API_URL),
+  splash,
+  storage: createStorage(),
+  systemSettings,
+};
+
+function PhoneApp() {
+  return <App services={services} apiUrl={API_URL} />;
+}
+
+AppRegistry.registerComponent(appName, () => PhoneApp);

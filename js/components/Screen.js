@@ -1,0 +1,36 @@
+import {KeyboardAvoidingView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {spacing} from '../theme/tokens';
+import {createStylesHook} from '../theme/useTheme';
+import {Fill} from './layout';
+import {ScreenHeader} from './ScreenHeader';
+import {ScrollContent} from './ScrollContent';
+
+/**
+ * The frame of every screen: safe areas, a header when there is a `title`, scrolling content, and a `footer` that stays
+ * above the keyboard. A screen whose content is a list passes `isScrollable={false}`.
+ */
+export function Screen({title, variant = 'stack', actions, footer, isScrollable = true, refreshControl, children}) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  // The tab bar covers the bottom inset.
+  const paddingBottom = variant === 'tab' ? 0 : insets.bottom;
+  return (
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-paddingBottom} style={styles.screen}>
+      <Fill style={{paddingTop: insets.top, paddingBottom, paddingLeft: insets.left, paddingRight: insets.right}}>
+        {title ? <ScreenHeader title={title} variant={variant} actions={actions} /> : null}
+        {isScrollable ? (
+          <ScrollContent refreshControl={refreshControl}>{children}</ScrollContent>
+        ) : (
+          <Fill>{children}</Fill>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </Fill>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  screen: {flex: 1, backgroundColor: colors.background},
+  footer: {paddingHorizontal: spacing.screen, paddingVertical: spacing.gap, gap: spacing.small},
+}));

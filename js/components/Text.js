@@ -1,0 +1,20 @@
+import {Text as NativeText, StyleSheet} from 'react-native';
+import {fontFamilies, typography} from '../theme/tokens';
+import {useTheme} from '../theme/useTheme';
+
+/** `variant` names a typography token, and `color` a color token. Batches, codes and registrations use `isMono`. */
+export function Text({variant = 'body', color = 'text', isMono = false, isCentered = false, style, ...props}) {
+  const {colors} = useTheme();
+  return (
+    <NativeText
+      style={[styles[variant], {color: colors[color]}, isMono && styles.mono, isCentered && styles.centered, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...typography,
+  mono: {fontFamily: fontFamilies.mono},
+  centered: {textAlign: 'center'},
+});

@@ -1,0 +1,85 @@
+import {useFormikContext} from 'formik';
+import {useTranslation} from 'react-i18next';
+import {resolveUnit} from '../../domain/applicationForm';
+import {isAppliedAfterExpiry} from '../../domain/applications';
+import {parseApproximateDate, parseExactDate, parseExpiryDate} from '../../domain/parseDate';
+import {FieldRow} from '../form/FieldRow';
+import {FormDateField} from '../form/FormDateField';
+import {FormTextField} from '../form/FormTextField';
+import {Notice} from '../Notice';
+import {Section} from '../Section';
+import {AmountField} from './AmountField';
+import {ProductField} from './ProductField';
+import {RegionFields} from './RegionFields';
+import {TypeField} from './TypeField';
+
+/**
+ * The fields of an application, for a Form with the values of `createFormValues`.
+ * `suggestions` has optional elements to show with the fields `product`, `batch` and `professional`.
+ */
+export function ApplicationFields({isClinic = false, suggestions = {}}) {
+  const {t} = useTranslation();
+  const {values} = useFormikContext();
+  const dates = {date: parseApproximateDate(values.date).date, expiryDate: parseExpiryDate(values.expiryDate).date};
+
+  return (
+    <>
+      <TypeField />
+      <Section title={t('application.productSection')}>
+        {suggestions.product}
+        <ProductField isUnknownAllowed={!isClinic} />
+        <FormTextField name="brand" label={t('application.brand')} autoCorrect={false} />
+        <FieldRow>
+          <FormTextField
+            name="batch"
+            label={t('application.batch')}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            isMono
+          />
+          <FormDateField
+            name="expiryDate"
+            label={t('application.expiryDate')}
+            focusHint={t('application.expiryHint')}
+            parseText={parseExpiryDate}
+            isFutureAllowed
+          />
+        </FieldRow>
+        {suggestions.batch}
+        <Notice tone="warning" message={isAppliedAfterExpiry(dates) && t('application.expiryWarning')} />
+      </Section>
+      <Section title={t('application.applicationSection')}>
+        <FieldRow>
+          <FormDateField
+            name="date"
+            label={t('application.date')}
+            focusHint={isClinic ? undefined : t('application.approximateDateHint')}
+            parseText={isClinic ? parseExactDate : parseApproximateDate}
+          />
+          <AmountField />
+        </FieldRow>
+        {resolveUnit(values) === 'other' ? (
+          <FormTextField
+            name="unitLabel"
+            label={t('application.unitLabel')}
+            hint={t('application.unitLabelHint')}
+            autoCapitalize="none"
+          />
+        ) : null}
+      </Section>
+      <Section title={t('application.regions')}>
+        <RegionFields isUnknownAllowed={!isClinic} />
+      </Section>
+      <Section title={t('application.detailsSection')}>
+        <FormTextField name="professional" label={t('application.professional')} autoCapitalize="words" />
+        {suggestions.professional}
+        <FormTextField
+          name="notes"
+          label={t('application.notes')}
+          hint={isClinic ? t('application.visibleToPatient') : undefined}
+          multiline
+        />
+      </Section>
+    </>
+  );
+}

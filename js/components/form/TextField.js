@@ -1,0 +1,86 @@
+import {useRef, useState} from 'react';
+import {Pressable, TextInput, View} from 'react-native';
+import {fontFamilies, radius, spacing, typography} from '../../theme/tokens';
+import {createStylesHook, useTheme} from '../../theme/useTheme';
+import {Column} from '../layout';
+import {Text} from '../Text';
+
+/** An outlined input with its label inside. `error` replaces `hint`, and `focusHint` shows only while typing. */
+export function TextField({label, error, hint, focusHint, trailing, isMono, multiline, onBlur, ref, ...inputProps}) {
+  const styles = useStyles();
+  const {colors} = useTheme();
+  const inputRef = useRef(null);
+  const [isFocused, setIsFocused] = useState(false);
+  const visibleHint = (isFocused && focusHint) || hint;
+
+  function handleBlur() {
+    setIsFocused(false);
+    onBlur?.();
+  }
+
+  return (
+    <Column ref={ref} collapsable={false} gap="tiny">
+      <View style={[styles.box, isFocused && styles.focused, error && styles.invalid]}>
+        <Pressable accessible={false} tabIndex={-1} onPress={() => inputRef.current.focus()} style={styles.content}>
+          <Text aria-hidden variant="caption" color={error ? 'error' : 'secondaryText'}>
+            {label}
+          </Text>
+          <TextInput
+            ref={inputRef}
+            aria-label={label}
+            multiline={multiline}
+            placeholderTextColor={colors.secondaryText}
+            cursorColor={colors.primary}
+            onFocus={() => setIsFocused(true)}
+            onBlur={handleBlur}
+            style={[styles.input, isMono && styles.mono, multiline && styles.multiline]}
+            {...inputProps}
+          />
+        </Pressable>
+        {trailing}
+      </View>
+      <FieldError message={error} />
+      {visibleHint && !error ? (
+        <Text variant="caption" color="secondaryText" style={styles.message}>
+          {visibleHint}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}
+
+export function FieldError({message}) {
+  const styles = useStyles();
+  return message ? (
+    <Text role="alert" aria-live="polite" variant="caption" color="error" style={styles.message}>
+      {message}
+    </Text>
+  ) : null;
+}
+
+const useStyles = createStylesHook((colors) => ({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.field,
+    borderWidth: 1,
+    borderColor: colors.fieldOutline,
+    backgroundColor: colors.surface,
+  },
+  focused: {borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}`},
+  invalid: {borderColor: colors.error, boxShadow: 'none'},
+  content: {flex: 1, paddingLeft: 14, paddingRight: spacing.tiny, paddingVertical: 7, outlineWidth: 0},
+  // A line height makes iOS misplace the text of a single-line input.
+  input: {
+    fontFamily: typography.input.fontFamily,
+    fontSize: typography.input.fontSize,
+    minHeight: typography.input.lineHeight,
+    padding: 0,
+    color: colors.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  mono: {fontFamily: fontFamilies.mono},
+  multiline: {minHeight: 72, textAlignVertical: 'top'},
+  message: {paddingHorizontal: spacing.tiny},
+}));

@@ -1,0 +1,71 @@
+import {screen} from '@testing-library/react-native';
+import {buildApplication} from '../../../../dev/testing/factories';
+import {renderOfflineApp} from '../../../../dev/testing/renderApp';
+
+async function openFilledForm() {
+  const app = await renderOfflineApp();
+  await app.actor.press(screen.getByRole('button', {name: 'Adicionar aplicação'}));
+  await app.actor.press(screen.getByRole('radio', {name: 'Tecnologia'}));
+  await app.actor.paste(screen.getByLabelText('Nome do produto'), 'Laser');
+  return app;
+}
+
+test('an amount with a decimal comma is stored as a number', async () => {
+  const {actor, readRecords} = await openFilledForm();
+  await actor.paste(screen.getByLabelText('Quantidade'), '1,5');
+
+  await actor.press(screen.getByRole('button', {name: 'Salvar aplicação'}));
+  await screen.findByText('Aplicação salva');
+
+  expect(await readRecords('applications')).toMatchObject([{amount: 1.5}]);
+});
+
+test('"save and add another" keeps only the date and the professional', async () => {
+  const {actor} = await openFilledForm();
+  await actor.paste(screen.getByLabelText('Data'), '05/04/2024');
+  await actor.paste(screen.getByLabelText('Profissional'), 'Dra. Exemplo');
+
+  await actor.press(screen.getByRole('button', {name: 'Salvar e adicionar outra'}));
+  await screen.findByText(/Preencha a próxima/);
+
+  const values = ['Data', 'Profissional', 'Nome do produto'].map((label) => screen.getByLabelText(label).props.value);
+  expect(values).toEqual(['05/04/2024', 'Dra. Exemplo', '']);
+});
+
+test('a failed save shows an error and keeps what was typed', async () => {
+  const {actor, services} = await openFilledForm();
+  jest.spyOn(services.storage, 'setMany').mockRejectedValueOnce(new Error('disk full'));
+
+  await actor.press(screen.getByRole('button', {name: 'Salvar aplicação'}));
+
+  expect(await screen.findByText('Algo deu errado. Tente de novo.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Nome do produto')).toHaveDisplayValue('Laser');
+});
+
+test('leaving a changed form asks first', async () => {
+  const {actor} = await openFilledForm();
+
+  await actor.press(screen.getByRole('button', {name: 'Fechar'}));
+
+  expect(await screen.findByText('Descartar alterações?')).toBeOnTheScreen();
+});
+
+test('the calendar fills the date field', async () => {
+  const {actor} = await openFilledForm();
+
+  await actor.press(screen.getByRole('button', {name: 'Abrir calendário: Validade'}));
+  await actor.paste(screen.getByLabelText('YYYY-MM-DD'), '2027-03-01');
+  await actor.press(screen.getByRole('button', {name: 'Concluir'}));
+
+  expect(screen.getByLabelText('Validade')).toHaveDisplayValue('01/03/2027');
+});
+
+test('the expiry shows as the same day in the detail and in the form', async () => {
+  const {actor} = await renderOfflineApp({records: {applications: [buildApplication({expiryDate: '2027-03-01'})]}});
+
+  await actor.press(screen.getByText('Example Filler'));
+  expect(screen.getByText('01/03/2027')).toBeOnTheScreen();
+  await actor.press(screen.getByRole('button', {name: 'Editar'}));
+
+  expect(screen.getByLabelText('Validade')).toHaveDisplayValue('01/03/2027');
+});

@@ -1,0 +1,35 @@
+import {useTranslation} from 'react-i18next';
+import {EmailField} from '../../components/form/credentialFields';
+import {Form, SubmitButton} from '../../components/form/Form';
+import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
+import {validateEmail} from '../../domain/credentials';
+import {omitEmptyErrors} from '../../domain/text';
+import {useAuthFlow} from './AuthFlowContext';
+
+/** Asks for the email of a sign-in without a password, or of a forgotten password. */
+export function EmailLinkScreen({navigation, route}) {
+  const {t} = useTranslation();
+  const {sendEmail} = useAuthFlow();
+  const {purpose, email: initialEmail = ''} = route.params;
+
+  async function submit({email}) {
+    await sendEmail({email, purpose});
+    navigation.navigate('VerifyCode');
+  }
+
+  return (
+    <Form
+      initialValues={{email: initialEmail}}
+      validate={({email}) => omitEmptyErrors({email: validateEmail(email)})}
+      onSubmit={submit}
+    >
+      {({submitForm}) => (
+        <Screen title={t(`auth.emailLink.${purpose}.title`)} footer={<SubmitButton label={t('auth.sendCode')} />}>
+          <Text color="secondaryText">{t(`auth.emailLink.${purpose}.message`)}</Text>
+          <EmailField enterKeyHint="send" onSubmitEditing={submitForm} />
+        </Screen>
+      )}
+    </Form>
+  );
+}

@@ -1,0 +1,23 @@
+import {useTranslation} from 'react-i18next';
+import {ConfirmSheet} from '../../components/ConfirmSheet';
+import {Notice} from '../../components/Notice';
+import {useSessionManager} from '../../session/SessionContext';
+import {useSyncQueue} from '../../session/storeHooks';
+
+export function SignOutSheet({onDismiss}) {
+  const {t} = useTranslation();
+  const {signOut} = useSessionManager();
+  const unsyncedCount = useSyncQueue().length;
+  return (
+    <ConfirmSheet
+      title={t('profile.signOutTitle')}
+      message={t('profile.signOutMessage')}
+      confirmLabel={t('profile.signOut')}
+      isDestructive={unsyncedCount > 0}
+      onConfirm={signOut}
+      onDismiss={onDismiss}
+    >
+      <Notice tone="warning" message={unsyncedCount > 0 && t('profile.unsyncedWarning', {count: unsyncedCount})} />
+    </ConfirmSheet>
+  );
+}

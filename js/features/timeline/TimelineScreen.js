@@ -1,0 +1,75 @@
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {TypeFilter} from '../../components/application/TypeFilter';
+import {Button} from '../../components/Button';
+import {FloatingButton} from '../../components/FloatingButton';
+import {IconButton} from '../../components/IconButton';
+import {Column} from '../../components/layout';
+import {Screen} from '../../components/Screen';
+import {EmptyState} from '../../components/states';
+import {SyncIndicator} from '../../components/SyncIndicator';
+import {useRefreshControl} from '../../components/useRefreshControl';
+import {filterByType} from '../../domain/applications';
+import {useHistory} from '../../session/storeHooks';
+import {ApplicationList} from './ApplicationList';
+import {EmptyTimeline} from './EmptyTimeline';
+
+export function TimelineScreen({navigation}) {
+  const {t} = useTranslation();
+  const history = useHistory();
+  const refreshControl = useRefreshControl();
+  const [type, setType] = useState(null);
+  const applications = useMemo(() => filterByType(history, type), [history, type]);
+  const isEmpty = history.length === 0;
+
+  const actions = (
+    <>
+      {isEmpty ? null : (
+        <IconButton
+          icon="magnify"
+          label={t('timeline.search')}
+          isOutlined
+          onPress={() => navigation.navigate('TimelineSearch')}
+        />
+      )}
+    </>
+  );
+  const notices = (
+    <>
+      <SyncIndicator />
+    </>
+  );
+
+  if (isEmpty) {
+    return (
+      <Screen variant="tab" title={t('tabs.Timeline')} actions={actions} refreshControl={refreshControl}>
+        {notices}
+        <EmptyTimeline />
+      </Screen>
+    );
+  }
+  return (
+    <Screen variant="tab" title={t('tabs.Timeline')} actions={actions} isScrollable={false}>
+      <ApplicationList
+        applications={applications}
+        refreshControl={refreshControl}
+        ListHeaderComponent={
+          <Column gap="small">
+            {notices}
+            <TypeFilter value={type} onChange={setType} />
+          </Column>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="filter-outline"
+            title={t('timeline.noTypeTitle')}
+            message={t('timeline.noTypeMessage', {type: t(`types.${type}`)})}
+          >
+            <Button label={t('timeline.showAll')} variant="text" onPress={() => setType(null)} />
+          </EmptyState>
+        }
+      />
+      <FloatingButton label={t('common.add')} onPress={() => navigation.navigate('ApplicationForm')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {createStackNavigator} from '@react-navigation/stack';
+import {useTranslation} from 'react-i18next';
+import {ApplicationDetailScreen} from '../features/applications/ApplicationDetailScreen';
+import {ApplicationFormScreen} from '../features/applications/ApplicationFormScreen';
+import {ProfileScreen} from '../features/profile/ProfileScreen';
+import {SyncStatusScreen} from '../features/syncStatus/SyncStatusScreen';
+import {TimelineScreen} from '../features/timeline/TimelineScreen';
+import {TimelineSearchScreen} from '../features/timeline/TimelineSearchScreen';
+import {renderSharedScreens} from './sharedScreens';
+import {STACK_OPTIONS} from './stackOptions';
+import {renderTabBar} from './TabBar';
+
+const Stack = createStackNavigator();
+const Tabs = createBottomTabNavigator();
+
+const TABS = [
+  {name: 'Timeline', component: TimelineScreen, iconName: 'timeline-text-outline'},
+  {name: 'Profile', component: ProfileScreen, iconName: 'account-circle-outline'},
+];
+
+function PatientTabs() {
+  const {t} = useTranslation();
+  return (
+    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
+      {TABS.map(({name, component, iconName}) => (
+        <Tabs.Screen key={name} name={name} component={component} options={{title: t(`tabs.${name}`), iconName}} />
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+export function PatientNavigator() {
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="Tabs" component={PatientTabs} />
+      <Stack.Screen name="TimelineSearch" component={TimelineSearchScreen} />
+      <Stack.Screen name="ApplicationDetail" component={ApplicationDetailScreen} />
+      <Stack.Screen name="ApplicationForm" component={ApplicationFormScreen} />
+      <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
+      {renderSharedScreens(Stack)}
+    </Stack.Navigator>
+  );
+}

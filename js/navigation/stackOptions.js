@@ -1,0 +1,2 @@
+/** Each screen draws its own header. */
+export const STACK_OPTIONS = {headerShown: false, cardStyle: {flex: 1}};
