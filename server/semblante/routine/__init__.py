@@ -1,0 +1,1 @@
+"""Home products, their daily checks and the reminder settings."""
