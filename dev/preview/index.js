@@ -1,6 +1,7 @@
 // The browser entry point. It passes fakes to the app, and exposes them as `window.services` to end-to-end tests.
 import iconFontUrl from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
 import {AppRegistry} from 'react-native';
+import {enableScreens} from 'react-native-screens';
 import {App} from '../../js/App';
 import {fontFamilies} from '../../js/theme/tokens';
 import {createFakeServices} from '../fakes/createFakeServices';
@@ -24,6 +25,8 @@ async function loadFont([family, url]) {
 }
 
 async function startPreview() {
+  // Phones detach inactive screens by default. Without this, a browser keeps their controls focusable.
+  enableScreens();
   const services = createFakeServices({createMap: createPersistentMap, languageTags: navigator.languages});
   window.services = services;
   const reportConnectivity = () => services.network.setOffline(!navigator.onLine);

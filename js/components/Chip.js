@@ -32,7 +32,7 @@ const useStyles = createStylesHook((colors) => ({
   touchArea: {minHeight: sizes.touchTarget, maxWidth: '100%', paddingVertical: spacing.tiny, justifyContent: 'center'},
   chip: {
     minHeight: 36,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.gap,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

@@ -62,7 +62,14 @@ export function ErrorState({error, onRetry}) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  state: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.gap, gap: spacing.gap},
+  state: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.gap,
+    paddingVertical: spacing.large,
+    gap: spacing.gap,
+  },
   circle: {
     width: 96,
     height: 96,

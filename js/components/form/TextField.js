@@ -5,13 +5,20 @@ import {createStylesHook, useTheme} from '../../theme/useTheme';
 import {Column} from '../layout';
 import {Text} from '../Text';
 
-/** An outlined input with its label inside. `error` replaces `hint`, and `focusHint` shows only while typing. */
+/** An outlined input with its label inside. `error` replaces `hint`, and `focusHint` appears with the first focus. */
 export function TextField({label, error, hint, focusHint, trailing, isMono, multiline, onBlur, ref, ...inputProps}) {
   const styles = useStyles();
   const {colors} = useTheme();
   const inputRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
-  const visibleHint = (isFocused && focusHint) || hint;
+  // Hiding the hint on blur would move the control that the user is about to press.
+  const [wasFocused, setWasFocused] = useState(false);
+  const visibleHint = (wasFocused && focusHint) || hint;
+
+  function handleFocus() {
+    setIsFocused(true);
+    setWasFocused(true);
+  }
 
   function handleBlur() {
     setIsFocused(false);
@@ -31,7 +38,7 @@ export function TextField({label, error, hint, focusHint, trailing, isMono, mult
             multiline={multiline}
             placeholderTextColor={colors.secondaryText}
             cursorColor={colors.primary}
-            onFocus={() => setIsFocused(true)}
+            onFocus={handleFocus}
             onBlur={handleBlur}
             style={[styles.input, isMono && styles.mono, multiline && styles.multiline]}
             {...inputProps}
