@@ -8,6 +8,7 @@
  */
 export const COLLECTIONS = {
   applications: {shardSize: 25, isOwn: (record) => record.source !== 'clinic'},
+  photos: {shardSize: 500, parent: {collection: 'applications', key: 'applicationId'}, isOwn: () => true},
 };
 
 export const COLLECTION_NAMES = Object.keys(COLLECTIONS);

@@ -15,6 +15,7 @@ from semblante.errors import ErrorSchema, register_error_handlers
 from semblante.extensions import db, jwt, limiter, mail, migrate, socketio
 from semblante.jobs import create_celery
 from semblante.json_provider import OrjsonProvider
+from semblante.photos import routes as photo_routes
 from semblante.sync import routes as sync_routes
 from semblante.sync.schemas import register_record_schemas
 
@@ -24,6 +25,7 @@ BLUEPRINTS = (
     health.blueprint,
     account_routes.blueprint,
     sync_routes.blueprint,
+    photo_routes.blueprint,
 )
 
 OPENAPI_OPTIONS = {

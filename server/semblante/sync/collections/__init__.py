@@ -4,5 +4,9 @@ from typing import Any
 
 from semblante.sync.collection import Collection
 from semblante.sync.collections.applications import applications
+from semblante.sync.collections.photos import photos
 
-COLLECTIONS: tuple[Collection[Any], ...] = (applications,)
+COLLECTIONS: tuple[Collection[Any], ...] = (
+    applications,
+    photos,
+)
