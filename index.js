@@ -8,6 +8,7 @@ import {keychain} from './js/native/keychain';
 import {links} from './js/native/links';
 import {locale} from './js/native/locale';
 import {createNetwork} from './js/native/network';
+import {scanner} from './js/native/scanner';
 import {splash} from './js/native/splash';
 import {createStorage} from './js/native/storage';
 import {systemSettings} from './js/native/systemSettings';
@@ -22,6 +23,7 @@ const services = {
   links,
   locale,
   network: createNetwork(API_URL),
+  scanner,
   splash,
   storage: createStorage(),
   systemSettings,

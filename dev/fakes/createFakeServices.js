@@ -2,6 +2,7 @@ import {FakeDatePicker} from './FakeDatePicker';
 import {createFakeKeychain} from './keychain';
 import {createFakeLinks} from './links';
 import {createFakeNetwork} from './network';
+import {createFakeScanner} from './scanner';
 import {createFakeStorage} from './storage';
 
 function createFakeSystemSettings() {
@@ -17,6 +18,7 @@ export function createFakeServices({createMap = () => new Map(), languageTags = 
     links: createFakeLinks(),
     locale: {listLanguageTags: () => languageTags},
     network: createFakeNetwork(),
+    scanner: createFakeScanner(),
     splash: {hide: async () => {}},
     storage: createFakeStorage(createMap('storage')),
     systemSettings: createFakeSystemSettings(),
