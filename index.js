@@ -4,6 +4,7 @@ import {AppRegistry} from 'react-native';
 import {name as appName} from './app.json';
 import {App} from './js/App';
 import {DatePicker} from './js/native/DatePicker';
+import {createExportFiles} from './js/native/exportFiles';
 import {keychain} from './js/native/keychain';
 import {links} from './js/native/links';
 import {locale} from './js/native/locale';
@@ -19,6 +20,7 @@ if (!API_URL || (!__DEV__ && !API_URL.startsWith('https://'))) {
 
 const services = {
   DatePicker,
+  exportFiles: createExportFiles(),
   keychain,
   links,
   locale,

@@ -1,3 +1,4 @@
+import {createFakeExportFiles} from './exportFiles';
 import {FakeDatePicker} from './FakeDatePicker';
 import {createFakeKeychain} from './keychain';
 import {createFakeLinks} from './links';
@@ -14,6 +15,7 @@ function createFakeSystemSettings() {
 export function createFakeServices({createMap = () => new Map(), languageTags = ['pt-BR']} = {}) {
   return {
     DatePicker: FakeDatePicker,
+    exportFiles: createFakeExportFiles(),
     keychain: createFakeKeychain(createMap('keychain')),
     links: createFakeLinks(),
     locale: {listLanguageTags: () => languageTags},

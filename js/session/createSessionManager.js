@@ -93,6 +93,8 @@ export function createSessionManager({services, apiUrl}) {
         connectivity.setState({isOffline});
       }
     });
+    // Removes the exports of the previous run. After a failure, the next launch tries again.
+    services.exportFiles.removeAllFiles().catch(() => {});
     restoreSession();
     return () => {
       unsubscribeFromNetwork();

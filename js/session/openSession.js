@@ -74,6 +74,7 @@ export async function openSession({services, apiUrl, publicClient, connectivity,
     },
     /** Removes everything of the account from this device. Call `close` first. */
     async eraseLocalData() {
+      await services.exportFiles.removeAllFiles();
       await accountStorage.erase();
     },
   };
