@@ -9,6 +9,14 @@
 export const COLLECTIONS = {
   applications: {shardSize: 25, isOwn: (record) => record.source !== 'clinic'},
   photos: {shardSize: 500, parent: {collection: 'applications', key: 'applicationId'}, isOwn: () => true},
+  homeProducts: {shardSize: 10, isOwn: () => true},
+  routineChecks: {
+    shardSize: 250,
+    parent: {collection: 'homeProducts', key: 'homeProductId'},
+    // A check is deleted only with its product, whose tombstone is sent again.
+    isOwn: (record) => !record.deletedAt,
+  },
+  reminderSettings: {shardSize: 25, isOwn: () => true},
 };
 
 export const COLLECTION_NAMES = Object.keys(COLLECTIONS);

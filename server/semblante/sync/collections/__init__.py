@@ -9,4 +9,8 @@ from semblante.sync.collections.photos import photos
 COLLECTIONS: tuple[Collection[Any], ...] = (
     applications,
     photos,
+    home_products,
+    routine_checks,
+    reminder_settings,
 )
+from semblante.sync.collections.routine import home_products, reminder_settings, routine_checks
