@@ -5,6 +5,7 @@ from typing import Any
 from semblante.sync.collection import Collection
 from semblante.sync.collections.applications import applications
 from semblante.sync.collections.photos import photos
+from semblante.sync.collections.routine import home_products, reminder_settings, routine_checks
 
 COLLECTIONS: tuple[Collection[Any], ...] = (
     applications,
@@ -13,4 +14,3 @@ COLLECTIONS: tuple[Collection[Any], ...] = (
     routine_checks,
     reminder_settings,
 )
-from semblante.sync.collections.routine import home_products, reminder_settings, routine_checks
