@@ -3,6 +3,7 @@ import {createStackNavigator} from '@react-navigation/stack';
 import {useTranslation} from 'react-i18next';
 import {ApplicationDetailScreen} from '../features/applications/ApplicationDetailScreen';
 import {ApplicationFormScreen} from '../features/applications/ApplicationFormScreen';
+import {FaceMapScreen} from '../features/faceMap/FaceMapScreen';
 import {ProfileScreen} from '../features/profile/ProfileScreen';
 import {SyncStatusScreen} from '../features/syncStatus/SyncStatusScreen';
 import {TimelineScreen} from '../features/timeline/TimelineScreen';
@@ -16,6 +17,7 @@ const Tabs = createBottomTabNavigator();
 
 const TABS = [
   {name: 'Timeline', component: TimelineScreen, iconName: 'timeline-text-outline'},
+  {name: 'FaceMap', component: FaceMapScreen, iconName: 'face-recognition'},
   {name: 'Profile', component: ProfileScreen, iconName: 'account-circle-outline'},
 ];
 
