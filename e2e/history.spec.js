@@ -1,4 +1,5 @@
-import {fillApplication, getButton, pressButton} from './support/actions';
+import {fillApplication, getButton, openTab, pressButton} from './support/actions';
+import {readShadedRegions} from './support/faceMap';
 import {expect, test} from './support/fixtures';
 
 test('acceptance check 1: a new account is empty', async ({server, openDevice}) => {
@@ -6,9 +7,11 @@ test('acceptance check 1: a new account is empty', async ({server, openDevice}) 
 
   await expect(page.getByText('Nenhuma aplicação ainda')).toBeVisible();
   await expect(getButton(page, 'Adicionar aplicação')).toBeVisible();
+  await openTab(page, 'Mapa');
+  expect(await readShadedRegions(page)).toEqual({});
 });
 
-test('acceptance check 2: a self-entered application is in the history', async ({server, openDevice}) => {
+test('acceptance check 2: a self-entered application is on the timeline and the map', async ({server, openDevice}) => {
   const page = await openDevice(await server.createAccount());
   await pressButton(page, 'Adicionar aplicação');
 
@@ -20,4 +23,6 @@ test('acceptance check 2: a self-entered application is in the history', async (
   await pressButton(page, 'Salvar aplicação');
 
   await expect(page.getByRole('button', {name: 'Hialurônico Lips'})).toContainText(/L2291.*Lábio superior/);
+  await openTab(page, 'Mapa');
+  expect(await readShadedRegions(page)).toEqual({lips_upper: 1});
 });
