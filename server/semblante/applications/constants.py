@@ -6,6 +6,7 @@ UNITS = ("U", "mL", "session", "other")
 DATE_PRECISIONS = ("day", "month", "year")
 SOURCES = ("self", "clinic")
 STATUSES = ("pending", "confirmed", "rejected")
+CORRECTION_STATUSES = ("pending", "accepted", "declined")
 
 FACE_REGION_IDS = (
     "forehead",

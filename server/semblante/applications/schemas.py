@@ -131,6 +131,14 @@ class ApplicationFactsSchema(Schema):
     status = fields.String(required=True, validate=validate.OneOf(constants.STATUSES))
     reject_reason = fields.String(required=True, allow_none=True)
     version = fields.Integer(required=True)
+    correction = fields.Dict(
+        required=True,
+        allow_none=True,
+        metadata={"description": "The content of a pending or declined correction: the keys from date to notes."},
+    )
+    correction_status = fields.String(
+        required=True, allow_none=True, validate=validate.OneOf(constants.CORRECTION_STATUSES)
+    )
     visit_id = fields.UUID(required=True, allow_none=True)
     created_at = Timestamp(required=True)
 
@@ -144,4 +152,5 @@ class ApplicationSchema(ApplicationFactsSchema):
     source = fields.String(required=True, validate=validate.OneOf(constants.SOURCES))
     clinic_id = fields.UUID(required=True, allow_none=True)
     clinic_name = fields.String(required=True, allow_none=True)
+    clinic_registry_number = fields.String(required=True, allow_none=True)
     updated_at = Timestamp(required=True)

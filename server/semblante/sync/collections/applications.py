@@ -1,10 +1,16 @@
 """Sync rules of applications."""
 
-from sqlalchemy import ColumnElement
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select
 
 from semblante.applications.models import Application
 from semblante.applications.schemas import ApplicationChangeSchema, ApplicationSchema, PatientNoteChangeSchema
+from semblante.clinics.review import append_patient_notes
 from semblante.database import get_current_time
+from semblante.extensions import db
+from semblante.photos.service import delete_photos
 from semblante.schemas import Schema
 from semblante.sync.collection import Collection, ReadOnlyError
 
@@ -30,8 +36,16 @@ class ApplicationCollection(Collection[Application]):
         elif record.status == "confirmed":
             record.removed_at = get_current_time()
             record.patient_note = None
+            delete_photos(record.id)
         else:
             raise ReadOnlyError(f"A clinic's item with the status {record.status} cannot be removed.")
+
+    def merge_into_successor(self, successor_id: UUID, change: dict[str, Any]) -> Application | None:
+        successor = db.session.scalar(select(Application).filter_by(id=successor_id, removed_at=None))
+        if successor is not None:
+            values = self.change_schema.load(change)
+            append_patient_notes(successor, [values["notes"], values["patient_note"]])
+        return successor
 
 
 applications = ApplicationCollection()

@@ -1,0 +1,1 @@
+"""Appointment codes, visits, clinic items, their review, guidelines and clinic links."""
