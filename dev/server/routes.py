@@ -7,9 +7,13 @@ from flask import Flask, Response, request
 from dev.server.clock import AdvanceableClock
 from dev.server.mailbox import FakeMailbox
 from semblante.accounts.tasks import delete_expired_credentials
+from semblante.clinics.tasks import expire_codes
 
 # The periodic jobs that need no network.
-OFFLINE_JOBS = (delete_expired_credentials,)
+OFFLINE_JOBS = (
+    delete_expired_credentials,
+    expire_codes,
+)
 
 
 def register_dev_routes(app: Flask, mailbox: FakeMailbox) -> None:

@@ -11,11 +11,13 @@ from flask_smorest import Api
 from semblante import health
 from semblante.accounts import routes as account_routes
 from semblante.accounts.events import authenticate_socket
+from semblante.clinics import routes as clinic_routes
 from semblante.errors import ErrorSchema, register_error_handlers
 from semblante.extensions import db, jwt, limiter, mail, migrate, socketio
 from semblante.jobs import create_celery
 from semblante.json_provider import OrjsonProvider
 from semblante.photos import routes as photo_routes
+from semblante.sync import duplicates
 from semblante.sync import routes as sync_routes
 from semblante.sync.schemas import register_record_schemas
 
@@ -25,6 +27,8 @@ BLUEPRINTS = (
     health.blueprint,
     account_routes.blueprint,
     sync_routes.blueprint,
+    clinic_routes.blueprint,
+    duplicates.blueprint,
     photo_routes.blueprint,
 )
 

@@ -8,6 +8,7 @@ from flask import Flask
 
 # Times are in UTC.
 BEAT_SCHEDULE = {
+    "expire-codes": {"task": "semblante.clinics.tasks.expire_codes", "schedule": crontab(minute="*/5")},
     "delete-expired-credentials": {
         "task": "semblante.accounts.tasks.delete_expired_credentials",
         "schedule": crontab(hour=5, minute=0),
@@ -23,5 +24,6 @@ def create_celery(app: Flask) -> Celery:
 
     celery: Celery[Any] = Celery(app.name, task_cls=AppContextTask)
     celery.conf.update(app.config["CELERY"], beat_schedule=BEAT_SCHEDULE)
+    celery.autodiscover_tasks(["semblante.clinics"])
     celery.set_default()
     return celery

@@ -35,6 +35,8 @@ class Tombstone(Model):
     record_id: Mapped[UUID] = mapped_column(primary_key=True)
     revision: Mapped[int] = mapped_column(BigInteger)
     deleted_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    # The record that replaced this one. Children move to it instead of being deleted.
+    successor_id: Mapped[UUID | None]
 
 
 def lock_user(user_id: UUID) -> None:

@@ -1,5 +1,6 @@
 """The interface through which push and pull treat every synced collection alike."""
 
+from collections.abc import Iterable
 from dataclasses import dataclass
 from typing import Any, Generic, TypeVar
 from uuid import UUID
@@ -57,3 +58,11 @@ class Collection(Generic[Record]):
             raise ReadOnlyError(f"The collection {self.name} is read-only.")
         if record is not None:
             db.session.delete(record)
+
+    def merge_into_successor(self, successor_id: UUID, change: dict[str, Any]) -> Record | None:
+        """Keep what must survive of `change` to a replaced record. Return the successor if it needs a revision."""
+        return None
+
+    def list_observer_ids(self, written_records: list[Record]) -> Iterable[UUID]:
+        """Return the users, other than the patient, who receive a change event for `written_records`."""
+        return ()

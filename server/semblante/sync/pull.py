@@ -33,11 +33,11 @@ def pull_changes(user: User, cursor: str) -> dict[str, Any]:
         for collection in COLLECTIONS:
             is_in_page = collection.model.revision.between(start_revision + 1, end_revision)
             changes[collection.name] = read_records(collection, user.id, is_in_page, collection.get_pull_condition())
-        tombstones = select(Tombstone.collection, Tombstone.record_id, Tombstone.deleted_at).where(
-            Tombstone.user_id == user.id, Tombstone.revision.between(start_revision + 1, end_revision)
-        )
-        for collection_name, record_id, deleted_at in db.session.execute(tombstones):
-            changes[collection_name].append(serialize_tombstone(record_id, deleted_at))
+        tombstones = select(
+            Tombstone.collection, Tombstone.record_id, Tombstone.deleted_at, Tombstone.successor_id
+        ).where(Tombstone.user_id == user.id, Tombstone.revision.between(start_revision + 1, end_revision))
+        for collection_name, record_id, deleted_at, successor_id in db.session.execute(tombstones):
+            changes[collection_name].append(serialize_tombstone(record_id, deleted_at, successor_id))
     return {"changes": changes, "cursor": f"{epoch}.{end_revision}", "hasMore": end_revision < user.revision}
 
 
@@ -50,5 +50,6 @@ def read_records(collection: Collection[Any], user_id: UUID, *conditions: Column
     return [dict(zip(keys, row, strict=True)) for row in rows]
 
 
-def serialize_tombstone(record_id: UUID, deleted_at: datetime) -> dict[str, Any]:
-    return {"id": record_id, "updatedAt": deleted_at, "deletedAt": deleted_at}
+def serialize_tombstone(record_id: UUID, deleted_at: datetime, successor_id: UUID | None = None) -> dict[str, Any]:
+    tombstone = {"id": record_id, "updatedAt": deleted_at, "deletedAt": deleted_at}
+    return {**tombstone, "successorId": successor_id} if successor_id else tombstone

@@ -1,7 +1,7 @@
 """Applies the changes that a device sends, and answers for each one."""
 
 from contextlib import suppress
-from datetime import datetime, timedelta
+from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
@@ -40,11 +40,13 @@ def push_changes(user_id: UUID, changes_by_collection: dict[str, list[Change]]) 
     # Adding 0 takes the row lock and returns the current revision.
     start_revision = revision = increment_revision(user_id, 0)
     results: list[Result] = []
+    observer_ids: set[UUID] = set()
     for collection in COLLECTIONS:
         if changes := changes_by_collection.get(collection.name):
             writer = CollectionWriter(collection, user_id, revision, changes)
             results += [writer.apply_change(change) for change in changes]
             revision = writer.revision
+            observer_ids.update(collection.list_observer_ids(writer.written_records))
     for name in changes_by_collection.keys() - {collection.name for collection in COLLECTIONS}:
         failure = {"status": "failed", "error": NotFoundError("collection").to_dict()}
         results += [
@@ -54,7 +56,8 @@ def push_changes(user_id: UUID, changes_by_collection: dict[str, list[Change]]) 
     increment_revision(user_id, revision - start_revision)
     db.session.commit()
     if revision > start_revision:
-        emit_change_event(user_id)
+        for recipient_id in (user_id, *observer_ids):
+            emit_change_event(recipient_id)
     return results
 
 
@@ -65,31 +68,35 @@ class CollectionWriter:
         self.collection = collection
         self.user_id = user_id
         self.revision = revision
+        self.written_records: list[SyncedRecord] = []
 
         model = collection.model
         record_ids = collect_ids(changes, "id")
         self.records = {
             record.id: record for record in db.session.scalars(select(model).where(model.id.in_(record_ids)))
         }
-        self.deletion_times = self.read_deletion_times(collection, record_ids)
+        self.tombstones = self.read_tombstones(collection, record_ids)
 
         self.parent_ids: set[UUID] = set()
-        self.parent_deletion_times: dict[UUID, datetime] = {}
+        self.parent_tombstones: dict[UUID, Tombstone] = {}
         if parent := collection.parent:
             referenced_ids = collect_ids(changes, convert_to_camel_case(parent.attribute))
             referenced_ids |= {getattr(record, parent.attribute) for record in self.records.values()}
+            self.parent_tombstones = self.read_tombstones(parent.collection, referenced_ids)
+            if successor_ids := {row.successor_id for row in self.parent_tombstones.values() if row.successor_id}:
+                self.parent_tombstones |= self.read_tombstones(parent.collection, successor_ids)
+                referenced_ids |= successor_ids
             parent_model = parent.collection.model
             own_parents = select(parent_model.id).where(parent_model.user_id == user_id)
             self.parent_ids = set(db.session.scalars(own_parents.where(parent_model.id.in_(referenced_ids))))
-            self.parent_deletion_times = self.read_deletion_times(parent.collection, referenced_ids)
 
-    def read_deletion_times(self, collection: Collection[Any], record_ids: set[UUID]) -> dict[UUID, datetime]:
-        statement = select(Tombstone.record_id, Tombstone.deleted_at).where(
+    def read_tombstones(self, collection: Collection[Any], record_ids: set[UUID]) -> dict[UUID, Tombstone]:
+        statement = select(Tombstone).where(
             Tombstone.user_id == self.user_id,
             Tombstone.collection == collection.name,
             Tombstone.record_id.in_(record_ids),
         )
-        return dict(db.session.execute(statement).all())
+        return {tombstone.record_id: tombstone for tombstone in db.session.scalars(statement)}
 
     def apply_change(self, change: Change) -> Result:
         try:
@@ -103,9 +110,8 @@ class CollectionWriter:
     def resolve_change(self, change: Change) -> Result:
         header = header_schema.load(change)
         record_id, updated_at, is_deletion = header["id"], header["updated_at"], header["deleted_at"] is not None
-        if record_id in self.deletion_times:
-            tombstone = serialize_tombstone(record_id, self.deletion_times[record_id])
-            return {"status": "applied" if is_deletion else "superseded", "record": tombstone}
+        if tombstone := self.tombstones.get(record_id):
+            return self.resolve_deleted_record(tombstone, change, is_deletion)
 
         record = self.records.get(record_id)
         if record is not None and record.user_id != self.user_id:
@@ -125,13 +131,25 @@ class CollectionWriter:
 
         if self.collection.parent:
             parent_id = values[self.collection.parent.attribute]
-            if parent_id in self.parent_deletion_times:
-                tombstone = serialize_tombstone(record_id, self.parent_deletion_times[parent_id])
-                return {"status": "superseded", "record": tombstone}
+            if (tombstone := self.parent_tombstones.get(parent_id)) and tombstone.successor_id:
+                parent_id = values[self.collection.parent.attribute] = tombstone.successor_id
+            if tombstone := self.parent_tombstones.get(parent_id):
+                return {"status": "superseded", "record": serialize_tombstone(record_id, tombstone.deleted_at)}
             if parent_id not in self.parent_ids:
                 raise ApiError(404, "parent_not_found", "The record that this one belongs to does not exist.")
         self.collection.validate_change(self.user_id, record_id, values)
         return self.write_record(record_id, record, {**values, "updated_at": updated_at})
+
+    def resolve_deleted_record(self, tombstone: Tombstone, change: Change, is_deletion: bool) -> Result:
+        successor_id = tombstone.successor_id
+        if (
+            successor_id
+            and not is_deletion
+            and (successor := self.collection.merge_into_successor(successor_id, change))
+        ):
+            successor.revision = self.allocate_revision()
+        record = serialize_tombstone(tombstone.record_id, tombstone.deleted_at, successor_id)
+        return {"status": "applied" if is_deletion else "superseded", "record": record}
 
     def load_values(self, change: Change, record: SyncedRecord | None) -> dict[str, Any]:
         """Validate `change`. A key that it omits keeps the value that `record` has."""
@@ -148,19 +166,19 @@ class CollectionWriter:
         for name, value in values.items():
             setattr(record, name, value)
         record.revision = self.allocate_revision()
+        self.written_records.append(record)
         return {"status": "applied"}
 
     def delete_record(self, record_id: UUID, record: SyncedRecord | None) -> Result:
         if record in db.session.new:
             db.session.flush()
         self.collection.delete_record(record)
-        deleted_at = self.deletion_times[record_id] = get_current_time()
-        tombstone = Tombstone(
+        tombstone = self.tombstones[record_id] = Tombstone(
             user_id=self.user_id,
             collection=self.collection.name,
             record_id=record_id,
             revision=self.allocate_revision(),
-            deleted_at=deleted_at,
+            deleted_at=get_current_time(),
         )
         db.session.add(tombstone)
         return {"status": "applied"}

@@ -24,6 +24,7 @@ class TombstoneSchema(Schema):
     id = fields.UUID(required=True)
     updated_at = Timestamp(required=True)
     deleted_at = Timestamp(required=True)
+    successor_id = fields.UUID(metadata={"description": "The record that replaced this one and takes its children."})
 
 
 def create_record_list_field(record_schema: Schema) -> fields.List[Any]:
