@@ -1,0 +1,88 @@
+"""Searches the registry, and lists the offline catalog."""
+
+import re
+from collections import defaultdict
+from typing import Any
+
+from sqlalchemy import ColumnElement, and_, case, func, or_, select
+
+from semblante.extensions import db
+from semblante.registry.anvisa_files import MEDICINE_NUMBER_LENGTH
+from semblante.registry.models import RegistryGtin, RegistryImport, RegistryProduct
+from semblante.registry.products import build_active_condition, get_registry_date
+from semblante.registry.text import split_search_words
+
+MAX_RESULT_COUNT = 50
+# A shorter word matches too much of the registry, so such a query searches the aesthetic products only.
+MIN_FULL_SEARCH_WORD_LENGTH = 3
+PRESENTATION_NUMBER_LENGTH = 13
+# The words of a number as a package prints it, such as "Reg. MS 1.9860.0019.001-2".
+LABELED_NUMBER = re.compile(r"(?:reg|registro|anvisa|ms|no|n)*(\d{7,})")
+
+IS_AESTHETIC = RegistryProduct.application_type.is_not(None)
+
+
+def build_gtin_condition(digits: str) -> ColumnElement[bool]:
+    product_ids = db.session.scalars(select(RegistryGtin.product_id).where(RegistryGtin.gtin == digits.zfill(14)))
+    return RegistryProduct.id.in_(product_ids.all())
+
+
+def build_number_condition(digits: str) -> ColumnElement[bool]:
+    """Match `digits` as a registration number, as the number of a medicine's presentation, or as a GTIN."""
+    number = digits[:MEDICINE_NUMBER_LENGTH] if len(digits) == PRESENTATION_NUMBER_LENGTH else digits
+    # A range uses the index in any collation, which LIKE 'number%' does not.
+    starts_with_number = RegistryProduct.registration_number.between(number, number + "9" * PRESENTATION_NUMBER_LENGTH)
+    is_match = starts_with_number if number == digits else RegistryProduct.registration_number == number
+    return or_(is_match, build_gtin_condition(digits))
+
+
+def search_products(query: str | None, gtin: str | None, *, include_expired: bool) -> list[dict[str, Any]]:
+    """Return the products that have `gtin`, and a word that starts with each word of `query`. Aesthetic ones lead."""
+    is_active = build_active_condition(RegistryProduct)
+    conditions = [] if include_expired else [is_active]
+    ordering: list[ColumnElement[Any]] = [IS_AESTHETIC.desc(), is_active.desc()]
+    words = split_search_words(query or "")
+
+    if gtin:
+        conditions.append(build_gtin_condition(gtin))
+    elif not words:
+        return []
+    if number_match := LABELED_NUMBER.fullmatch("".join(words)):
+        conditions.append(build_number_condition(number_match[1]))
+    elif words:
+        conditions += [RegistryProduct.search_text.like(f"% {word}%") for word in words]
+        if max(map(len, words)) < MIN_FULL_SEARCH_WORD_LENGTH:
+            conditions.append(IS_AESTHETIC)
+        name = RegistryProduct.search_name
+        ordering.append(and_(*(name.like(f"% {word}%") for word in words)).desc())
+        ordering.append(or_(*(name.like(f" {word}%") for word in words)).desc())
+    return list_products(conditions, ordering, MAX_RESULT_COUNT)
+
+
+def list_products(
+    conditions: list[ColumnElement[bool]], ordering: list[ColumnElement[Any]], limit: int | None
+) -> list[dict[str, Any]]:
+    status = case(
+        (build_active_condition(RegistryProduct), "active"),
+        (RegistryProduct.valid_until < get_registry_date(), "expired"),
+        else_="cancelled",
+    )
+    fetched_at = select(RegistryImport.fetched_at).where(RegistryImport.source == RegistryProduct.source)
+    statement = (
+        select(*RegistryProduct.__table__.c, status.label("status"), fetched_at.scalar_subquery().label("fetched_at"))
+        .where(*conditions)
+        .order_by(*ordering, RegistryProduct.search_name, RegistryProduct.registration_number)
+        .limit(limit)
+    )
+    rows = db.session.execute(statement).all()
+    gtins_by_product_id = defaultdict(list)
+    gtin_statement = select(RegistryGtin).where(RegistryGtin.product_id.in_([row.id for row in rows]))
+    for product_gtin in db.session.scalars(gtin_statement.order_by(RegistryGtin.gtin)):
+        gtins_by_product_id[product_gtin.product_id].append(product_gtin.gtin)
+    return [{**row._asdict(), "gtins": gtins_by_product_id[row.id]} for row in rows]
+
+
+def build_catalog() -> dict[str, Any]:
+    """Return every aesthetic product, active or not, with the time at which the older product file was fetched."""
+    fetched_at = db.session.scalar(select(func.min(RegistryImport.fetched_at)).where(RegistryImport.source != "prices"))
+    return {"products": list_products([IS_AESTHETIC], [], limit=None), "fetched_at": fetched_at}

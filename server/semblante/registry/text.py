@@ -1,0 +1,23 @@
+"""Text normalization. `splitSearchWords` in the app's `js/domain/searchCatalog.js` gives the same words."""
+
+import html
+import re
+import unicodedata
+
+BLANK_CHARACTERS = re.compile(r"[\s\x00-\x1f\x7f-\x9f\ufffd]+")
+IGNORED_CHARACTERS = re.compile(r"[\u0300-\u036f.]")
+WORD = re.compile(r"[a-z0-9]+")
+
+
+def clean_text(text: str) -> str:
+    """Resolve HTML entities, and replace each run of white space, control characters and undefined bytes by a space."""
+    return BLANK_CHARACTERS.sub(" ", html.unescape(text)).strip()
+
+
+def split_search_words(text: str) -> list[str]:
+    """Return the words of `text` in lower case, without accents and periods, so that "E.P.T.Q." is one word."""
+    return WORD.findall(IGNORED_CHARACTERS.sub("", unicodedata.normalize("NFD", text.lower())))
+
+
+def normalize_search_text(text: str) -> str:
+    return " ".join(split_search_words(text))
