@@ -1,6 +1,4 @@
-import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {createStackNavigator} from '@react-navigation/stack';
-import {useTranslation} from 'react-i18next';
 import {ApplicationDetailScreen} from '../features/applications/ApplicationDetailScreen';
 import {ApplicationFormScreen} from '../features/applications/ApplicationFormScreen';
 import {FaceMapScreen} from '../features/faceMap/FaceMapScreen';
@@ -10,10 +8,9 @@ import {TimelineScreen} from '../features/timeline/TimelineScreen';
 import {TimelineSearchScreen} from '../features/timeline/TimelineSearchScreen';
 import {renderSharedScreens} from './sharedScreens';
 import {STACK_OPTIONS} from './stackOptions';
-import {renderTabBar} from './TabBar';
+import {TabNavigator} from './TabNavigator';
 
 const Stack = createStackNavigator();
-const Tabs = createBottomTabNavigator();
 
 const TABS = [
   {name: 'Timeline', component: TimelineScreen, iconName: 'timeline-text-outline'},
@@ -22,14 +19,7 @@ const TABS = [
 ];
 
 function PatientTabs() {
-  const {t} = useTranslation();
-  return (
-    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
-      {TABS.map(({name, component, iconName}) => (
-        <Tabs.Screen key={name} name={name} component={component} options={{title: t(`tabs.${name}`), iconName}} />
-      ))}
-    </Tabs.Navigator>
-  );
+  return <TabNavigator tabs={TABS} />;
 }
 
 export function PatientNavigator() {

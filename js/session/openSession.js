@@ -2,6 +2,7 @@ import {QueryClient} from '@tanstack/react-query';
 import {isTransientError} from '../api/ApiError';
 import {createApiClient} from '../api/createApiClient';
 import {createAccountStorage} from '../store/createAccountStorage';
+import {createDraftStore} from '../store/createDraftStore';
 import {createStore} from '../store/createStore';
 import {connectLiveUpdates} from '../sync/connectLiveUpdates';
 import {createSyncEngine} from '../sync/createSyncEngine';
@@ -24,6 +25,7 @@ export async function openSession({services, apiUrl, publicClient, connectivity,
 
   const accountStorage = createAccountStorage(services.storage, user.id);
   const store = await createStore({accountStorage});
+  const draftStore = await createDraftStore({accountStorage});
   // A response that arrives after `close` must not touch the keychain or the session of the next account.
   const client = createApiClient({
     publicClient,
@@ -62,6 +64,7 @@ export async function openSession({services, apiUrl, publicClient, connectivity,
     userId: user.id,
     accountStorage,
     client,
+    draftStore,
     queryClient,
     store,
     syncEngine,

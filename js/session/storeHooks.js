@@ -28,6 +28,11 @@ export function useSyncQueue() {
   return useStoreValue((store) => store.listQueue());
 }
 
+/** Returns a clinic's unsent drafts, by visit id. */
+export function useDrafts() {
+  return useStore(useSession().draftStore.state);
+}
+
 export function useSyncStatus() {
   return useStore(useSession().syncEngine.status);
 }

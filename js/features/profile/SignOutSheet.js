@@ -2,12 +2,13 @@ import {useTranslation} from 'react-i18next';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {Notice} from '../../components/Notice';
 import {useSessionManager} from '../../session/SessionContext';
-import {useSyncQueue} from '../../session/storeHooks';
+import {useDrafts, useSyncQueue} from '../../session/storeHooks';
 
 export function SignOutSheet({onDismiss}) {
   const {t} = useTranslation();
   const {signOut} = useSessionManager();
-  const unsyncedCount = useSyncQueue().length;
+  const draftItems = Object.values(useDrafts()).flatMap((draft) => draft.items);
+  const unsyncedCount = useSyncQueue().length + draftItems.length;
   return (
     <ConfirmSheet
       title={t('profile.signOutTitle')}
