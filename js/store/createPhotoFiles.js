@@ -14,12 +14,12 @@ export async function createPhotoFiles({directory, store}) {
   const state = createObservableState(() => ({names: new Set()}));
   state.setState({names: new Set(await directory.listNames())});
   let lastWrite = Promise.resolve();
-  let isErased = false;
+  let isClosed = false;
 
   function runExclusively(write) {
     const result = lastWrite.then(() => {
-      if (isErased) {
-        throw new Error('The photo directory is erased.');
+      if (isClosed) {
+        throw new Error('The photo directory is closed.');
       }
       return write();
     });
@@ -85,8 +85,14 @@ export async function createPhotoFiles({directory, store}) {
     }
   }
 
+  /** Refuses later writes, such as that of a download which is still running. */
+  function close() {
+    isClosed = true;
+    unsubscribeFromStore();
+  }
+
   async function erase() {
-    isErased = true;
+    close();
     await lastWrite;
     await directory.erase();
   }
@@ -104,7 +110,7 @@ export async function createPhotoFiles({directory, store}) {
     addPhoto: (photo) => runExclusively(() => addPhoto(photo)).finally(requestOrphanRemoval),
     saveDownload: (photoId, variant, blob) => runExclusively(() => saveDownload(photoId, variant, blob)),
     removeVariant: (photoId, variant) => runExclusively(() => removeVariant(photoId, variant)),
-    close: unsubscribeFromStore,
+    close,
     erase,
   };
 }

@@ -107,7 +107,7 @@ export function createPhotoSync({client, store, photoFiles, syncEngine, isOfflin
     publishUploads();
     unsubscribers = [
       store.subscribe(publishUploads),
-      syncEngine.status.subscribe(({isSyncing}) => !isSyncing && loop.syncWaitingWork()),
+      syncEngine.status.subscribe(({isSyncing}) => !isSyncing && loop.requestSync()),
     ];
   }
 
