@@ -25,11 +25,19 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
     if len(environment["SECRET_KEY"]) < MIN_SECRET_KEY_LENGTH:
         raise ConfigurationError(f"SECRET_KEY must have at least {MIN_SECRET_KEY_LENGTH} characters")
 
+    proxy_count = environment.get("TRUSTED_PROXY_COUNT", "1")
+    if not proxy_count.isdecimal():
+        raise ConfigurationError(f"TRUSTED_PROXY_COUNT must be a whole number, but is {proxy_count!r}")
+
     redis_url = environment["REDIS_URL"]
     return {
         "SECRET_KEY": environment["SECRET_KEY"],
         "PUBLIC_URL": environment["PUBLIC_URL"].rstrip("/"),
         "MAX_CONTENT_LENGTH": MAX_JSON_BODY_BYTES,
+        "TRUSTED_PROXY_COUNT": int(proxy_count),
+        "COMPRESS_ALGORITHM": "gzip",
+        "COMPRESS_LEVEL": 3,
+        "COMPRESS_STREAMS": False,
         "SQLALCHEMY_DATABASE_URI": make_url(environment["DATABASE_URL"]).set(drivername="postgresql+psycopg"),
         "SQLALCHEMY_ENGINE_OPTIONS": {"pool_pre_ping": True, "hide_parameters": True},
         "PASSWORD_HASH_METHOD": "scrypt",
@@ -42,7 +50,13 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
         "EMAIL_LIMIT_PER_ACCOUNT": "5 per hour",
         "EMAIL_LIMIT_PER_ADDRESS": "30 per hour",
         "SOCKETIO": {"async_mode": "gevent", "message_queue": redis_url, "channel": "semblante"},
-        "CELERY": {"broker_url": redis_url, "task_ignore_result": True, "task_acks_late": True},
+        "CELERY": {
+            "broker_url": redis_url,
+            "task_ignore_result": True,
+            "task_acks_late": True,
+            "worker_hijack_root_logger": False,
+            "broker_connection_max_retries": None,
+        },
         "MAIL_DEFAULT_SENDER": environment["MAIL_SENDER"],
         **parse_smtp_url(environment["SMTP_URL"]),
     }

@@ -5,6 +5,7 @@ import time
 from typing import Any
 
 from flask import Flask, Response, current_app, jsonify
+from kombu.exceptions import OperationalError as BrokerError
 from marshmallow import fields
 from redis import RedisError
 from sqlalchemy.exc import OperationalError
@@ -103,4 +104,5 @@ def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, create_error_response)
     app.register_error_handler(HTTPException, handle_http_exception)
     app.register_error_handler(OperationalError, handle_unavailable_service)
+    app.register_error_handler(BrokerError, handle_unavailable_service)
     app.register_error_handler(RedisError, handle_unavailable_service)

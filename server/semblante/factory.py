@@ -6,7 +6,9 @@ from pathlib import Path
 from typing import Any
 
 from flask import Flask
+from flask_compress import Compress
 from flask_smorest import Api
+from werkzeug.middleware.proxy_fix import ProxyFix
 
 from semblante import health
 from semblante.accounts import routes as account_routes
@@ -16,9 +18,12 @@ from semblante.errors import ErrorSchema, register_error_handlers
 from semblante.extensions import db, jwt, limiter, mail, migrate, socketio
 from semblante.jobs import create_celery
 from semblante.json_provider import OrjsonProvider
+from semblante.logs import register_request_logging
 from semblante.photos import routes as photo_routes
+from semblante.response_headers import add_response_headers
 from semblante.sync import duplicates
 from semblante.sync import routes as sync_routes
+from semblante.sync.commands import commands as sync_commands
 from semblante.sync.schemas import register_record_schemas
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
@@ -51,6 +56,13 @@ def create_app(config: Mapping[str, Any]) -> Flask:
     app.config.update(config)
     app.json = OrjsonProvider(app)
 
+    proxy_count = app.config["TRUSTED_PROXY_COUNT"]
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=min(proxy_count, 1))  # type: ignore[method-assign]
+    register_request_logging(app)
+    app.after_request(add_response_headers)
+    app.cli.add_command(sync_commands)
+
+    Compress(app)
     db.init_app(app)
     migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
     jwt.init_app(app)

@@ -11,10 +11,16 @@ from semblante.database import get_current_time
 from semblante.extensions import db, mail
 
 
-# smtplib.SMTPException is a subclass of OSError.
-@shared_task(autoretry_for=(OSError,), retry_backoff=True, retry_backoff_max=300, max_retries=20)
+class MailDeliveryError(Exception):
+    """Replaces an SMTP error, whose message can quote the recipient and which Celery would log."""
+
+
+@shared_task(autoretry_for=(MailDeliveryError,), retry_backoff=True, retry_backoff_max=300, max_retries=500)
 def deliver_email(recipient: str, subject: str, body: str) -> None:
-    mail.send(Message(subject=subject, recipients=[recipient], body=body))
+    try:
+        mail.send(Message(subject=subject, recipients=[recipient], body=body))
+    except OSError as error:  # smtplib.SMTPException is a subclass.
+        raise MailDeliveryError(f"Delivery failed with {type(error).__name__}") from None
 
 
 @shared_task

@@ -68,3 +68,11 @@ def test_cursor_of_another_epoch_is_refused(patient):
 
 def test_malformed_cursor_is_refused(patient):
     assert patient.get("/sync", query_string={"since": "2027-01-10"}).status_code == 422
+
+
+def test_rotating_the_epoch_invalidates_cursors(app, patient):
+    cursor = patient.get("/sync").json["cursor"]
+
+    app.test_cli_runner().invoke(args=["sync", "rotate-epoch"])
+
+    assert patient.get("/sync", query_string={"since": cursor}).json["code"] == "epoch_changed"

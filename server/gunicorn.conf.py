@@ -1,0 +1,8 @@
+"""gunicorn reads this file when it starts in this directory. WEB_CONCURRENCY sets the process count."""
+
+wsgi_app = "wsgi:app"
+# With threads, each open Socket.IO connection would hold one.
+worker_class = "gevent"
+worker_connections = 5000
+# Longer than a proxy's idle timeout of 60 seconds, so that the proxy closes a connection first.
+keepalive = 75
