@@ -20,6 +20,8 @@ def create_dev_config(database_url: str, redis_url: str, smtp_port: int, api_por
             "DATABASE_URL": database_url,
             "REDIS_URL": redis_url,
             "SMTP_URL": f"smtp://127.0.0.1:{smtp_port}",
+            # Development and tests never contact ANVISA.
+            "ANVISA_URL": f"http://127.0.0.1:{api_port}/anvisa",
             "MAIL_SENDER": "Semblante <no-reply@semblante.test>",
             "PUBLIC_URL": f"http://127.0.0.1:{api_port}",
         }

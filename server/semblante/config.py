@@ -57,6 +57,8 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
             "worker_hijack_root_logger": False,
             "broker_connection_max_retries": None,
         },
+        "ANVISA_URL": (environment.get("ANVISA_URL") or "https://dados.anvisa.gov.br/dados").rstrip("/"),
+        "ANVISA_CA_BUNDLE": environment.get("ANVISA_CA_BUNDLE"),
         "MAIL_DEFAULT_SENDER": environment["MAIL_SENDER"],
         **parse_smtp_url(environment["SMTP_URL"]),
     }

@@ -20,6 +20,8 @@ from semblante.jobs import create_celery
 from semblante.json_provider import OrjsonProvider
 from semblante.logs import register_request_logging
 from semblante.photos import routes as photo_routes
+from semblante.registry import routes as registry_routes
+from semblante.registry.commands import registry_commands
 from semblante.response_headers import add_response_headers
 from semblante.sync import duplicates
 from semblante.sync import routes as sync_routes
@@ -31,6 +33,7 @@ MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 BLUEPRINTS = (
     health.blueprint,
     account_routes.blueprint,
+    registry_routes.blueprint,
     sync_routes.blueprint,
     clinic_routes.blueprint,
     duplicates.blueprint,
@@ -71,6 +74,7 @@ def create_app(config: Mapping[str, Any]) -> Flask:
     socketio.init_app(app, transports=["websocket"], cors_allowed_origins="*", **app.config["SOCKETIO"])
     socketio.on_event("connect", authenticate_socket)
     app.extensions["celery"] = create_celery(app)
+    app.cli.add_command(registry_commands)
 
     api = SemblanteApi(app, spec_kwargs=deepcopy(OPENAPI_OPTIONS))
     register_record_schemas(api.spec)

@@ -8,6 +8,10 @@ from flask import Flask
 
 # Times are in UTC.
 BEAT_SCHEDULE = {
+    "refresh-registry": {
+        "task": "semblante.registry.tasks.run_registry_refresh",
+        "schedule": crontab(hour=7, minute=0),
+    },
     "expire-codes": {"task": "semblante.clinics.tasks.expire_codes", "schedule": crontab(minute="*/5")},
     "delete-expired-credentials": {
         "task": "semblante.accounts.tasks.delete_expired_credentials",
