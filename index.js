@@ -9,7 +9,9 @@ import {keychain} from './js/native/keychain';
 import {links} from './js/native/links';
 import {locale} from './js/native/locale';
 import {createNetwork} from './js/native/network';
+import {openPhotoDirectory} from './js/native/openPhotoDirectory';
 import {scanner} from './js/native/scanner';
+import {selectPhoto} from './js/native/selectPhoto';
 import {splash} from './js/native/splash';
 import {createStorage} from './js/native/storage';
 import {systemSettings} from './js/native/systemSettings';
@@ -25,7 +27,9 @@ const services = {
   links,
   locale,
   network: createNetwork(API_URL),
+  openPhotoDirectory,
   scanner,
+  selectPhoto,
   splash,
   storage: createStorage(),
   systemSettings,

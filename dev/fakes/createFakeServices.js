@@ -3,7 +3,9 @@ import {FakeDatePicker} from './FakeDatePicker';
 import {createFakeKeychain} from './keychain';
 import {createFakeLinks} from './links';
 import {createFakeNetwork} from './network';
+import {createFakeOpenPhotoDirectory} from './openPhotoDirectory';
 import {createFakeScanner} from './scanner';
+import {createFakeSelectPhoto} from './selectPhoto';
 import {createFakeStorage} from './storage';
 
 function createFakeSystemSettings() {
@@ -20,7 +22,9 @@ export function createFakeServices({createMap = () => new Map(), languageTags = 
     links: createFakeLinks(),
     locale: {listLanguageTags: () => languageTags},
     network: createFakeNetwork(),
+    openPhotoDirectory: createFakeOpenPhotoDirectory(createMap('photos')),
     scanner: createFakeScanner(),
+    selectPhoto: createFakeSelectPhoto(),
     splash: {hide: async () => {}},
     storage: createFakeStorage(createMap('storage')),
     systemSettings: createFakeSystemSettings(),

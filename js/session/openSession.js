@@ -3,8 +3,10 @@ import {isTransientError} from '../api/ApiError';
 import {createApiClient} from '../api/createApiClient';
 import {createAccountStorage} from '../store/createAccountStorage';
 import {createDraftStore} from '../store/createDraftStore';
+import {createPhotoFiles} from '../store/createPhotoFiles';
 import {createStore} from '../store/createStore';
 import {connectLiveUpdates} from '../sync/connectLiveUpdates';
+import {createPhotoSync} from '../sync/createPhotoSync';
 import {createSyncEngine} from '../sync/createSyncEngine';
 
 const MAX_QUERY_RETRY_COUNT = 2;
@@ -25,6 +27,7 @@ export async function openSession({services, apiUrl, publicClient, connectivity,
 
   const accountStorage = createAccountStorage(services.storage, user.id);
   const store = await createStore({accountStorage});
+  const photoFiles = await createPhotoFiles({directory: services.openPhotoDirectory(user.id), store});
   const draftStore = await createDraftStore({accountStorage});
   // A response that arrives after `close` must not touch the keychain or the session of the next account.
   const client = createApiClient({
@@ -35,6 +38,7 @@ export async function openSession({services, apiUrl, publicClient, connectivity,
   });
   const queryClient = createQueryClient(isOffline);
   const syncEngine = createSyncEngine({client, store, isOffline});
+  const photoSync = createPhotoSync({client, store, photoFiles, syncEngine, isOffline});
 
   /** Syncs, and refetches the queries that are on screen. */
   function refresh() {
@@ -50,6 +54,7 @@ export async function openSession({services, apiUrl, publicClient, connectivity,
   });
   if (isPatient) {
     syncEngine.start();
+    photoSync.start();
   }
 
   function close() {
@@ -57,6 +62,8 @@ export async function openSession({services, apiUrl, publicClient, connectivity,
     unsubscribeFromConnectivity();
     liveUpdates.close();
     syncEngine.stop();
+    photoSync.stop();
+    photoFiles.close();
     queryClient.clear();
   }
 
@@ -68,6 +75,8 @@ export async function openSession({services, apiUrl, publicClient, connectivity,
     queryClient,
     store,
     syncEngine,
+    photoFiles,
+    photoSync,
     refresh,
     close,
     /** Continues with the tokens of a newer sign-in of the same account. */
@@ -78,6 +87,7 @@ export async function openSession({services, apiUrl, publicClient, connectivity,
     /** Removes everything of the account from this device. Call `close` first. */
     async eraseLocalData() {
       await services.exportFiles.removeAllFiles();
+      await photoFiles.erase();
       await accountStorage.erase();
     },
   };

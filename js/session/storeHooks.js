@@ -24,8 +24,11 @@ export function useHistory() {
   return useMemo(() => selectHistory(applications), [applications]);
 }
 
+/** Returns the store's queue, followed by the photos whose file has yet to be uploaded. These have `isUpload`. */
 export function useSyncQueue() {
-  return useStoreValue((store) => store.listQueue());
+  const changes = useStoreValue((store) => store.listQueue());
+  const uploads = useStore(useSession().photoSync.uploads);
+  return useMemo(() => [...changes, ...uploads], [changes, uploads]);
 }
 
 /** Returns a clinic's unsent drafts, by visit id. */
@@ -34,7 +37,10 @@ export function useDrafts() {
 }
 
 export function useSyncStatus() {
-  return useStore(useSession().syncEngine.status);
+  const {syncEngine, photoSync} = useSession();
+  const {isSyncing, error} = useStore(syncEngine.status);
+  const transferError = useStore(photoSync.status, (status) => status.error);
+  return {isSyncing, error: error ?? transferError};
 }
 
 /** Returns false until the first page has arrived. Before that, an empty store does not mean an empty account. */
