@@ -15,6 +15,7 @@ function AndroidDatePicker({mode, value, maximumDate, onSelect, onDismiss}) {
       is24Hour: true,
       onValueChange: (event, date) => onSelect(date),
       onDismiss,
+      onError: onDismiss,
     }),
   );
   useEffect(() => {

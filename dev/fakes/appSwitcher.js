@@ -1,0 +1,9 @@
+export function createFakeAppSwitcher() {
+  const appSwitcher = {
+    isContentHidden: false,
+    setContentHidden(isHidden) {
+      appSwitcher.isContentHidden = isHidden;
+    },
+  };
+  return appSwitcher;
+}
