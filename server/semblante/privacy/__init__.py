@@ -1,0 +1,1 @@
+"""The rights of a data subject: the privacy notice, the data export, deletion and erasure."""
