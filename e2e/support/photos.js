@@ -1,0 +1,22 @@
+import {pressButton} from './actions';
+
+const SAMPLES_BY_KIND = {Antes: 'before', Depois: 'after', Rótulo: 'label'};
+
+/** Sets what the fake picker returns next. See `createFakeSelectPhoto`. */
+export function queuePickerResult(page, result) {
+  return page.evaluate((nextResult) => window.services.selectPhoto.nextResults.push(nextResult), result);
+}
+
+/** Adds a photo to the open application. `kind` is the label of the chip. */
+export async function addPhoto(page, kind, pickerResult = {sample: SAMPLES_BY_KIND[kind]}) {
+  await queuePickerResult(page, pickerResult);
+  await page.getByRole('button', {name: /^Adicionar foto/}).click();
+  await page.getByRole('radio', {name: kind}).click();
+  await pressButton(page, 'Escolher da galeria');
+  await page.getByRole('dialog').waitFor({state: 'detached'});
+}
+
+/** Resolves with the names of the account's photo files on the device. */
+export function listPhotoFiles(page, account) {
+  return page.evaluate((userId) => window.services.openPhotoDirectory(userId).listNames(), account.user.id);
+}
