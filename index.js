@@ -3,6 +3,8 @@ import {API_URL} from '@env';
 import {AppRegistry} from 'react-native';
 import {name as appName} from './app.json';
 import {App} from './js/App';
+import {appSwitcher} from './js/native/appSwitcher';
+import {biometrics} from './js/native/biometrics';
 import {DatePicker} from './js/native/DatePicker';
 import {createExportFiles} from './js/native/exportFiles';
 import {keychain} from './js/native/keychain';
@@ -21,6 +23,8 @@ if (!API_URL || (!__DEV__ && !API_URL.startsWith('https://'))) {
 }
 
 const services = {
+  appSwitcher,
+  biometrics,
   DatePicker,
   exportFiles: createExportFiles(),
   keychain,

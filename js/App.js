@@ -6,6 +6,7 @@ import {PaperProvider} from 'react-native-paper';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {RootErrorBoundary} from './components/RootErrorBoundary';
 import {ToastProvider} from './components/Toast';
+import {AppLockGate} from './features/appLock/AppLockGate';
 import {createI18n, LANGUAGE_STORAGE_KEY, selectLanguage} from './locales/createI18n';
 import {RootNavigator} from './navigation/RootNavigator';
 import {DeepLinkProvider} from './services/DeepLinkContext';
@@ -45,11 +46,13 @@ export function App({services, apiUrl}) {
             <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
             <ServicesContext value={services}>
               <SessionManagerContext value={sessionManager}>
-                <RootErrorBoundary>
+                <RootErrorBoundary onError={services.splash.hide}>
                   <DeepLinkProvider>
-                    <ToastProvider>
-                      <RootNavigator />
-                    </ToastProvider>
+                    <AppLockGate>
+                      <ToastProvider>
+                        <RootNavigator />
+                      </ToastProvider>
+                    </AppLockGate>
                   </DeepLinkProvider>
                 </RootErrorBoundary>
               </SessionManagerContext>

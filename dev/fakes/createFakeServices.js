@@ -1,3 +1,5 @@
+import {createFakeAppSwitcher} from './appSwitcher';
+import {createFakeBiometrics} from './biometrics';
 import {createFakeExportFiles} from './exportFiles';
 import {FakeDatePicker} from './FakeDatePicker';
 import {createFakeKeychain} from './keychain';
@@ -16,6 +18,8 @@ function createFakeSystemSettings() {
 /** Returns a fake of every service. `createMap(name)` provides the Map in which a fake keeps its persistent strings. */
 export function createFakeServices({createMap = () => new Map(), languageTags = ['pt-BR']} = {}) {
   return {
+    appSwitcher: createFakeAppSwitcher(),
+    biometrics: createFakeBiometrics(createMap('biometrics')),
     DatePicker: FakeDatePicker,
     exportFiles: createFakeExportFiles(),
     keychain: createFakeKeychain(createMap('keychain')),

@@ -27,6 +27,10 @@ export class RootErrorBoundary extends Component {
     return {hasFailed: true};
   }
 
+  componentDidCatch() {
+    this.props.onError?.();
+  }
+
   render() {
     return this.state.hasFailed ? (
       <FailureScreen onRetry={() => this.setState({hasFailed: false})} />

@@ -70,13 +70,14 @@ export function createSessionManager({services, apiUrl}) {
     }
   }
 
-  function signOut() {
+  /** `endReason` is that of `endSession`. */
+  function signOut(endReason) {
     // Signing out also works offline. The server then ends the session when its refresh token expires.
     state
       .getState()
       .session.client.revokeSession()
       .catch(() => {});
-    return endSession();
+    return endSession(endReason);
   }
 
   async function updateUser(user) {

@@ -11,6 +11,7 @@ import {Text} from '../../components/Text';
 import {useSession} from '../../session/SessionContext';
 import {radius} from '../../theme/tokens';
 import {createStylesHook} from '../../theme/useTheme';
+import {AppLockRow} from './AppLockRow';
 import {LanguageRow} from './LanguageRow';
 import {SignOutSheet} from './SignOutSheet';
 
@@ -63,6 +64,7 @@ export function ProfileScreen({navigation}) {
             title={t(user.hasPassword ? 'profile.changePassword' : 'profile.createPassword')}
             onPress={() => navigation.navigate('ChangePassword')}
           />
+          <AppLockRow />
           {isPatient ? (
             <ListRow
               icon="cloud-sync-outline"
