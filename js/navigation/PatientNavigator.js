@@ -6,6 +6,7 @@ import {ProfileScreen} from '../features/profile/ProfileScreen';
 import {SyncStatusScreen} from '../features/syncStatus/SyncStatusScreen';
 import {TimelineScreen} from '../features/timeline/TimelineScreen';
 import {TimelineSearchScreen} from '../features/timeline/TimelineSearchScreen';
+import {renderPhotoScreens} from './photoScreens';
 import {renderSharedScreens} from './sharedScreens';
 import {STACK_OPTIONS} from './stackOptions';
 import {TabNavigator} from './TabNavigator';
@@ -30,6 +31,7 @@ export function PatientNavigator() {
       <Stack.Screen name="ApplicationDetail" component={ApplicationDetailScreen} />
       <Stack.Screen name="ApplicationForm" component={ApplicationFormScreen} />
       <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
+      {renderPhotoScreens(Stack)}
       {renderSharedScreens(Stack)}
     </Stack.Navigator>
   );

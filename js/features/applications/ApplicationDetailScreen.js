@@ -8,6 +8,8 @@ import {Card, Divider} from '../../components/Card';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {FaceDiagram, markRegions} from '../../components/face/FaceDiagram';
 import {Footnote} from '../../components/Notice';
+import {PhotoDeletionNotice} from '../../components/photos/PhotoDeletionNotice';
+import {PhotoSection} from '../../components/photos/PhotoSection';
 import {Screen} from '../../components/Screen';
 import {EmptyState} from '../../components/states';
 import {useToast} from '../../components/Toast';
@@ -87,6 +89,7 @@ export function ApplicationDetailScreen({navigation, route}) {
         />
       </Card>
       <TreatedRegions regionIds={application.regionIds} />
+      {application.status === 'confirmed' ? <PhotoSection applicationId={id} /> : null}
       <Button
         label={t('application.delete')}
         icon="delete-outline"
@@ -100,7 +103,9 @@ export function ApplicationDetailScreen({navigation, route}) {
           confirmLabel={t('common.delete')}
           onConfirm={deleteApplication}
           onDismiss={() => setIsConfirmingDeletion(false)}
-        />
+        >
+          <PhotoDeletionNotice applicationId={id} />
+        </ConfirmSheet>
       ) : null}
     </Screen>
   );

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
+import {RefusedUploadCard} from '../../components/photos/RefusedUploadCard';
 import {Screen} from '../../components/Screen';
 import {Section} from '../../components/Section';
 import {EmptyState} from '../../components/states';
@@ -60,9 +61,10 @@ export function SyncStatusScreen() {
         <>
           <Notice icon="cloud-clock-outline" message={waitingMessage} />
           <Section title={t('sync.failedSection')}>
-            {failedChanges.slice(0, MAX_VISIBLE_FAILURE_COUNT).map((change) => (
-              <FailedChangeCard key={change.record.id} change={change} />
-            ))}
+            {failedChanges.slice(0, MAX_VISIBLE_FAILURE_COUNT).map((change) => {
+              const ChangeCard = change.isUpload ? RefusedUploadCard : FailedChangeCard;
+              return <ChangeCard key={change.record.id} change={change} />;
+            })}
           </Section>
         </>
       ) : (
