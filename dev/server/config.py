@@ -24,6 +24,8 @@ def create_dev_config(database_url: str, redis_url: str, smtp_port: int, api_por
             "ANVISA_URL": f"http://127.0.0.1:{api_port}/anvisa",
             "MAIL_SENDER": "Semblante <no-reply@semblante.test>",
             "PUBLIC_URL": f"http://127.0.0.1:{api_port}",
+            "CONTROLLER_NAME": "Semblante Exemplo Ltda.",
+            "CONTROLLER_CONTACT": "privacidade@semblante.test",
         }
     )
     namespace = make_url(database_url).database

@@ -8,11 +8,14 @@ from dev.server.clock import AdvanceableClock
 from dev.server.mailbox import FakeMailbox
 from semblante.accounts.tasks import delete_expired_credentials
 from semblante.clinics.tasks import expire_codes
+from semblante.privacy.tasks import delete_expired_archives, erase_due_accounts
 
 # The periodic jobs that need no network.
 OFFLINE_JOBS = (
     delete_expired_credentials,
     expire_codes,
+    delete_expired_archives,
+    erase_due_accounts,
 )
 
 

@@ -7,7 +7,16 @@ from urllib.parse import unquote, urlsplit
 
 from sqlalchemy import make_url
 
-REQUIRED_VARIABLES = ("SECRET_KEY", "DATABASE_URL", "REDIS_URL", "SMTP_URL", "MAIL_SENDER", "PUBLIC_URL")
+REQUIRED_VARIABLES = (
+    "SECRET_KEY",
+    "DATABASE_URL",
+    "REDIS_URL",
+    "SMTP_URL",
+    "MAIL_SENDER",
+    "PUBLIC_URL",
+    "CONTROLLER_NAME",
+    "CONTROLLER_CONTACT",
+)
 MIN_SECRET_KEY_LENGTH = 32
 MAX_JSON_BODY_BYTES = 5 * 1024 * 1024
 DEFAULT_SMTP_PORTS = {"smtp": 25, "smtp+starttls": 587, "smtps": 465}
@@ -33,6 +42,8 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
     return {
         "SECRET_KEY": environment["SECRET_KEY"],
         "PUBLIC_URL": environment["PUBLIC_URL"].rstrip("/"),
+        "CONTROLLER_NAME": environment["CONTROLLER_NAME"],
+        "CONTROLLER_CONTACT": environment["CONTROLLER_CONTACT"],
         "MAX_CONTENT_LENGTH": MAX_JSON_BODY_BYTES,
         "TRUSTED_PROXY_COUNT": int(proxy_count),
         "COMPRESS_ALGORITHM": "gzip",
@@ -49,6 +60,8 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
         "SIGN_IN_LIMIT_PER_ADDRESS": "60 per 15 minutes",
         "EMAIL_LIMIT_PER_ACCOUNT": "5 per hour",
         "EMAIL_LIMIT_PER_ADDRESS": "30 per hour",
+        "EXPORT_LIMIT_PER_ACCOUNT": "30 per hour",
+        "ARCHIVE_LIMIT_PER_ACCOUNT": "5 per hour",
         "SOCKETIO": {"async_mode": "gevent", "message_queue": redis_url, "channel": "semblante"},
         "CELERY": {
             "broker_url": redis_url,

@@ -20,6 +20,8 @@ from semblante.jobs import create_celery
 from semblante.json_provider import OrjsonProvider
 from semblante.logs import register_request_logging
 from semblante.photos import routes as photo_routes
+from semblante.privacy import pages as privacy_pages
+from semblante.privacy import routes as privacy_routes
 from semblante.registry import routes as registry_routes
 from semblante.registry.commands import registry_commands
 from semblante.response_headers import add_response_headers
@@ -38,6 +40,8 @@ BLUEPRINTS = (
     clinic_routes.blueprint,
     duplicates.blueprint,
     photo_routes.blueprint,
+    privacy_routes.blueprint,
+    privacy_pages.blueprint,
 )
 
 OPENAPI_OPTIONS = {

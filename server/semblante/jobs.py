@@ -13,6 +13,11 @@ BEAT_SCHEDULE = {
         "schedule": crontab(hour=7, minute=0),
     },
     "expire-codes": {"task": "semblante.clinics.tasks.expire_codes", "schedule": crontab(minute="*/5")},
+    "erase-due-accounts": {"task": "semblante.privacy.tasks.erase_due_accounts", "schedule": crontab(hour=4, minute=0)},
+    "delete-expired-archives": {
+        "task": "semblante.privacy.tasks.delete_expired_archives",
+        "schedule": crontab(minute="*/15"),
+    },
     "delete-expired-credentials": {
         "task": "semblante.accounts.tasks.delete_expired_credentials",
         "schedule": crontab(hour=5, minute=0),

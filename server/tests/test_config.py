@@ -9,6 +9,8 @@ ENVIRONMENT = {
     "SMTP_URL": "smtps://mail.example.com",
     "MAIL_SENDER": "no-reply@example.com",
     "PUBLIC_URL": "https://api.example.com",
+    "CONTROLLER_NAME": "Example Ltd.",
+    "CONTROLLER_CONTACT": "privacy@example.com",
 }
 
 
