@@ -1,0 +1,56 @@
+import {APPLICATION_TYPES, filterByType} from './applications';
+import {normalizeBatch, normalizeSearchText} from './text';
+
+/** Returns `[{type, applications}]` for each type that occurs, the most frequent first. */
+function groupByType(history) {
+  return APPLICATION_TYPES.map((type) => ({type, applications: filterByType(history, type)}))
+    .filter(({applications}) => applications.length > 0)
+    .sort((first, second) => second.applications.length - first.applications.length);
+}
+
+/** Case, accents and repeated spaces do not make another product. */
+function createProductKey({type, productName, brand}) {
+  return normalizeSearchText([type, productName, brand].join('\0')).replace(/\s+/g, ' ');
+}
+
+/** Returns each batch once, in its most recent spelling. */
+function listBatches(applications) {
+  const batchesByKey = new Map();
+  for (const {batch} of applications.filter((application) => application.batch)) {
+    const key = normalizeBatch(batch);
+    batchesByKey.set(key, batchesByKey.get(key) ?? batch);
+  }
+  return [...batchesByKey.values()];
+}
+
+/** Returns `[{key, applications, batches}]` for each product, the most recently applied first. */
+function groupByProduct(history) {
+  const applicationsByKey = new Map();
+  for (const application of history) {
+    const key = createProductKey(application);
+    if (!applicationsByKey.has(key)) {
+      applicationsByKey.set(key, []);
+    }
+    applicationsByKey.get(key).push(application);
+  }
+  return [...applicationsByKey].map(([key, applications]) => ({key, applications, batches: listBatches(applications)}));
+}
+
+/** `history` is the result of `selectHistory`. Each group keeps its order, which is newest first. */
+export function summarizeHistory(history) {
+  const products = groupByProduct(history);
+  return {
+    types: groupByType(history),
+    products,
+    batchCount: products.reduce((count, {batches}) => count + batches.length, 0),
+  };
+}
+
+/** Everything that the patient wrote is private. A clinic's `notes` are part of its record. */
+export function hasPrivateNotes({source, notes, patientNote}) {
+  return Boolean(patientNote || (source !== 'clinic' && notes));
+}
+
+export function omitPrivateNotes(application) {
+  return {...application, patientNote: null, notes: application.source === 'clinic' ? application.notes : null};
+}

@@ -1,0 +1,63 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useWindowDimensions, View} from 'react-native';
+import {FaceDiagram} from '../../components/face/FaceDiagram';
+import {Column} from '../../components/layout';
+import {Text} from '../../components/Text';
+import {useFormatter} from '../../components/useFormatter';
+import {calculateShadingLevels, groupByRegion} from '../../domain/faceMap';
+import {UNKNOWN_REGION_ID} from '../../domain/regions';
+import {radius, spacing} from '../../theme/tokens';
+import {createStylesHook} from '../../theme/useTheme';
+import {formatDateRange} from './formatDateRange';
+
+const MAX_FACE_HEIGHT = 132;
+const FACE_HEIGHT_TO_WINDOW_WIDTH_RATIO = 0.34;
+
+export function SummaryBanner({history, batchCount}) {
+  const {t} = useTranslation();
+  const formatter = useFormatter();
+  const styles = useStyles();
+  const {width} = useWindowDimensions();
+  const regions = useMemo(() => groupByRegion(history), [history]);
+  const regionCount = regions.filter(({id}) => id !== UNKNOWN_REGION_ID).length;
+  const counts = [
+    regionCount > 0 && t('summary.regionCount', {count: regionCount}),
+    batchCount > 0 && t('summary.batchCount', {count: batchCount}),
+  ];
+  const details = [formatDateRange(history, {t, formatter}), counts.filter(Boolean).join(' · ')];
+
+  return (
+    <View style={styles.banner}>
+      <Column gap="tiny" style={styles.text}>
+        <Text variant="caption" color="onPrimary">
+          {t('summary.purpose')}
+        </Text>
+        <Text variant="headline" color="onPrimary">
+          {t('faceMap.applicationCount', {count: history.length})}
+        </Text>
+        <Text variant="caption" color="onPrimary">
+          {history.length > 0 ? details.filter(Boolean).join('\n') : t('summary.emptyMessage')}
+        </Text>
+      </Column>
+      <FaceDiagram
+        height={Math.min(MAX_FACE_HEIGHT, width * FACE_HEIGHT_TO_WINDOW_WIDTH_RATIO)}
+        levels={calculateShadingLevels(regions)}
+        isMinimal
+      />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    paddingLeft: spacing.screen,
+    paddingRight: spacing.card,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    backgroundColor: colors.primary,
+  },
+  text: {flex: 1, alignSelf: 'center', paddingVertical: spacing.screen},
+}));

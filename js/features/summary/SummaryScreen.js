@@ -1,0 +1,83 @@
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Button} from '../../components/Button';
+import {ListCard} from '../../components/Card';
+import {HistoryNotLoadedNotice} from '../../components/HistoryNotLoadedNotice';
+import {Row} from '../../components/layout';
+import {ListRow} from '../../components/ListRow';
+import {Footnote, Notice} from '../../components/Notice';
+import {PagedListCard} from '../../components/PagedListCard';
+import {Screen} from '../../components/Screen';
+import {Section} from '../../components/Section';
+import {useRefreshControl} from '../../components/useRefreshControl';
+import {selectPendingItems} from '../../domain/applications';
+import {summarizeHistory} from '../../domain/summary';
+import {useHistory, useRecords} from '../../session/storeHooks';
+import {HomeRoutineCard} from './HomeRoutineCard';
+import {JsonExportSheet} from './JsonExportSheet';
+import {ProductRow} from './ProductRow';
+import {SummaryBanner} from './SummaryBanner';
+import {TypeTotals} from './TypeTotals';
+
+export function SummaryScreen({navigation}) {
+  const {t} = useTranslation();
+  const history = useHistory();
+  const pendingCount = selectPendingItems(useRecords('applications')).length;
+  const refreshControl = useRefreshControl();
+  const [isJsonSheetOpen, setIsJsonSheetOpen] = useState(false);
+  const {types, products, batchCount} = useMemo(() => summarizeHistory(history), [history]);
+
+  return (
+    <Screen variant="tab" title={t('tabs.Summary')} refreshControl={refreshControl}>
+      <HistoryNotLoadedNotice />
+      <SummaryBanner history={history} batchCount={batchCount} />
+      <Row gap="small" isWrapping>
+        <Button
+          label={t('summary.exportPdf')}
+          icon="file-pdf-box"
+          onPress={() => navigation.navigate('SummaryPdf')}
+          style={styles.pdfButton}
+        />
+        <Button
+          label="JSON"
+          aria-label={t('summary.exportJson')}
+          variant="outlined"
+          onPress={() => setIsJsonSheetOpen(true)}
+        />
+      </Row>
+      <Notice message={pendingCount > 0 && t('summary.pendingItems', {count: pendingCount})} />
+      {history.length > 0 ? (
+        <Section title={t('summary.byType')}>
+          <TypeTotals types={types} />
+        </Section>
+      ) : null}
+      <Section title={t('summary.products')}>
+        {history.length > 0 ? (
+          <PagedListCard
+            items={products}
+            renderItem={(product) => <ProductRow key={product.key} product={product} />}
+          />
+        ) : (
+          <ListCard>
+            <ListRow
+              icon="plus"
+              title={t('timeline.addFirst')}
+              description={t('summary.noApplications')}
+              onPress={() => navigation.navigate('ApplicationForm')}
+            />
+          </ListCard>
+        )}
+      </Section>
+      <Section title={t('summary.homeRoutine')}>
+        <HomeRoutineCard />
+      </Section>
+      <Footnote message={t('common.disclaimer')} />
+      {isJsonSheetOpen ? <JsonExportSheet onDismiss={() => setIsJsonSheetOpen(false)} /> : null}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  pdfButton: {flexGrow: 1},
+});

@@ -1,0 +1,45 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Card} from '../../components/Card';
+import {Icon} from '../../components/Icon';
+import {Column, Row} from '../../components/layout';
+import {Text} from '../../components/Text';
+import {useFormatter} from '../../components/useFormatter';
+import {APPLICATION_TYPE_ICONS} from '../../theme/tokens';
+import {useTheme} from '../../theme/useTheme';
+import {Bar} from './Bar';
+
+/** `types` comes from `summarizeHistory`, so the first has the most applications. */
+export function TypeTotals({types}) {
+  const {t} = useTranslation();
+  const {applicationTypes} = useTheme().colors;
+  const {formatApplicationDate} = useFormatter();
+  const maxCount = types[0].applications.length;
+  return (
+    <Card>
+      {types.map(({type, applications}) => (
+        <Row key={type} accessible>
+          <Icon name={APPLICATION_TYPE_ICONS[type]} color={applicationTypes[type].color} />
+          <Column gap="tiny" style={styles.content}>
+            <Row gap="tiny" isWrapping style={styles.labels}>
+              <Text variant="bodyStrong">{t(`types.${type}`)}</Text>
+              <Text variant="caption" color="secondaryText">
+                {t('summary.latest', {date: formatApplicationDate(applications[0], 'short')})}
+              </Text>
+            </Row>
+            <Bar fraction={applications.length / maxCount} color={applicationTypes[type].color} />
+          </Column>
+          <Text variant="cardTitle" style={styles.count}>
+            {applications.length}
+          </Text>
+        </Row>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {flex: 1},
+  labels: {justifyContent: 'space-between', rowGap: 0},
+  count: {minWidth: 22, textAlign: 'right'},
+});

@@ -1,0 +1,26 @@
+import {useMemo, useState} from 'react';
+import {hasPrivateNotes, omitPrivateNotes} from '../../domain/summary';
+import {useSession} from '../../session/SessionContext';
+import {useHistory, useRecords} from '../../session/storeHooks';
+
+/** Returns the `content` of one export. It lacks the private notes until `toggleNotes` includes them. */
+export function useSummaryContent() {
+  const patientName = useSession().user.displayName;
+  const history = useHistory();
+  const homeProducts = useRecords('homeProducts');
+  const [includesPrivateNotes, setIncludesPrivateNotes] = useState(false);
+  const content = useMemo(
+    () => ({
+      patientName,
+      history: includesPrivateNotes ? history : history.map(omitPrivateNotes),
+      homeProducts,
+      includesPrivateNotes,
+    }),
+    [patientName, history, homeProducts, includesPrivateNotes],
+  );
+  return {
+    content,
+    hasNotes: history.some(hasPrivateNotes),
+    toggleNotes: () => setIncludesPrivateNotes(!includesPrivateNotes),
+  };
+}
