@@ -44,6 +44,10 @@ export function withdrawItem(client, itemId) {
   return requestData(client, {method: 'delete', url: `/clinic/items/${itemId}`});
 }
 
+export function withdrawCorrection(client, itemId) {
+  return requestData(client, {method: 'delete', url: `/clinic/items/${itemId}/correction`});
+}
+
 /** @param {Schemas['GuidelineRequest']} data */
 export function sendGuideline(client, data) {
   return requestData(client, {method: 'post', url: '/clinic/guidelines', data});

@@ -1,0 +1,54 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {Row} from '../../components/layout';
+import {Section} from '../../components/Section';
+import {Text} from '../../components/Text';
+import {ReadTag} from './tags';
+import {useVisitText} from './useVisitText';
+
+export function WriteGuidelineButton({visit, ...props}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Button
+      label={t('clinic.guideline.write')}
+      icon="message-plus-outline"
+      variant="outlined"
+      onPress={() => navigation.navigate('GuidelineForm', {visits: [visit]})}
+      {...props}
+    />
+  );
+}
+
+export function GuidelineSection({visit}) {
+  const {t} = useTranslation();
+  const {formatTimestamp} = useVisitText();
+  if (visit.guidelines.length === 0 && !visit.isLinkActive) {
+    return null;
+  }
+  return (
+    <Section title={t('clinic.guideline.section')}>
+      {visit.guidelines.map((guideline) => (
+        <Card key={guideline.id}>
+          <Text selectable color={guideline.body ? 'text' : 'secondaryText'}>
+            {guideline.body || t('clinic.guideline.erased')}
+          </Text>
+          <Row gap="small" isWrapping style={styles.details}>
+            <Text variant="caption" color="secondaryText">
+              {t('clinic.guideline.sentAt', {time: formatTimestamp(guideline.sentAt)})}
+            </Text>
+            <ReadTag guideline={guideline} />
+          </Row>
+        </Card>
+      ))}
+      {visit.isLinkActive ? <WriteGuidelineButton visit={visit} /> : null}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: {justifyContent: 'space-between'},
+});

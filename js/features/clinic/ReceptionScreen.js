@@ -1,0 +1,56 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Column} from '../../components/layout';
+import {Footnote} from '../../components/Notice';
+import {Screen} from '../../components/Screen';
+import {SectionTitle} from '../../components/Section';
+import {useDrafts} from '../../session/storeHooks';
+import {spacing} from '../../theme/tokens';
+import {CodeEntryCard} from './CodeEntryCard';
+import {OfflineNotice} from './OfflineNotice';
+import {useVisit, useVisitPages} from './queries';
+import {VisitCard} from './VisitCard';
+import {VisitList} from './VisitList';
+
+function DraftVisitCard({visitId}) {
+  const {visit} = useVisit(visitId);
+  return visit ? <VisitCard visit={visit} /> : null;
+}
+
+/** Takes a code, and lists the visits that accept items on any device of the clinic, below this device's drafts. */
+export function ReceptionScreen() {
+  const {t} = useTranslation();
+  const query = useVisitPages({isOpen: true});
+  // A draft stays reachable without a connection, and after its visit has closed.
+  const unlistedDraftIds = Object.keys(useDrafts()).filter((id) => !query.data?.some((visit) => visit.id === id));
+
+  const header = (
+    <Column style={styles.header}>
+      <OfflineNotice />
+      <CodeEntryCard />
+      {unlistedDraftIds.length > 0 ? (
+        <View>
+          <SectionTitle>{t('clinic.reception.drafts')}</SectionTitle>
+          {unlistedDraftIds.map((id) => (
+            <DraftVisitCard key={id} visitId={id} />
+          ))}
+        </View>
+      ) : null}
+      <SectionTitle>{t('clinic.reception.openVisits')}</SectionTitle>
+    </Column>
+  );
+  return (
+    <Screen variant="tab" title={t('tabs.Reception')} isScrollable={false}>
+      <VisitList
+        query={query}
+        header={header}
+        renderVisit={(visit) => <VisitCard visit={visit} />}
+        emptyState={<Footnote icon="account-clock-outline" message={t('clinic.reception.noOpenVisits')} />}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {paddingTop: spacing.tiny},
+});

@@ -1,0 +1,18 @@
+import {FilterChips} from '../../components/FilterChips';
+import {Column} from '../../components/layout';
+import {Text} from '../../components/Text';
+
+/** Captioned FilterChips. It renders nothing without `options`. */
+export function SuggestionRow({label, options, value, onChange}) {
+  if (options.length === 0) {
+    return null;
+  }
+  return (
+    <Column gap="tiny">
+      <Text aria-hidden variant="caption" color="secondaryText">
+        {label}
+      </Text>
+      <FilterChips label={label} options={options} value={value} onChange={onChange} />
+    </Column>
+  );
+}

@@ -1,0 +1,85 @@
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {Footnote} from '../../components/Notice';
+import {Screen} from '../../components/Screen';
+import {Section} from '../../components/Section';
+import {ErrorState, LoadingState} from '../../components/states';
+import {useRefreshControl} from '../../components/useRefreshControl';
+import {selectFinishedItems} from '../../domain/visitDraft';
+import {getVisitState} from '../../domain/visitState';
+import {MoveDraftButton, SendDraftButton} from './draftButtons';
+import {DraftSection} from './DraftSection';
+import {GuidelineSection} from './GuidelineSection';
+import {OfflineNotice} from './OfflineNotice';
+import {useSuggestions, useVisit} from './queries';
+import {SentItemCard} from './SentItemCard';
+import {useUnsentItems} from './useUnsentItems';
+import {VisitDetailsCard} from './VisitDetailsCard';
+
+function SentItemSection({visit, hasDraft}) {
+  const {t} = useTranslation();
+  if (visit.items.length === 0 && hasDraft) {
+    return null;
+  }
+  const emptyKey = getVisitState(visit) === 'open' ? 'clinic.visit.noItemsYet' : 'clinic.visit.noItemsSent';
+  return (
+    <Section title={t('clinic.visit.sentItems')}>
+      {visit.items.map((item) => (
+        <SentItemCard key={item.id} item={item} isEditable={visit.isLinkActive} />
+      ))}
+      {visit.items.length === 0 ? <Footnote message={t(emptyKey)} /> : null}
+    </Section>
+  );
+}
+
+function VisitContent({visit, navigation}) {
+  const {t} = useTranslation();
+  const refreshControl = useRefreshControl();
+  const draftItems = useUnsentItems(visit);
+  const finishedCount = selectFinishedItems(draftItems).length;
+  const hasDraft = draftItems.length > 0;
+  const state = getVisitState(visit);
+
+  const addButton = (
+    <Button
+      label={t('clinic.visit.addItem')}
+      icon="plus"
+      variant={finishedCount > 0 ? 'outlined' : 'filled'}
+      onPress={() => navigation.navigate('DraftItem', {visit})}
+    />
+  );
+  let footer = null;
+  if (state === 'open') {
+    footer = finishedCount > 0 ? <SendDraftButton visit={visit} itemCount={finishedCount} /> : addButton;
+  } else if (state === 'closed' && hasDraft) {
+    footer = <MoveDraftButton visit={visit} />;
+  }
+
+  return (
+    <Screen title={t('clinic.visit.title')} footer={footer} refreshControl={refreshControl}>
+      <OfflineNotice />
+      <VisitDetailsCard visit={visit} hasDraft={hasDraft} />
+      {hasDraft ? <DraftSection visit={visit} items={draftItems} /> : null}
+      {state === 'open' && finishedCount > 0 ? addButton : null}
+      {visit.items ? <SentItemSection visit={visit} hasDraft={hasDraft} /> : null}
+      {visit.guidelines ? <GuidelineSection visit={visit} /> : null}
+    </Screen>
+  );
+}
+
+/** The visit `visitId`: its draft as a summary to send, its sent items with the patient's answers, and its guidelines. */
+export function VisitScreen({navigation, route}) {
+  const {t} = useTranslation();
+  const {visit, error, refetch} = useVisit(route.params.visitId);
+  // Loading the suggestions here lets the item form open with them in place.
+  useSuggestions();
+
+  if (visit) {
+    return <VisitContent visit={visit} navigation={navigation} />;
+  }
+  return (
+    <Screen title={t('clinic.visit.title')}>
+      {error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />}
+    </Screen>
+  );
+}

@@ -1,0 +1,181 @@
+import {randomUUID} from 'node:crypto';
+import {createDevice} from '../../../../dev/testing/createDevice';
+import {buildItemContent, createVisitParties} from '../../../../dev/testing/createVisitDriver';
+import {startInMemoryServer} from '../../../../dev/testing/startInMemoryServer';
+import {putDraftItem} from '../../../domain/visitDraft';
+import {createAccountStorage} from '../../../store/createAccountStorage';
+import {createDraftStore} from '../../../store/createDraftStore';
+import {moveDraft, sendDraft} from '../draftActions';
+import {fetchRecallRecipients, sendGuidelines} from '../guidelineActions';
+
+const DAY_SECONDS = 24 * 60 * 60;
+
+let server;
+beforeAll(async () => {
+  server = await startInMemoryServer();
+}, 120000);
+afterEach(() => server.resetClock());
+afterAll(() => server.stop());
+
+/** Opens a clinic's device with one visit. `interceptNext(intercept)` wraps the device's next request. */
+async function openClinicDevice() {
+  const parties = await createVisitParties(server);
+  const visit = await parties.startVisit();
+  const intercepts = [];
+  const {client, storage} = await createDevice({
+    apiUrl: server.apiUrl,
+    account: parties.clinic,
+    intercept: (_, send) => (intercepts.length > 0 ? intercepts.shift()(send) : send()),
+  });
+  const draftStore = await createDraftStore({accountStorage: createAccountStorage(storage, parties.clinic.user.id)});
+  const id = randomUUID();
+  return {
+    ...parties,
+    visit,
+    client,
+    draftStore,
+    interceptNext: (intercept) => intercepts.push(intercept),
+    saveItem: (batch, fields) =>
+      draftStore.updateItems(visit, (items) =>
+        putDraftItem(items, {id, content: buildItemContent({batch}), ...fields}),
+      ),
+    send: () => sendDraft(client, {draftStore, visitId: visit.id}),
+    readBatches: async () => (await parties.readVisit(visit.id)).items.map((item) => item.batch),
+  };
+}
+
+async function loseResponse(send) {
+  await send();
+  throw new Error('The connection was reset.');
+}
+
+async function sendWithLostResponse(device) {
+  device.interceptNext(loseResponse);
+  await expect(device.send()).rejects.toMatchObject({code: 'network'});
+}
+
+describe('sendDraft', () => {
+  test('keeps only the half-filled item in the draft', async () => {
+    const device = await openClinicDevice();
+    const halfFilledItem = {id: randomUUID(), content: undefined, values: {productName: 'Toxi'}};
+    await device.saveItem('A1');
+    await device.saveItem(null, halfFilledItem);
+
+    await device.send();
+
+    expect(device.draftStore.listItems(device.visit.id)).toEqual([halfFilledItem]);
+  });
+
+  test('makes no duplicate after a lost response', async () => {
+    const device = await openClinicDevice();
+    await device.saveItem('A1');
+    await sendWithLostResponse(device);
+
+    await device.send();
+
+    expect(await device.readBatches()).toEqual(['A1']);
+  });
+
+  test('delivers the last edit after two lost responses', async () => {
+    const device = await openClinicDevice();
+    await device.saveItem('A1');
+    await sendWithLostResponse(device);
+    await device.saveItem('A2', {isEdited: true});
+    await sendWithLostResponse(device);
+    await device.saveItem('A3', {isEdited: true});
+
+    await device.send();
+
+    expect(await device.readBatches()).toEqual(['A3']);
+  });
+
+  test('proposes an edit as a correction when the patient has confirmed the first version', async () => {
+    const device = await openClinicDevice();
+    await device.saveItem('A1');
+    await sendWithLostResponse(device);
+    await device.reviewItem((await device.readVisit(device.visit.id)).items[0], {status: 'confirmed'});
+    await device.saveItem('A2', {isEdited: true});
+
+    await device.send();
+
+    expect((await device.readVisit(device.visit.id)).items).toMatchObject([{batch: 'A1', correction: {batch: 'A2'}}]);
+  });
+
+  test("does not revert another device's correction", async () => {
+    const device = await openClinicDevice();
+    await device.saveItem('A1');
+    await sendWithLostResponse(device);
+    await device.correctItem((await device.readVisit(device.visit.id)).items[0], {batch: 'B1'});
+
+    await device.send();
+
+    expect(await device.readBatches()).toEqual(['B1']);
+  });
+
+  test('keeps an edit that was made during the request', async () => {
+    const device = await openClinicDevice();
+    await device.saveItem('A1');
+    device.interceptNext((send) => device.saveItem('A2', {isEdited: true}).then(send));
+
+    await device.send();
+
+    expect(device.draftStore.listItems(device.visit.id)).toMatchObject([{content: {batch: 'A2'}}]);
+  });
+
+  test.each([
+    ['visit_closed', () => server.advanceClock(DAY_SECONDS + 1)],
+    ['link_revoked', (device) => device.setLinkRevoked(true)],
+  ])('keeps the draft after %s', async (code, blockVisit) => {
+    const device = await openClinicDevice();
+    await device.saveItem('A1');
+    await blockVisit(device);
+
+    await expect(device.send()).rejects.toMatchObject({code});
+
+    expect(device.draftStore.listItems(device.visit.id)).toHaveLength(1);
+  });
+});
+
+test('a moved draft is sent to the new visit', async () => {
+  const device = await openClinicDevice();
+  await device.saveItem('A1');
+  const newVisit = await device.startVisit();
+
+  await moveDraft(device.draftStore, device.visit, newVisit);
+  await sendDraft(device.client, {draftStore: device.draftStore, visitId: newVisit.id});
+
+  expect((await device.readVisit(newVisit.id)).items).toMatchObject([{batch: 'A1'}]);
+  expect(device.draftStore.state.getState()).toEqual({});
+});
+
+describe('sendGuidelines', () => {
+  test('repeats nothing after a lost response', async () => {
+    const device = await openClinicDevice();
+    const form = {formId: randomUUID(), visitIds: [device.visit.id, (await device.startVisit()).id], body: 'Ligue.'};
+    device.interceptNext(loseResponse);
+    await expect(sendGuidelines(device.client, form)).rejects.toMatchObject({code: 'network'});
+
+    await sendGuidelines(device.client, form);
+
+    expect((await device.listVisits()).map((visit) => visit.guidelines.length)).toEqual([1, 1]);
+  });
+
+  test('goes on past a revoked link, and counts only the other visits', async () => {
+    const device = await openClinicDevice();
+    const otherVisit = await (await createVisitParties(server, {clinic: device.clinic})).startVisit();
+    await device.setLinkRevoked(true);
+
+    const form = {formId: randomUUID(), visitIds: [device.visit.id, otherVisit.id], body: 'Ligue.'};
+
+    expect(await sendGuidelines(device.client, form)).toBe(1);
+  });
+});
+
+test('the recipients of a recall include the visits beyond the first page', async () => {
+  const device = await openClinicDevice();
+  for (let visitIndex = 0; visitIndex < 21; visitIndex += 1) {
+    await device.startVisit({items: [{batch: 'L2291'}]});
+  }
+
+  expect(await fetchRecallRecipients(device.client, 'l-2291')).toHaveLength(21);
+});

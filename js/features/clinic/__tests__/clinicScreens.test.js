@@ -1,0 +1,153 @@
+import {act, screen, waitFor} from '@testing-library/react-native';
+import {createFakeServices} from '../../../../dev/fakes/createFakeServices';
+import {buildItemContent} from '../../../../dev/testing/createVisitDriver';
+import {buildUser} from '../../../../dev/testing/factories';
+import {renderApp} from '../../../../dev/testing/renderApp';
+import {ApiError} from '../../../api/ApiError';
+import * as clinicApi from '../../../api/clinic';
+import {createAccountStorage} from '../../../store/createAccountStorage';
+import {createDraftStore} from '../../../store/createDraftStore';
+
+jest.mock('../../../api/clinic');
+
+const CLINIC_USER = buildUser({role: 'clinic', clinic: {id: 'clinic', name: 'Clínica Exemplo', registryNumber: '1'}});
+
+function buildVisit(overrides = {}) {
+  const createdAt = new Date().toISOString();
+  const state = {createdAt, openUntil: createdAt, isOpen: true, isLinkActive: true};
+  return {id: 'visit-1', patientName: 'Marina E.', reference: null, ...state, items: [], guidelines: [], ...overrides};
+}
+
+function openDraftStore(services) {
+  return createDraftStore({accountStorage: createAccountStorage(services.storage, CLINIC_USER.id)});
+}
+
+/** Renders clinic mode for a server that has only `visit`. */
+async function renderClinic({visit = buildVisit(), draftItems = [], services = createFakeServices()} = {}) {
+  clinicApi.fetchVisit.mockResolvedValue(visit);
+  clinicApi.fetchVisitPage.mockResolvedValue({visits: visit.isOpen ? [visit] : [], nextCursor: null});
+  clinicApi.fetchSuggestions.mockResolvedValue({products: [], professionals: [], guidelines: []});
+  clinicApi.redeemCode.mockResolvedValue({visitId: visit.id});
+  await (await openDraftStore(services)).updateItems({...visit, patientName: 'Marina E.'}, () => draftItems);
+  services.network.setOffline(true);
+  const {actor} = await renderApp({services, account: {user: CLINIC_USER}});
+  const pressButton = async (name) => actor.press(await screen.findByRole('button', {name}));
+  const readDrafts = async () => (await openDraftStore(services)).state.getState();
+  return {services, actor, pressButton, readDrafts};
+}
+
+async function scanFrames({services, pressButton}, value, frameCount) {
+  await pressButton('Ler QR');
+  await screen.findByLabelText('Área de leitura da câmera');
+  await act(async () => {
+    for (let frameIndex = 0; frameIndex < frameCount; frameIndex += 1) {
+      services.scanner.emitCode({format: 'qr-code', value});
+    }
+  });
+}
+
+async function submitCode({actor, pressButton}, text) {
+  await actor.paste(screen.getByLabelText('Código de atendimento'), text);
+  await pressButton('Iniciar');
+}
+
+beforeEach(() => jest.clearAllMocks());
+
+describe('code entry', () => {
+  test('a QR on six frames is redeemed once', async () => {
+    await scanFrames(await renderClinic(), 'semblante://code/K7M4XP', 6);
+
+    await screen.findByRole('button', {name: 'Registrar produto'});
+    expect(clinicApi.redeemCode.mock.calls).toEqual([[expect.anything(), 'K7M4XP']]);
+  });
+
+  test('a foreign QR is explained, and not sent', async () => {
+    await scanFrames(await renderClinic(), 'https://example.com', 1);
+
+    expect(screen.getByText(/não é um código de atendimento/)).toBeOnTheScreen();
+    expect(clinicApi.redeemCode).not.toHaveBeenCalled();
+  });
+
+  test('a look-alike character is explained, and not sent', async () => {
+    await submitCode(await renderClinic(), 'K7M4X0');
+
+    expect(screen.getByText(/não usam 0, 1, I, L nem O/)).toBeOnTheScreen();
+    expect(clinicApi.redeemCode).not.toHaveBeenCalled();
+  });
+
+  test.each([
+    ['code_not_found', /não encontrado/],
+    ['code_expired', /expirado/],
+    ['code_used', /já foi usado/],
+    ['code_cancelled', /cancelou/],
+    ['link_revoked', /revogou/],
+  ])('%s has its own message', async (code, message) => {
+    const app = await renderClinic();
+    clinicApi.redeemCode.mockRejectedValue(new ApiError({code}));
+
+    await submitCode(app, 'K7M4XP');
+
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+  });
+
+  test('a link at launch fills the code, and waits for the user', async () => {
+    const services = createFakeServices();
+    services.links.receiveUrl('semblante://code/k7m4xp');
+
+    await renderClinic({services});
+
+    expect(await screen.findByDisplayValue('K7M4XP')).toBeOnTheScreen();
+    expect(clinicApi.redeemCode).not.toHaveBeenCalled();
+  });
+});
+
+describe('a draft', () => {
+  const draftItem = {id: 'item-1', content: buildItemContent()};
+
+  test('stays reachable after its visit has closed', async () => {
+    const {pressButton} = await renderClinic({visit: buildVisit({isOpen: false}), draftItems: [draftItem]});
+
+    await pressButton(/1 item não enviado/);
+
+    expect(await screen.findByRole('button', {name: 'Mover rascunho'})).toBeOnTheScreen();
+    expect(screen.getByText('L2291')).toBeOnTheScreen();
+  });
+
+  test('loses an item that the server turns out to have', async () => {
+    const storedItem = {id: draftItem.id, ...draftItem.content, status: 'pending'};
+    const {readDrafts} = await renderClinic({visit: buildVisit({items: [storedItem]}), draftItems: [draftItem]});
+
+    await screen.findByText('Pendente');
+
+    await waitFor(async () => expect(await readDrafts()).toEqual({}));
+  });
+
+  test("forgets an anonymized patient's name", async () => {
+    const visit = buildVisit({patientName: null, isOpen: false, isLinkActive: false});
+    const {readDrafts} = await renderClinic({visit, draftItems: [draftItem]});
+
+    await screen.findByText('Paciente anonimizado');
+
+    await waitFor(async () => expect((await readDrafts())[visit.id].visit.patientName).toBeNull());
+  });
+
+  test('is named in the warning before signing out', async () => {
+    const {actor, pressButton} = await renderClinic({draftItems: [draftItem]});
+
+    await actor.press(screen.getByRole('tab', {name: 'Conta'}));
+    await pressButton('Sair');
+
+    expect(await screen.findByText(/1 alteração ainda não foi enviada/)).toBeOnTheScreen();
+  });
+
+  test('that cannot be stored is reported in the form', async () => {
+    const {services, actor, pressButton} = await renderClinic();
+    await pressButton(/Marina E\./);
+    await pressButton('Registrar produto');
+    jest.spyOn(services.storage, 'setMany').mockRejectedValue(new Error('disk full'));
+
+    await actor.press(screen.getByRole('radio', {name: 'Toxina'}));
+
+    expect(await screen.findByText(/Não foi possível guardar o rascunho/)).toBeOnTheScreen();
+  });
+});

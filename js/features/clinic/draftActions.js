@@ -1,0 +1,35 @@
+import {v5 as deriveUuid} from 'uuid';
+import {correctItem, submitItems} from '../../api/clinic';
+import {isItemDelivered, putDraftItem, selectFinishedItems} from '../../domain/visitDraft';
+
+const MAX_SUBMISSION_ITEM_COUNT = 50;
+
+/**
+ * Sends the finished items of the draft of `visitId`, and removes them from it. A failure leaves the draft as it was,
+ * and a repeated call makes no duplicates, because each item keeps its id. `onStored` receives the server's visit.
+ */
+export async function sendDraft(client, {draftStore, visitId, onStored}) {
+  const items = selectFinishedItems(draftStore.listItems(visitId)).slice(0, MAX_SUBMISSION_ITEM_COUNT);
+  const visit = await submitItems(client, {visitId, items: items.map(({id, content}) => ({id, ...content}))});
+
+  // A submission never changes an item that has been corrected since it first arrived.
+  for (const {id, version} of visit.items) {
+    const item = items.find((draftItem) => draftItem.id === id);
+    if (item && !isItemDelivered(item, visit.items)) {
+      await correctItem(client, id, {...item.content, expectedVersion: version});
+    }
+  }
+  onStored?.(visit);
+  // An item that was edited during the request is another object, and stays.
+  await draftStore.updateItems(visit, (draftItems) => draftItems.filter((item) => !items.includes(item)));
+  return items.length;
+}
+
+/** Moves a draft to another visit. The new ids are derived, so that repeating an interrupted move adds nothing. */
+export async function moveDraft(draftStore, sourceVisit, targetVisit) {
+  const movedItems = draftStore
+    .listItems(sourceVisit.id)
+    .map((item) => ({...item, id: deriveUuid(item.id, targetVisit.id)}));
+  await draftStore.updateItems(targetVisit, (items) => movedItems.reduce(putDraftItem, items));
+  await draftStore.updateItems(sourceVisit, () => []);
+}
