@@ -7,11 +7,13 @@ import {appSwitcher} from './js/native/appSwitcher';
 import {biometrics} from './js/native/biometrics';
 import {DatePicker} from './js/native/DatePicker';
 import {createExportFiles} from './js/native/exportFiles';
+import {fonts} from './js/native/fonts';
 import {keychain} from './js/native/keychain';
 import {links} from './js/native/links';
 import {locale} from './js/native/locale';
 import {createNetwork} from './js/native/network';
 import {openPhotoDirectory} from './js/native/openPhotoDirectory';
+import {PdfPreview} from './js/native/PdfPreview';
 import {scanner} from './js/native/scanner';
 import {selectPhoto} from './js/native/selectPhoto';
 import {splash} from './js/native/splash';
@@ -27,11 +29,13 @@ const services = {
   biometrics,
   DatePicker,
   exportFiles: createExportFiles(),
+  fonts,
   keychain,
   links,
   locale,
   network: createNetwork(API_URL),
   openPhotoDirectory,
+  PdfPreview,
   scanner,
   selectPhoto,
   splash,

@@ -2,6 +2,7 @@ import {createFakeAppSwitcher} from './appSwitcher';
 import {createFakeBiometrics} from './biometrics';
 import {createFakeExportFiles} from './exportFiles';
 import {FakeDatePicker} from './FakeDatePicker';
+import {FakePdfPreview} from './FakePdfPreview';
 import {createFakeKeychain} from './keychain';
 import {createFakeLinks} from './links';
 import {createFakeNetwork} from './network';
@@ -15,18 +16,23 @@ function createFakeSystemSettings() {
   return systemSettings;
 }
 
-/** Returns a fake of every service. `createMap(name)` provides the Map in which a fake keeps its persistent strings. */
-export function createFakeServices({createMap = () => new Map(), languageTags = ['pt-BR']} = {}) {
+/**
+ * Returns a fake of every service. `createMap(name)` provides the Map in which a fake keeps its persistent strings.
+ * Only the PDF needs `readFont`.
+ */
+export function createFakeServices({createMap = () => new Map(), languageTags = ['pt-BR'], readFont} = {}) {
   return {
     appSwitcher: createFakeAppSwitcher(),
     biometrics: createFakeBiometrics(createMap('biometrics')),
     DatePicker: FakeDatePicker,
     exportFiles: createFakeExportFiles(),
+    fonts: {readFont},
     keychain: createFakeKeychain(createMap('keychain')),
     links: createFakeLinks(),
     locale: {listLanguageTags: () => languageTags},
     network: createFakeNetwork(),
     openPhotoDirectory: createFakeOpenPhotoDirectory(createMap('photos')),
+    PdfPreview: FakePdfPreview,
     scanner: createFakeScanner(),
     selectPhoto: createFakeSelectPhoto(),
     splash: {hide: async () => {}},

@@ -20,6 +20,8 @@ function createPersistentMap(name) {
   };
 }
 
+const getFontDataUrl = (family) => require(`../../assets/fonts/${family}.ttf`);
+
 async function loadFont([family, url]) {
   document.fonts.add(await new FontFace(family, `url(${url})`).load());
 }
@@ -27,14 +29,15 @@ async function loadFont([family, url]) {
 async function startPreview() {
   // Phones detach inactive screens by default. Without this, a browser keeps their controls focusable.
   enableScreens();
-  const services = createFakeServices({createMap: createPersistentMap, languageTags: navigator.languages});
+  const readFont = async (family) => getFontDataUrl(family).split(',')[1];
+  const services = createFakeServices({createMap: createPersistentMap, languageTags: navigator.languages, readFont});
   window.services = services;
   const reportConnectivity = () => services.network.setOffline(!navigator.onLine);
   window.addEventListener('online', reportConnectivity);
   window.addEventListener('offline', reportConnectivity);
   reportConnectivity();
 
-  const textFonts = Object.values(fontFamilies).map((family) => [family, require(`../../assets/fonts/${family}.ttf`)]);
+  const textFonts = Object.values(fontFamilies).map((family) => [family, getFontDataUrl(family)]);
   await Promise.all([...textFonts, ['MaterialDesignIcons', iconFontUrl]].map(loadFont));
 
   const Preview = () => <App services={services} apiUrl={process.env.PREVIEW_API_URL} />;

@@ -3,6 +3,8 @@ import {ApplicationDetailScreen} from '../features/applications/ApplicationDetai
 import {ApplicationFormScreen} from '../features/applications/ApplicationFormScreen';
 import {FaceMapScreen} from '../features/faceMap/FaceMapScreen';
 import {ProfileScreen} from '../features/profile/ProfileScreen';
+import {SummaryPdfScreen} from '../features/summary/SummaryPdfScreen';
+import {SummaryScreen} from '../features/summary/SummaryScreen';
 import {SyncStatusScreen} from '../features/syncStatus/SyncStatusScreen';
 import {TimelineScreen} from '../features/timeline/TimelineScreen';
 import {TimelineSearchScreen} from '../features/timeline/TimelineSearchScreen';
@@ -16,6 +18,7 @@ const Stack = createStackNavigator();
 const TABS = [
   {name: 'Timeline', component: TimelineScreen, iconName: 'timeline-text-outline'},
   {name: 'FaceMap', component: FaceMapScreen, iconName: 'face-recognition'},
+  {name: 'Summary', component: SummaryScreen, iconName: 'book-open-outline'},
   {name: 'Profile', component: ProfileScreen, iconName: 'account-circle-outline'},
 ];
 
@@ -30,6 +33,7 @@ export function PatientNavigator() {
       <Stack.Screen name="TimelineSearch" component={TimelineSearchScreen} />
       <Stack.Screen name="ApplicationDetail" component={ApplicationDetailScreen} />
       <Stack.Screen name="ApplicationForm" component={ApplicationFormScreen} />
+      <Stack.Screen name="SummaryPdf" component={SummaryPdfScreen} />
       <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
       {renderPhotoScreens(Stack)}
       {renderSharedScreens(Stack)}
