@@ -62,7 +62,7 @@ function ControllerDetails() {
 }
 
 /** Also opens before sign-up, when there is no session. */
-export function PrivacyNoticeScreen() {
+export function PrivacyNoticeScreen({navigation}) {
   const {t} = useTranslation();
   const user = useSession()?.user;
   const sections = Object.values(t('privacy.notice.sections', {returnObjects: true}));
@@ -89,6 +89,7 @@ export function PrivacyNoticeScreen() {
         </Card>
       </Section>
       <Footnote message={t('privacy.notice.version')} />
+      <Button label={t('privacy.closeNotice')} variant="outlined" onPress={navigation.goBack} />
     </Screen>
   );
 }
