@@ -1,6 +1,9 @@
 /** @typedef {import('./schema').components['schemas']} Schemas */
 import {requestData} from './createApiClient';
 
+// The user waits for this answer with the package in hand, and can type the product instead.
+const GTIN_LOOKUP_TIMEOUT_MS = 6000;
+
 /** @returns {Promise<Schemas['RegistryProduct'][]>} */
 export async function searchRegistry(client, {query, includeExpired}) {
   return (await requestData(client, {url: '/registry', params: {q: query, includeExpired}})).products;
@@ -11,7 +14,11 @@ export async function searchRegistry(client, {query, includeExpired}) {
  * @returns {Promise<Schemas['RegistryProduct'] | null>}
  */
 export async function fetchProductByGtin(client, gtin) {
-  const {products} = await requestData(client, {url: '/registry', params: {gtin, includeExpired: true}});
+  const {products} = await requestData(client, {
+    url: '/registry',
+    params: {gtin, includeExpired: true},
+    timeout: GTIN_LOOKUP_TIMEOUT_MS,
+  });
   return products[0] ?? null;
 }
 

@@ -1,25 +1,129 @@
 import {useFormikContext} from 'formik';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet} from 'react-native';
+import {getToday} from '../../domain/calendarDates';
+import {createRegistryChoice} from '../../domain/productChoices';
+import {createCatalogIndex, searchCatalog} from '../../domain/searchCatalog';
+import {useStoredRegistry} from '../../session/registryHooks';
+import {spacing} from '../../theme/tokens';
+import {ListCard} from '../Card';
 import {CheckRow} from '../CheckRow';
 import {FormTextField} from '../form/FormTextField';
+import {IconButton} from '../IconButton';
+import {Column, Fill, Row} from '../layout';
+import {Notice} from '../Notice';
+import {Text} from '../Text';
+import {ProductRow, RegistrationDetails} from './ProductRow';
+import {useProductSelection} from './useProductSelection';
 
-/** The product's name. With `isUnknownAllowed`, an empty name can be answered with "I don't remember". */
+const MIN_SUGGESTION_QUERY_LENGTH = 2;
+const MAX_SUGGESTION_COUNT = 3;
+
+function Suggestions({products, query, onChoose}) {
+  const catalogIndex = useMemo(() => createCatalogIndex(products), [products]);
+  const matches = searchCatalog(catalogIndex, query, {today: getToday()}).slice(0, MAX_SUGGESTION_COUNT);
+  if (matches.length === 0) {
+    return null;
+  }
+  return (
+    <ListCard>
+      {matches.map((product) => {
+        const choice = createRegistryChoice(product);
+        return (
+          <ProductRow key={product.id} choice={choice} registryProduct={product} onPress={() => onChoose(choice)} />
+        );
+      })}
+    </ListCard>
+  );
+}
+
+function StoredGtin({gtin, onRemove}) {
+  const {t} = useTranslation();
+  return (
+    <Row gap="tiny" style={styles.details}>
+      <Fill>
+        <Text variant="caption" color="secondaryText">
+          {`${t('application.gtin')} `}
+          <Text variant="caption" color="secondaryText" isMono>
+            {gtin}
+          </Text>
+        </Text>
+      </Fill>
+      <IconButton icon="close" label={t('registry.removeGtin')} color="secondaryText" onPress={onRemove} />
+    </Row>
+  );
+}
+
+/** Says what the last scan has filled, and what is left to the user. */
+function ScanNotices({scan, values}) {
+  const {t} = useTranslation();
+  const needsProduct = scan.outcome && !values.productName && values.gtin === scan.gtin;
+  return (
+    <>
+      <Notice message={needsProduct && t(`registry.scanOutcomes.${scan.outcome}`)} />
+      <Notice tone="primary" message={(scan.batch || scan.expiryDate) && t('registry.checkScannedFields')} />
+      <Notice tone="warning" message={scan.error === 'invalid_expiry' && t('barcodeErrors.invalid_expiry')} />
+    </>
+  );
+}
+
+/**
+ * The product's name, which is typed, chosen from the registry or scanned. With `isUnknownAllowed`, an empty name can
+ * be answered with "I don't remember".
+ */
 export function ProductField({isUnknownAllowed}) {
   const {t} = useTranslation();
   const {values, setFieldValue} = useFormikContext();
+  const {productName, registrationNumber, gtin} = values;
+  const {products} = useStoredRegistry();
+  const {registryProduct, lastSelection, chooseProduct, editName, openSearch, openScanner} =
+    useProductSelection(products);
+  // Suggestions outlast the focus: hiding them on blur would move the form under the user's next tap.
+  const [typedName, setTypedName] = useState(null);
+  const isSuggesting =
+    productName === typedName && !registrationNumber && productName.trim().length >= MIN_SUGGESTION_QUERY_LENGTH;
+
+  function handleNameChange(text) {
+    setTypedName(text);
+    editName(text);
+  }
+
   return (
-    <View>
+    <Column gap="small">
       {values.isProductUnknown ? null : (
-        <FormTextField name="productName" label={t('application.productName')} autoCorrect={false} />
+        <FormTextField
+          name="productName"
+          label={t('application.productName')}
+          autoCorrect={false}
+          onChangeText={handleNameChange}
+          trailing={
+            <>
+              <IconButton icon="magnify" label={t('registry.openSearch')} onPress={openSearch} />
+              <IconButton icon="barcode-scan" label={t('registry.openScanner')} onPress={openScanner} />
+            </>
+          }
+        />
       )}
-      {isUnknownAllowed && !values.productName ? (
+      {isSuggesting ? <Suggestions products={products} query={productName} onChoose={chooseProduct} /> : null}
+      {registrationNumber ? (
+        <Column gap="tiny" style={styles.details}>
+          <RegistrationDetails registrationNumber={registrationNumber} registryProduct={registryProduct} />
+        </Column>
+      ) : null}
+      {gtin ? <StoredGtin gtin={gtin} onRemove={() => setFieldValue('gtin', null)} /> : null}
+      {lastSelection.scan ? <ScanNotices scan={lastSelection.scan} values={values} /> : null}
+      {isUnknownAllowed && !productName ? (
         <CheckRow
           title={t('application.markProductUnknown')}
           isChecked={values.isProductUnknown}
           onPress={() => setFieldValue('isProductUnknown', !values.isProductUnknown)}
         />
       ) : null}
-    </View>
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  details: {paddingLeft: spacing.tiny},
+});

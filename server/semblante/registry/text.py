@@ -3,12 +3,15 @@
 import html
 import re
 import unicodedata
+from functools import lru_cache
 
 BLANK_CHARACTERS = re.compile(r"[\s\x00-\x1f\x7f-\x9f\ufffd]+")
 IGNORED_CHARACTERS = re.compile(r"[\u0300-\u036f.]")
 WORD = re.compile(r"[a-z0-9]+")
 
 
+# Most cells of a file repeat a holder, a class or a date.
+@lru_cache(maxsize=4096)
 def clean_text(text: str) -> str:
     """Resolve HTML entities, and replace each run of white space, control characters and undefined bytes by a space."""
     return BLANK_CHARACTERS.sub(" ", html.unescape(text)).strip()

@@ -1,0 +1,50 @@
+import {useNavigation, useRoute} from '@react-navigation/native';
+import {useFormikContext} from 'formik';
+import {useEffect, useEffectEvent, useState} from 'react';
+import {Keyboard} from 'react-native';
+import {applyBarcode, applyProductChoice, dropRegistration} from '../../domain/productChoices';
+
+/**
+ * Changes the product of the enclosing application form. The search and scan screens answer by returning to the form's
+ * route with the parameter `productSelection`, which is `{choice?, scan?}`. `products` are those on the device.
+ */
+export function useProductSelection(products) {
+  const navigation = useNavigation();
+  const {name: formRouteName, params} = useRoute();
+  const {values, setValues} = useFormikContext();
+  const [lastSelection, setLastSelection] = useState({});
+  const registryProduct = products.find((product) => product.registrationNumber === values.registrationNumber);
+
+  function applySelection({choice, scan}) {
+    const proposedType = lastSelection.choice?.type ?? registryProduct?.applicationType;
+    const newValues = choice ? applyProductChoice(values, choice, {registryProduct, proposedType}) : values;
+    setValues(scan ? applyBarcode(newValues, scan) : newValues);
+    setLastSelection({choice, scan: scan ?? lastSelection.scan});
+  }
+
+  const consumeSelection = useEffectEvent((selection) => {
+    applySelection(selection);
+    navigation.setParams({productSelection: undefined});
+  });
+  const returnedSelection = params?.productSelection;
+  useEffect(() => {
+    if (returnedSelection) {
+      consumeSelection(returnedSelection);
+    }
+  }, [returnedSelection]);
+
+  function openScreen(screenName) {
+    Keyboard.dismiss();
+    navigation.navigate(screenName, {formRouteName, productName: values.productName});
+  }
+
+  return {
+    registryProduct,
+    lastSelection,
+    chooseProduct: (choice) => applySelection({choice}),
+    // A registration number must never stand beside a name that the registry did not give it.
+    editName: (productName) => setValues({...dropRegistration(values, registryProduct), productName}),
+    openSearch: () => openScreen('ProductSearch'),
+    openScanner: () => openScreen('ProductScan'),
+  };
+}

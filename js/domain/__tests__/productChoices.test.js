@@ -1,0 +1,54 @@
+import {buildApplication} from '../../../dev/testing/factories';
+import {buildRegistryProduct} from '../../../dev/testing/registryFactories';
+import {createFormValues} from '../applicationForm';
+import {
+  applyBarcode,
+  applyProductChoice,
+  createFreeTextChoice,
+  createRegistryChoice,
+  dropRegistration,
+  indexOwnProducts,
+  searchOwnProducts,
+} from '../productChoices';
+
+const GTIN = '07890000000017';
+const CHOICE = createRegistryChoice(buildRegistryProduct());
+
+const buildValues = (fields) => createFormValues({date: '2027-01-10', ...fields}, 'pt-BR');
+
+test('a type that the user chose stays', () => {
+  expect(applyProductChoice(buildValues({type: 'skinbooster'}), CHOICE, {}).type).toBe('skinbooster');
+});
+
+test('a type that the previous product proposed is replaced', () => {
+  expect(applyProductChoice(buildValues({type: 'toxin'}), CHOICE, {proposedType: 'toxin'}).type).toBe('filler');
+});
+
+test('a scanned GTIN stays when the product is chosen afterwards', () => {
+  expect(applyProductChoice(buildValues({gtin: GTIN}), CHOICE, {}).gtin).toBe(GTIN);
+});
+
+test("a registered product's GTIN leaves with its registration", () => {
+  expect(dropRegistration(buildValues({gtin: GTIN}), buildRegistryProduct({gtins: [GTIN]})).gtin).toBeNull();
+});
+
+test('free text replaces the registration and the brand of a registered product', () => {
+  expect(applyProductChoice(buildValues(CHOICE), createFreeTextChoice('Outro'), {})).toMatchObject({
+    productName: 'Outro',
+    brand: '',
+    productId: null,
+    registrationNumber: null,
+  });
+});
+
+test('a code without a batch keeps the typed one', () => {
+  expect(applyBarcode(buildValues({batch: 'L1'}), {gtin: GTIN, batch: null, expiryDate: null}).batch).toBe('L1');
+});
+
+test('own products are distinct, named and newest first', () => {
+  const applications = ['Beta', '', 'Alfa', 'BETA'].map((productName) => buildApplication({productName}));
+
+  const choices = searchOwnProducts(indexOwnProducts(applications), '');
+
+  expect(choices.map(({productName}) => productName)).toEqual(['Beta', 'Alfa']);
+});
