@@ -1,0 +1,51 @@
+"""Runs the production entry point under gunicorn, on loopback."""
+
+import os
+import subprocess
+import sys
+import time
+from collections.abc import Callable, Iterator, Mapping
+from contextlib import contextmanager
+from pathlib import Path
+
+import requests
+
+SERVER_DIRECTORY = Path(__file__).parents[2] / "server"
+POLL_INTERVAL_SECONDS = 0.1
+
+
+def wait_until(is_ready: Callable[[], object], description: str, timeout_seconds: float = 60) -> None:
+    deadline = time.monotonic() + timeout_seconds
+    while not is_ready():
+        if time.monotonic() > deadline:
+            raise TimeoutError(f"Waited {timeout_seconds} seconds for: {description}")
+        time.sleep(POLL_INTERVAL_SECONDS)
+
+
+def is_healthy(api_url: str) -> bool:
+    try:
+        return requests.get(f"{api_url}/health", timeout=5).ok
+    except requests.RequestException:
+        return False
+
+
+@contextmanager
+def run_gunicorn(environment: Mapping[str, str], port: int, worker_count: int, log_path: Path) -> Iterator[int]:
+    """Yield the master's process id once the API answers on `port`."""
+    command = [
+        sys.executable,
+        "-m",
+        "gunicorn",
+        f"--bind=127.0.0.1:{port}",
+        f"--workers={worker_count}",
+        "--graceful-timeout=2",
+    ]
+    with (
+        log_path.open("a") as log,
+        subprocess.Popen(command, cwd=SERVER_DIRECTORY, env={**os.environ, **environment}, stderr=log) as process,
+    ):
+        try:
+            wait_until(lambda: is_healthy(f"http://127.0.0.1:{port}"), f"gunicorn, whose log is {log_path}")
+            yield process.pid
+        finally:
+            process.terminate()
