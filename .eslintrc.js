@@ -22,6 +22,32 @@ const entryPointZones = [
   {target: [...LAYERS.flat().map((name) => `js/${name}`), 'js/App.js'], from: 'js/native'},
 ];
 
+// Jest and the preview have these, and Hermes or React Native lacks them, wholly or in part. `no-undef` already refuses
+// the globals that React Native's configuration does not list, such as TextDecoder, Buffer and structuredClone.
+const UNAVAILABLE_GLOBALS = [
+  'document',
+  'globalThis',
+  'Intl',
+  'navigator',
+  'process',
+  'URL',
+  'URLSearchParams',
+  'window',
+];
+const UNAVAILABLE_PROPERTIES = [
+  ...['toReversed', 'toSorted', 'toSpliced', 'toWellFormed', 'toBase64', 'toHex'].map((property) => ({property})),
+  ...['union', 'intersection', 'difference', 'isSubsetOf', 'isDisjointFrom'].map((property) => ({property})),
+  ...['Array.fromAsync', 'Map.groupBy', 'Object.groupBy', 'Promise.try', 'Promise.withResolvers', 'RegExp.escape'].map(
+    (name) => ({object: name.split('.')[0], property: name.split('.')[1]}),
+  ),
+];
+const ITERATOR_HELPER_CALL = {
+  selector:
+    'MemberExpression[object.arguments.length=0][object.callee.property.name=/^(entries|keys|values)$/]' +
+    '[property.name!="next"]',
+  message: 'Hermes has no iterator helpers. Spread the iterator into an array first.',
+};
+
 module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:import/recommended'],
@@ -34,7 +60,9 @@ module.exports = {
     // The resolver cannot read the `exports` maps of these packages, and Babel provides `@env`.
     'import/no-unresolved': ['error', {ignore: ['^uuid$', '^@env$', '/jest$']}],
     'import/order': ['error', {alphabetize: {order: 'asc', caseInsensitive: true}}],
-    'no-restricted-globals': ['error', 'document', 'localStorage', 'window', 'TextDecoder', 'URL', 'URLSearchParams'],
+    'no-restricted-globals': ['error', ...UNAVAILABLE_GLOBALS],
+    'no-restricted-properties': ['error', ...UNAVAILABLE_PROPERTIES],
+    'no-restricted-syntax': ['error', ITERATOR_HELPER_CALL],
     'react-native/no-color-literals': 'error',
   },
   overrides: [
@@ -46,7 +74,12 @@ module.exports = {
     {
       files: ['**/__tests__/**', 'dev/**', 'e2e/**', 'bench/**', '*.config.js', '.eslintrc.js'],
       env: {browser: true, node: true, jest: true, es2022: true},
-      rules: {'import/no-restricted-paths': 'off', 'no-restricted-globals': 'off'},
+      rules: {
+        'import/no-restricted-paths': 'off',
+        'no-restricted-globals': 'off',
+        'no-restricted-properties': 'off',
+        'no-restricted-syntax': 'off',
+      },
     },
   ],
 };

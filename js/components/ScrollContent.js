@@ -1,5 +1,5 @@
-import {createContext, useCallback, useRef} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {createContext, useCallback, useEffect, useRef} from 'react';
+import {Keyboard, ScrollView, StyleSheet, TextInput, View} from 'react-native';
 import {spacing} from '../theme/tokens';
 
 const REVEAL_MARGIN = 48;
@@ -11,6 +11,7 @@ export function ScrollContent({refreshControl, children}) {
   const scrollViewRef = useRef(null);
   const contentRef = useRef(null);
   const targetRef = useRef(null);
+  const viewportRef = useRef({offset: 0, height: 0});
 
   const revealView = useCallback((view, requestId) => {
     view.measureLayout(contentRef.current, (x, y) => {
@@ -21,11 +22,27 @@ export function ScrollContent({refreshControl, children}) {
     });
   }, []);
 
+  // The keyboard shrinks the scroll view, and iOS then leaves a focused multiline input out of sight.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (x, y, width, height) => {
+        const minimumOffset = y + height + REVEAL_MARGIN - viewportRef.current.height;
+        if (viewportRef.current.offset < minimumOffset) {
+          scrollViewRef.current?.scrollTo({y: minimumOffset});
+        }
+      });
+    });
+    return () => subscription.remove();
+  }, []);
+
   return (
     <ScrollView
       ref={scrollViewRef}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={16}
+      onScroll={({nativeEvent}) => (viewportRef.current.offset = nativeEvent.contentOffset.y)}
+      onLayout={({nativeEvent}) => (viewportRef.current.height = nativeEvent.layout.height)}
       contentContainerStyle={styles.container}
     >
       <View ref={contentRef} collapsable={false} style={styles.content}>

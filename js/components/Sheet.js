@@ -34,7 +34,9 @@ export function Sheet({title, footer, onDismiss, children}) {
     <Portal>
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
         accessibilityViewIsModal
+        onAccessibilityEscape={() => onDismiss()}
         style={[styles.overlay, {paddingTop: insets.top + spacing.large}]}
       >
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={() => onDismiss()} />

@@ -1,5 +1,5 @@
 import {useRef, useState} from 'react';
-import {Pressable, TextInput, View} from 'react-native';
+import {Platform, Pressable, TextInput, View} from 'react-native';
 import {fontFamilies, radius, spacing, typography} from '../../theme/tokens';
 import {createStylesHook, useTheme} from '../../theme/useTheme';
 import {Column} from '../layout';
@@ -37,7 +37,7 @@ export function TextField({label, error, hint, focusHint, trailing, isMono, mult
             aria-label={label}
             multiline={multiline}
             placeholderTextColor={colors.secondaryText}
-            cursorColor={colors.primary}
+            selectionColor={Platform.select({ios: colors.primary})}
             onFocus={handleFocus}
             onBlur={handleBlur}
             style={[styles.input, isMono && styles.mono, multiline && styles.multiline]}
