@@ -6,6 +6,7 @@ import {App} from './js/App';
 import {appSwitcher} from './js/native/appSwitcher';
 import {biometrics} from './js/native/biometrics';
 import {DatePicker} from './js/native/DatePicker';
+import {documentPicker} from './js/native/documentPicker';
 import {createExportFiles} from './js/native/exportFiles';
 import {fonts} from './js/native/fonts';
 import {keychain} from './js/native/keychain';
@@ -28,6 +29,7 @@ const services = {
   appSwitcher,
   biometrics,
   DatePicker,
+  documentPicker,
   exportFiles: createExportFiles(),
   fonts,
   keychain,

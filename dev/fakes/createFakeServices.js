@@ -1,5 +1,6 @@
 import {createFakeAppSwitcher} from './appSwitcher';
 import {createFakeBiometrics} from './biometrics';
+import {createFakeDocumentPicker} from './documentPicker';
 import {createFakeExportFiles} from './exportFiles';
 import {FakeDatePicker} from './FakeDatePicker';
 import {FakePdfPreview} from './FakePdfPreview';
@@ -25,6 +26,7 @@ export function createFakeServices({createMap = () => new Map(), languageTags = 
     appSwitcher: createFakeAppSwitcher(),
     biometrics: createFakeBiometrics(createMap('biometrics')),
     DatePicker: FakeDatePicker,
+    documentPicker: createFakeDocumentPicker(),
     exportFiles: createFakeExportFiles(),
     fonts: {readFont},
     keychain: createFakeKeychain(createMap('keychain')),

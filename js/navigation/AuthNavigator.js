@@ -6,6 +6,7 @@ import {SignUpScreen} from '../features/auth/SignUpScreen';
 import {VerifyCodeScreen} from '../features/auth/VerifyCodeScreen';
 import {VerifyLinkScreen} from '../features/auth/VerifyLinkScreen';
 import {WelcomeScreen} from '../features/auth/WelcomeScreen';
+import {PrivacyNoticeScreen} from '../features/privacy/PrivacyNoticeScreen';
 import {STACK_OPTIONS} from './stackOptions';
 
 const Stack = createStackNavigator();
@@ -20,6 +21,7 @@ export function AuthNavigator() {
         <Stack.Screen name="EmailLink" component={EmailLinkScreen} />
         <Stack.Screen name="VerifyCode" component={VerifyCodeScreen} />
         <Stack.Screen name="VerifyLink" component={VerifyLinkScreen} />
+        <Stack.Screen name="PrivacyNotice" component={PrivacyNoticeScreen} />
       </Stack.Navigator>
     </AuthFlowProvider>
   );

@@ -2,6 +2,7 @@ import {createStackNavigator} from '@react-navigation/stack';
 import {ApplicationDetailScreen} from '../features/applications/ApplicationDetailScreen';
 import {ApplicationFormScreen} from '../features/applications/ApplicationFormScreen';
 import {FaceMapScreen} from '../features/faceMap/FaceMapScreen';
+import {DataImportScreen} from '../features/privacy/DataImportScreen';
 import {ProfileScreen} from '../features/profile/ProfileScreen';
 import {SummaryPdfScreen} from '../features/summary/SummaryPdfScreen';
 import {SummaryScreen} from '../features/summary/SummaryScreen';
@@ -35,6 +36,7 @@ export function PatientNavigator() {
       <Stack.Screen name="ApplicationForm" component={ApplicationFormScreen} />
       <Stack.Screen name="SummaryPdf" component={SummaryPdfScreen} />
       <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
+      <Stack.Screen name="DataImport" component={DataImportScreen} />
       {renderPhotoScreens(Stack)}
       {renderSharedScreens(Stack)}
     </Stack.Navigator>

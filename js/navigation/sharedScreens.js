@@ -1,3 +1,6 @@
+import {AccountDeletionScreen} from '../features/privacy/AccountDeletionScreen';
+import {DataExportScreen} from '../features/privacy/DataExportScreen';
+import {PrivacyNoticeScreen} from '../features/privacy/PrivacyNoticeScreen';
 import {ChangePasswordScreen} from '../features/profile/ChangePasswordScreen';
 import {EditNameScreen} from '../features/profile/EditNameScreen';
 
@@ -7,6 +10,9 @@ export function renderSharedScreens(Stack) {
     <>
       <Stack.Screen name="EditName" component={EditNameScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+      <Stack.Screen name="PrivacyNotice" component={PrivacyNoticeScreen} />
+      <Stack.Screen name="DataExport" component={DataExportScreen} />
+      <Stack.Screen name="AccountDeletion" component={AccountDeletionScreen} />
     </>
   );
 }

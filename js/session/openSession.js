@@ -70,6 +70,7 @@ export async function openSession({services, apiUrl, publicClient, connectivity,
   return {
     userId: user.id,
     accountStorage,
+    apiUrl,
     client,
     draftStore,
     queryClient,

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {Button} from '../../components/Button';
 import {CheckRow} from '../../components/CheckRow';
 import {Chip, ChipGroup} from '../../components/Chip';
 import {EmailField, PasswordField} from '../../components/form/credentialFields';
@@ -102,6 +103,12 @@ export function SignUpScreen({navigation, route}) {
           {isEmailVerified ? null : <EmailField />}
           <PasswordField isNew label={t(isEmailVerified ? 'auth.optionalPassword' : 'auth.password')} />
           <ConsentField role={values.role} />
+          <Button
+            label={t('privacy.readNotice')}
+            icon="shield-lock-outline"
+            variant="text"
+            onPress={() => navigation.navigate('PrivacyNotice')}
+          />
           <Footnote message={t('auth.benefits.noAdvice')} />
         </Screen>
       )}

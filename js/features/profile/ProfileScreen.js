@@ -13,6 +13,7 @@ import {radius} from '../../theme/tokens';
 import {createStylesHook} from '../../theme/useTheme';
 import {AppLockRow} from './AppLockRow';
 import {LanguageRow} from './LanguageRow';
+import {PrivacySection} from './PrivacySection';
 import {SignOutSheet} from './SignOutSheet';
 
 function IdentityCard({user}) {
@@ -74,6 +75,7 @@ export function ProfileScreen({navigation}) {
           ) : null}
         </ListCard>
       </Section>
+      <PrivacySection />
       <Button label={t('profile.signOut')} icon="logout" variant="text" onPress={() => setIsSigningOut(true)} />
       {isSigningOut ? <SignOutSheet onDismiss={() => setIsSigningOut(false)} /> : null}
     </Screen>
