@@ -3,6 +3,8 @@ import {DataExportScreen} from '../features/privacy/DataExportScreen';
 import {PrivacyNoticeScreen} from '../features/privacy/PrivacyNoticeScreen';
 import {ChangePasswordScreen} from '../features/profile/ChangePasswordScreen';
 import {EditNameScreen} from '../features/profile/EditNameScreen';
+import {ProductScanScreen} from '../features/registry/ProductScanScreen';
+import {ProductSearchScreen} from '../features/registry/ProductSearchScreen';
 
 /** Returns the screens that both patients and clinics have. */
 export function renderSharedScreens(Stack) {
@@ -13,6 +15,8 @@ export function renderSharedScreens(Stack) {
       <Stack.Screen name="PrivacyNotice" component={PrivacyNoticeScreen} />
       <Stack.Screen name="DataExport" component={DataExportScreen} />
       <Stack.Screen name="AccountDeletion" component={AccountDeletionScreen} />
+      <Stack.Screen name="ProductSearch" component={ProductSearchScreen} />
+      <Stack.Screen name="ProductScan" component={ProductScanScreen} />
     </>
   );
 }

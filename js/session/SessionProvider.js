@@ -3,6 +3,7 @@ import {useEffect, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppState} from 'react-native';
 import {fetchProfile, updateProfile} from '../api/accounts';
+import {useCatalogPrefetch} from './registryHooks';
 import {SessionContext, useSessionManager} from './SessionContext';
 
 /** Keeps the stored user current, and the language of the user's emails equal to the app's. */
@@ -23,6 +24,7 @@ function useProfileRefresh({client, queryClient}) {
 export function SessionProvider({session, user, children}) {
   const value = useMemo(() => ({...session, user}), [session, user]);
   useProfileRefresh(session);
+  useCatalogPrefetch(session);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => appState === 'active' && session.refresh());
