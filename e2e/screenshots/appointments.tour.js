@@ -1,0 +1,132 @@
+import {createClinicDriver} from '../../dev/testing/createClinicDriver';
+import {buildApplication} from '../../dev/testing/factories';
+import {fillFields, getButton, getVisibleText, openTab, pressButton} from '../support/actions';
+import {defineTour} from './defineTour';
+
+const LONG_CLINIC_NAME = 'Instituto Exemplo de Dermatologia e Estética Avançada';
+const TOXIN = {
+  type: 'toxin',
+  productName: 'Toxina A 100',
+  batch: 'C7731',
+  amount: 30,
+  unit: 'U',
+  regionIds: ['forehead', 'glabella'],
+  regionAmounts: {forehead: 10, glabella: 20},
+  professional: 'Dra. Helena Exemplo',
+};
+const GUIDELINE =
+  'Obrigada pela visita!\n\nSiga os cuidados que combinamos na consulta e, se notar algo diferente, fale conosco.';
+
+function pressMatch(page, name) {
+  return page.getByRole('button', {name}).first().click();
+}
+
+defineTour('appointmentCode', async ({server, openDevice, t, capture}) => {
+  const clinic = await createClinicDriver(server, LONG_CLINIC_NAME);
+  const page = await openDevice(await server.createAccount());
+  await getVisibleText(page, t('timeline.emptyTitle')).waitFor();
+  await capture(page, 'entry');
+  await page.context().setOffline(true);
+  await pressButton(page, t('appointmentCode.open'));
+  await getVisibleText(page, t('common.needsConnection')).waitFor();
+  await capture(page, 'offline');
+  await page.context().setOffline(false);
+  await page.getByRole('timer').waitFor();
+  await capture(page, 'active');
+  await pressButton(page, t('appointmentCode.cancel'));
+  await getVisibleText(page, t('appointmentCode.cancelled.title')).waitFor();
+  await capture(page, 'cancelled');
+  await pressButton(page, t('appointmentCode.create'));
+  await clinic.redeemCode(await page.getByTestId('appointment-code').textContent());
+  await getVisibleText(page, LONG_CLINIC_NAME).waitFor();
+  await capture(page, 'used');
+  await pressButton(page, t('appointmentCode.create'));
+  await page.getByRole('timer').waitFor();
+  await server.advanceClock(15 * 60);
+  await getVisibleText(page, t('appointmentCode.expired.title')).waitFor();
+  await capture(page, 'expired');
+});
+
+defineTour('review', async ({server, openDevice, t, capture}) => {
+  const patient = await server.createAccount();
+  const clinic = await createClinicDriver(server);
+  await server.pushRecords(patient, {
+    applications: [buildApplication({productName: 'Preenchimento', notes: 'Inchaço leve.'})],
+  });
+  const [filler] = await clinic.submitItems(
+    patient,
+    {productName: 'Hialurônico Lips', expiryDate: '2024-11-30'},
+    TOXIN,
+  );
+  const page = await openDevice(patient);
+  const pressInCard = (name, label) => getButton(page.getByRole('group', {name, exact: true}), label).click();
+  await getVisibleText(page, t('review.bannerTitle', {count: 2})).waitFor();
+  await capture(page, 'banner');
+  await pressMatch(page, t('review.sentBy', {count: 2, sender: 'Clínica Aurora'}));
+  await capture(page, 'items');
+  await pressInCard(TOXIN.productName, t('patientNote.action'));
+  await capture(page, 'note');
+  await pressButton(page, t('common.close'));
+  await pressInCard(TOXIN.productName, t('review.reject'));
+  await fillFields(page, {[t('review.rejectReason')]: 'Não fiz toxina neste dia.'});
+  await capture(page, 'reject');
+  await pressButton(page, t('review.rejectItem'));
+  await pressInCard(filler.productName, t('review.confirm'));
+  await getVisibleText(page, t('review.rejectedToast')).waitFor({state: 'hidden'});
+  await capture(page, 'duplicate');
+  await pressButton(page, t('review.duplicate.replace'));
+  await getVisibleText(page, t('review.emptyTitle')).waitFor();
+  await capture(page, 'empty');
+  await pressButton(page, t('review.rejected.open', {count: 1}));
+  await capture(page, 'rejected');
+  await pressButton(page, t('common.back'));
+
+  await clinic.correctItem(filler, {batch: 'L2292', expiryDate: '2026-11-30', professional: 'Dra. Helena Exemplo'});
+  await getVisibleText(page, t('review.correction.changes')).waitFor();
+  await capture(page, 'correction');
+  await clinic.sendGuideline(filler.visitId, GUIDELINE);
+  await page.context().setOffline(true);
+  await pressButton(page, t('review.correction.accept'));
+  await page.getByRole('alert').waitFor();
+  await capture(page, 'offline');
+  await page.context().setOffline(false);
+  await pressButton(page, t('common.back'));
+  await pressMatch(page, filler.productName);
+  await getVisibleText(page, t('guidelines.ofVisit')).waitFor();
+  await capture(page, 'detail');
+});
+
+defineTour('guidelines', async ({server, openDevice, t, capture}) => {
+  const patient = await server.createAccount();
+  const page = await openDevice(patient);
+  await pressButton(page, t('guidelines.title'));
+  await capture(page, 'empty');
+  for (const name of ['Clínica Aurora', LONG_CLINIC_NAME]) {
+    const clinic = await createClinicDriver(server, name);
+    const {visitId} = await clinic.submitReviewedItem(patient, 'confirmed');
+    await clinic.sendGuideline(visitId, GUIDELINE);
+  }
+  await pressMatch(page, LONG_CLINIC_NAME);
+  await capture(page, 'visit');
+  await pressButton(page, t('common.back'));
+  await capture(page, 'list');
+});
+
+defineTour('clinicLinks', async ({server, openDevice, t, capture}) => {
+  const patient = await server.createAccount();
+  const page = await openDevice(patient);
+  await openTab(page, t('tabs.Profile'));
+  await pressButton(page, t('review.rejected.title'));
+  await capture(page, 'no-rejected-items');
+  await pressButton(page, t('common.back'));
+  await pressMatch(page, t('clinicLinks.title'));
+  await capture(page, 'empty');
+  for (const name of ['Clínica Aurora', LONG_CLINIC_NAME]) {
+    await (await createClinicDriver(server, name)).submitItems(patient, {});
+  }
+  await getButton(page.getByRole('group', {name: LONG_CLINIC_NAME}), t('clinicLinks.revoke.button')).click();
+  await capture(page, 'revoke');
+  await pressButton(page, t('clinicLinks.revoke.confirm'));
+  await getVisibleText(page, t('clinicLinks.revoke.done')).waitFor();
+  await capture(page, 'list');
+});

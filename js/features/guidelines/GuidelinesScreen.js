@@ -1,0 +1,59 @@
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../components/Card';
+import {ClinicIdentity} from '../../components/clinics/ClinicIdentity';
+import {Icon} from '../../components/Icon';
+import {Fill, Row} from '../../components/layout';
+import {Screen} from '../../components/Screen';
+import {EmptyState} from '../../components/states';
+import {Tag} from '../../components/Tag';
+import {Text} from '../../components/Text';
+import {useRefreshControl} from '../../components/useRefreshControl';
+import {selectGuidelines, selectUnreadGuidelines} from '../../domain/guidelines';
+import {groupByVisit} from '../../domain/review';
+import {useRecords} from '../../session/storeHooks';
+
+function VisitCard({guidelines, onPress}) {
+  const {t} = useTranslation();
+  const unreadCount = selectUnreadGuidelines(guidelines).length;
+  return (
+    <Card isHighlighted={unreadCount > 0} onPress={onPress}>
+      <Row gap="small">
+        <Fill>
+          <ClinicIdentity record={guidelines[0]} />
+        </Fill>
+        <Icon name="chevron-right" color="secondaryText" />
+      </Row>
+      <Text numberOfLines={2}>{guidelines[0].body}</Text>
+      <Row gap="small" isWrapping>
+        <Tag label={t('guidelines.count', {count: guidelines.length})} />
+        {unreadCount > 0 ? (
+          <Tag tone="primary" icon="circle-medium" label={t('guidelines.unreadCount', {count: unreadCount})} />
+        ) : null}
+      </Row>
+    </Card>
+  );
+}
+
+export function GuidelinesScreen({navigation}) {
+  const {t} = useTranslation();
+  const refreshControl = useRefreshControl();
+  const groups = groupByVisit(selectGuidelines(useRecords('guidelines')));
+  return (
+    <Screen title={t('guidelines.title')} refreshControl={refreshControl}>
+      {groups.length === 0 ? (
+        <EmptyState
+          icon="message-text-outline"
+          title={t('guidelines.emptyTitle')}
+          message={t('guidelines.emptyMessage')}
+        />
+      ) : null}
+      {groups.map((guidelines) => (
+        <VisitCard
+          key={guidelines[0].visitId}
+          guidelines={guidelines}
+          onPress={() => navigation.navigate('VisitGuidelines', {visitId: guidelines[0].visitId})}
+        />
+      ))}
+    </Screen>
+  );
+}
