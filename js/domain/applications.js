@@ -33,9 +33,18 @@ export function selectHistory(applications) {
   return applications.filter((application) => application.status === 'confirmed').sort(compareNewestFirst);
 }
 
-/** Returns the clinic items that wait for the patient's review, newest first. */
+/** Returns the clinic items that wait, or whose correction waits, for the patient's review, newest first. */
 export function selectPendingItems(applications) {
-  return applications.filter((application) => application.status === 'pending').sort(compareNewestFirst);
+  return applications
+    .filter(({status, correctionStatus}) => status === 'pending' || correctionStatus === 'pending')
+    .sort(compareNewestFirst);
+}
+
+/** Returns the rejected clinic items, newest first. One with a pending correction is under review again. */
+export function selectRejectedItems(applications) {
+  return applications
+    .filter(({status, correctionStatus}) => status === 'rejected' && correctionStatus !== 'pending')
+    .sort(compareNewestFirst);
 }
 
 /** Returns all of `applications` when `type` is null. */

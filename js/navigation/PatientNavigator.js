@@ -1,7 +1,14 @@
 import {createStackNavigator} from '@react-navigation/stack';
 import {ApplicationDetailScreen} from '../features/applications/ApplicationDetailScreen';
 import {ApplicationFormScreen} from '../features/applications/ApplicationFormScreen';
+import {AppointmentCodeScreen} from '../features/appointments/AppointmentCodeScreen';
+import {ClinicLinksScreen} from '../features/appointments/ClinicLinksScreen';
+import {PatientNoteScreen} from '../features/appointments/PatientNoteScreen';
+import {RejectedItemsScreen} from '../features/appointments/RejectedItemsScreen';
+import {ReviewScreen} from '../features/appointments/ReviewScreen';
 import {FaceMapScreen} from '../features/faceMap/FaceMapScreen';
+import {GuidelinesScreen} from '../features/guidelines/GuidelinesScreen';
+import {VisitGuidelinesScreen} from '../features/guidelines/VisitGuidelinesScreen';
 import {DataImportScreen} from '../features/privacy/DataImportScreen';
 import {ProfileScreen} from '../features/profile/ProfileScreen';
 import {SummaryPdfScreen} from '../features/summary/SummaryPdfScreen';
@@ -35,6 +42,13 @@ export function PatientNavigator() {
       <Stack.Screen name="ApplicationDetail" component={ApplicationDetailScreen} />
       <Stack.Screen name="ApplicationForm" component={ApplicationFormScreen} />
       <Stack.Screen name="SummaryPdf" component={SummaryPdfScreen} />
+      <Stack.Screen name="AppointmentCode" component={AppointmentCodeScreen} />
+      <Stack.Screen name="Review" component={ReviewScreen} />
+      <Stack.Screen name="RejectedItems" component={RejectedItemsScreen} />
+      <Stack.Screen name="PatientNote" component={PatientNoteScreen} />
+      <Stack.Screen name="ClinicLinks" component={ClinicLinksScreen} />
+      <Stack.Screen name="Guidelines" component={GuidelinesScreen} />
+      <Stack.Screen name="VisitGuidelines" component={VisitGuidelinesScreen} />
       <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
       <Stack.Screen name="DataImport" component={DataImportScreen} />
       {renderPhotoScreens(Stack)}

@@ -9,6 +9,9 @@
 export const COLLECTIONS = {
   applications: {shardSize: 25, isOwn: (record) => record.source !== 'clinic'},
   photos: {shardSize: 500, parent: {collection: 'applications', key: 'applicationId'}, isOwn: () => true},
+  clinicLinks: {shardSize: 250, isOwn: () => false},
+  visits: {shardSize: 250, isOwn: () => false},
+  guidelines: {shardSize: 25, isOwn: () => false},
   homeProducts: {shardSize: 10, isOwn: () => true},
   routineChecks: {
     shardSize: 250,

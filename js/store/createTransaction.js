@@ -40,20 +40,29 @@ export function createTransaction(state, indexesByCollection) {
     }
   }
 
+  function moveChildren(collection, id, successorId) {
+    for (const {collection: childCollection, entry} of listChildren(collection, id)) {
+      const {key} = COLLECTIONS[childCollection].parent;
+      setEntry(childCollection, {...entry, record: {...entry.record, [key]: successorId}});
+    }
+  }
+
   function removeEntry(collection, id) {
     writeAtIndex(collection, indexesByCollection[collection].get(id), null);
     removeChildren(collection, id);
   }
 
-  /** Adds or replaces an entry. A tombstone removes the record's children. */
+  /** Adds or replaces an entry. A tombstone removes the record's children, or moves them to its successor. */
   function setEntry(collection, entry) {
-    const {id, deletedAt} = entry.record;
+    const {id, deletedAt, successorId} = entry.record;
     const indexes = indexesByCollection[collection];
     if (!getEntry(collection, id)) {
       indexes.set(id, entries[collection].length);
     }
     writeAtIndex(collection, indexes.get(id), entry);
-    if (deletedAt) {
+    if (successorId && !getEntry(collection, successorId)?.record.deletedAt) {
+      moveChildren(collection, id, successorId);
+    } else if (deletedAt) {
       removeChildren(collection, id);
     }
   }

@@ -2,6 +2,7 @@
 
 from dev.server.seed.accounts import EMPTY_PATIENT_EMAIL, PATIENT_EMAIL, create_user
 from dev.server.seed.applications import seed_applications
+from dev.server.seed.clinics import seed_clinics
 from dev.server.seed.registry import seed_registry
 from semblante.accounts.service import find_user_by_email
 
@@ -14,3 +15,4 @@ def seed_database() -> None:
     patient = create_user(PATIENT_EMAIL, "Marina Exemplo")
     create_user(EMPTY_PATIENT_EMAIL, "Lia Exemplo")
     seed_applications(patient)
+    seed_clinics(patient)

@@ -5,6 +5,8 @@ import {ApplicationFacts} from '../../components/application/ApplicationFacts';
 import {ApplicationHeading} from '../../components/application/ApplicationHeading';
 import {Button} from '../../components/Button';
 import {Card, Divider} from '../../components/Card';
+import {RegistryNumber} from '../../components/clinics/ClinicIdentity';
+import {ClinicItemRows} from '../../components/clinics/ClinicItemRows';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {FaceDiagram, markRegions} from '../../components/face/FaceDiagram';
 import {Footnote} from '../../components/Notice';
@@ -87,7 +89,9 @@ export function ApplicationDetailScreen({navigation, route}) {
               : t('application.recordedBySelf')
           }
         />
+        {isClinicItem ? <RegistryNumber value={application.clinicRegistryNumber} /> : null}
       </Card>
+      <ClinicItemRows application={application} />
       <TreatedRegions regionIds={application.regionIds} />
       {application.status === 'confirmed' ? <PhotoSection applicationId={id} /> : null}
       <Button

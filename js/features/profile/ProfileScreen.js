@@ -12,6 +12,7 @@ import {useSession} from '../../session/SessionContext';
 import {radius} from '../../theme/tokens';
 import {createStylesHook} from '../../theme/useTheme';
 import {AppLockRow} from './AppLockRow';
+import {ClinicsSection} from './ClinicsSection';
 import {LanguageRow} from './LanguageRow';
 import {PrivacySection} from './PrivacySection';
 import {SignOutSheet} from './SignOutSheet';
@@ -51,6 +52,7 @@ export function ProfileScreen({navigation}) {
   return (
     <Screen variant="tab" title={t(isPatient ? 'tabs.Profile' : 'profile.clinicTitle')}>
       <IdentityCard user={user} />
+      {isPatient ? <ClinicsSection /> : null}
       <Section title={t('profile.accountSection')}>
         <ListCard>
           <ListRow

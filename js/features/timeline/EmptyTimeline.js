@@ -26,6 +26,12 @@ export function EmptyTimeline() {
       message={t(hasPulled ? 'timeline.emptyMessage' : 'timeline.notLoadedMessage')}
     >
       <Button label={t('timeline.addFirst')} icon="plus" onPress={() => navigation.navigate('ApplicationForm')} />
+      <Button
+        label={t('appointmentCode.open')}
+        icon="qrcode"
+        variant="text"
+        onPress={() => navigation.navigate('AppointmentCode')}
+      />
     </EmptyState>
   );
 }

@@ -2,6 +2,8 @@ import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TypeFilter} from '../../components/application/TypeFilter';
 import {Button} from '../../components/Button';
+import {ClinicActions} from '../../components/clinics/ClinicActions';
+import {ReviewBanner} from '../../components/clinics/ReviewBanner';
 import {FloatingButton} from '../../components/FloatingButton';
 import {IconButton} from '../../components/IconButton';
 import {Column} from '../../components/layout';
@@ -32,11 +34,13 @@ export function TimelineScreen({navigation}) {
           onPress={() => navigation.navigate('TimelineSearch')}
         />
       )}
+      <ClinicActions />
     </>
   );
   const notices = (
     <>
       <SyncIndicator />
+      <ReviewBanner />
     </>
   );
 

@@ -38,7 +38,10 @@ export function TimelineSearchScreen() {
   const {t} = useTranslation();
   const history = useHistory();
   const applications = useRecords('applications');
-  const pendingItems = useMemo(() => selectPendingItems(applications), [applications]);
+  const pendingItems = useMemo(
+    () => selectPendingItems(applications).map((item) => ({...item, ...item.correction})),
+    [applications],
+  );
   const [text, setText] = useState('');
   const query = text.trim();
   const results = useSearchResults(history, query);
