@@ -1,0 +1,105 @@
+import {buildDailyChecks, buildHomeProduct} from '../../dev/testing/routineFactories';
+import {addDays, getToday} from '../../js/domain/calendarDates';
+import {fillFields, getButton, getVisibleText, openTab, pressButton} from '../support/actions';
+import {defineTour} from './defineTour';
+
+const LONG_NAME = 'Sérum antioxidante concentrado com vitamina C estabilizada, ácido ferúlico e niacinamida';
+
+function scrollTo(locator) {
+  return locator.evaluate((element) => element.scrollIntoView({block: 'center'}));
+}
+
+async function scanCode(page, t, value) {
+  await page.getByRole('img', {name: t('scanner.viewfinder')}).waitFor();
+  await page.evaluate((code) => window.services.scanner.emitCode(code), {format: 'ean-13', value});
+}
+
+defineTour('routine', async ({server, openDevice, t, capture}) => {
+  const page = await openDevice(await server.signIn('marina@semblante.test', 'semblante-dev'));
+  await openTab(page, t('tabs.Routine'));
+  await getVisibleText(page, 'Vitamina C 10%').waitFor();
+  await capture(page, 'today');
+  await pressButton(page, t('routine.openCalendar'));
+  await capture(page, 'calendar');
+  await page.getByRole('dialog').getByRole('radio').nth(4).click();
+  await capture(page, 'past-day');
+
+  await pressButton(page, t('homeProducts.title'));
+  await capture(page, 'products');
+  await page.getByRole('radio', {name: t('homeProducts.filters.archived')}).click();
+  await capture(page, 'products-history');
+  await page.getByRole('button', {name: 'Tônico calmante'}).click();
+  await capture(page, 'archived-product');
+  await pressButton(page, t('homeProducts.delete'));
+  await capture(page, 'delete');
+  await pressButton(page, t('common.cancel'));
+  await pressButton(page, t('common.back'));
+  await page.getByRole('radio', {name: t('homeProducts.filters.active')}).click();
+  await page.getByRole('button', {name: 'Ácido glicólico'}).click();
+  await pressButton(page, t('homeProducts.archive'));
+  await capture(page, 'archive');
+  await pressButton(page, t('common.close'));
+  await pressButton(page, t('common.edit'));
+  await capture(page, 'edit');
+});
+
+defineTour('newRoutine', async ({server, openDevice, t, capture}) => {
+  const account = await server.createAccount();
+  const page = await openDevice(account);
+  await openTab(page, t('tabs.Routine'));
+  await getButton(page, t('homeProducts.add')).waitFor();
+  await capture(page, 'empty');
+  await pressButton(page, t('homeProducts.title'));
+  await capture(page, 'no-products');
+  await page.getByRole('radio', {name: t('homeProducts.filters.archived')}).click();
+  await capture(page, 'no-history');
+
+  await pressButton(page, t('common.add'));
+  await pressButton(page, t('homeProducts.save'));
+  await capture(page, 'form-errors');
+  await pressButton(page, t('homeProducts.scan'));
+  await scanCode(page, t, '7890000000018');
+  await capture(page, 'scan-error');
+  await scanCode(page, t, '7891234567895');
+  await getVisibleText(page, t('homeProducts.lookup.noMatch')).waitFor();
+  await fillFields(page, {[t('homeProducts.name')]: LONG_NAME});
+  await page.getByRole('radio', {name: t('routine.categories.serum')}).click();
+  await page.getByRole('checkbox', {name: t('routine.slots.morning'), exact: true}).click();
+  await capture(page, 'form-scanned');
+  await pressButton(page, t('homeProducts.save'));
+  await getVisibleText(page, t('homeProducts.saved')).waitFor({state: 'hidden'});
+  await pressButton(page, t('common.back'));
+
+  const startDate = addDays(getToday(), -9);
+  const sunscreen = buildHomeProduct({name: 'Protetor FPS 60', category: 'sunscreen', startDate});
+  await server.pushRecords(account, {
+    homeProducts: [sunscreen],
+    routineChecks: buildDailyChecks(sunscreen, startDate, 7),
+  });
+  await getVisibleText(page, sunscreen.name).waitFor();
+  await page.context().setOffline(true);
+  await page.getByRole('button', {name: t('routine.checkAll')}).click();
+  await scrollTo(getVisibleText(page, t('routine.allDoneToday')));
+  await capture(page, 'all-done-offline');
+  await page.getByRole('radio').first().click();
+  await capture(page, 'optional-product');
+});
+
+defineTour('reminders', async ({server, openDevice, t, capture}) => {
+  const seededPage = await openDevice(await server.signIn('marina@semblante.test', 'semblante-dev'));
+  await openTab(seededPage, t('tabs.Profile'));
+  await getVisibleText(seededPage, t('reminders.blocked')).waitFor();
+  await capture(seededPage, 'profile-row');
+  await seededPage.getByRole('button', {name: t('reminders.title')}).click();
+  await capture(seededPage, 'permission-missing');
+  await pressButton(seededPage, t('reminders.allow'));
+  await capture(seededPage, 'enabled');
+
+  const page = await openDevice(await server.createAccount());
+  await page.evaluate(() => window.services.notifications.setPromptAnswer(false));
+  await openTab(page, t('tabs.Profile'));
+  await page.getByRole('button', {name: t('reminders.title')}).click();
+  await page.getByRole('switch', {name: t('routine.slots.morning')}).click();
+  await getButton(page, t('common.openSettings')).waitFor();
+  await capture(page, 'permission-denied');
+});

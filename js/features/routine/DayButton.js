@@ -1,0 +1,70 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Icon} from '../../components/Icon';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import {useFormatter} from '../../components/useFormatter';
+import {getDayStatus} from '../../domain/routine';
+import {radius, sizes} from '../../theme/tokens';
+import {createStylesHook} from '../../theme/useTheme';
+
+export const WEEK_DAY_COUNT = 7;
+/** The style of one of a week's seven columns. */
+export const DAY_COLUMN_STYLE = {width: '14.28%', alignItems: 'center'};
+/** Widens a padded row of days, so that each column is a full touch target on a screen 320 points wide. */
+export const DAY_ROW_STYLE = {flexDirection: 'row', marginHorizontal: -14};
+
+/** A day's status has its own shape, and not only its own color: a disc, a ring, a dashed ring or nothing. */
+export function DayCircle({status, isSelected = false, size = 42, children}) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.circle, {width: size, height: size}, styles[status], isSelected && styles.selected]}>
+      {children}
+    </View>
+  );
+}
+
+/** `progress` is one element of `listRecentDays`. */
+export function DayButton({progress, caption, isSelected, onPress}) {
+  const {t} = useTranslation();
+  const {formatDate} = useFormatter();
+  const styles = useStyles();
+  const {day, dueCount, doneCount} = progress;
+  const status = getDayStatus(progress);
+  const outcome = dueCount > 0 ? t('routine.doneCount', {doneCount, dueCount}) : t('routine.dayStatuses.empty');
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={`${formatDate(day, 'weekdayAndDay')}: ${outcome}`}
+      onPress={() => onPress(day)}
+      style={[DAY_COLUMN_STYLE, styles.button]}
+    >
+      {caption ? (
+        <Text variant="caption" color="secondaryText" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          {caption}
+        </Text>
+      ) : null}
+      <DayCircle status={status} isSelected={isSelected}>
+        <Text variant="sectionTitle" color={isSelected ? 'onPrimary' : 'text'} maxFontSizeMultiplier={1.4}>
+          {Number(day.slice(8))}
+        </Text>
+        {isSelected && status === 'complete' ? (
+          <View style={styles.badge}>
+            <Icon name="check-circle" size={16} />
+          </View>
+        ) : null}
+      </DayCircle>
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  button: {minHeight: sizes.touchTarget, justifyContent: 'center', gap: 2},
+  circle: {borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center'},
+  complete: {backgroundColor: colors.shading[1]},
+  partial: {borderWidth: 2, borderColor: colors.shading[2]},
+  missed: {borderWidth: 1, borderStyle: 'dashed', borderColor: colors.fieldOutline},
+  selected: {borderWidth: 0, backgroundColor: colors.primary},
+  badge: {position: 'absolute', right: -2, bottom: -2, borderRadius: radius.pill, backgroundColor: colors.surface},
+}));

@@ -1,0 +1,44 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {Chip} from '../../components/Chip';
+import {HOME_PRODUCT_ICON} from '../../components/routine/icons';
+import {NoProductsState} from '../../components/routine/NoProductsState';
+import {Screen} from '../../components/Screen';
+import {SyncIndicator} from '../../components/SyncIndicator';
+import {useRefreshControl} from '../../components/useRefreshControl';
+import {useToday} from '../../components/useToday';
+import {indexRoutine} from '../../domain/routine';
+import {useRecords} from '../../session/storeHooks';
+import {RoutineDays} from './RoutineDays';
+
+/** A new day, or a new value of the parameter `openedAt`, returns the selection to today. */
+export function RoutineScreen({navigation, route}) {
+  const {t} = useTranslation();
+  const today = useToday();
+  const refreshControl = useRefreshControl();
+  const products = useRecords('homeProducts');
+  const checks = useRecords('routineChecks');
+  const routine = useMemo(() => indexRoutine(products, checks), [products, checks]);
+  const isEmpty = products.length === 0;
+
+  const productsButton = (
+    <Chip
+      label={t('homeProducts.title')}
+      icon={HOME_PRODUCT_ICON}
+      onPress={() => navigation.navigate('HomeProducts')}
+    />
+  );
+  return (
+    <Screen variant="tab" title={t('tabs.Routine')} actions={productsButton} refreshControl={refreshControl}>
+      <SyncIndicator />
+      {isEmpty ? (
+        <NoProductsState>
+          <Button label={t('homeProducts.add')} icon="plus" onPress={() => navigation.navigate('HomeProductForm')} />
+        </NoProductsState>
+      ) : (
+        <RoutineDays key={`${today}:${route.params?.openedAt}`} routine={routine} today={today} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {getWeekday} from '../../domain/homeProducts';
+import {DAY_ROW_STYLE, DayButton, WEEK_DAY_COUNT} from './DayButton';
+
+/** Cuts `days` into weeks from today backwards, and returns the one that has `selectedDay`. */
+function selectWeek(days, selectedDay) {
+  const dayOffset = days.length - 1 - days.findIndex(({day}) => day === selectedDay);
+  const startIndex = Math.max(days.length - (Math.floor(dayOffset / WEEK_DAY_COUNT) + 1) * WEEK_DAY_COUNT, 0);
+  return days.slice(startIndex, startIndex + WEEK_DAY_COUNT);
+}
+
+export const WeekRow = memo(({days, selectedDay, onSelect}) => {
+  const {t} = useTranslation();
+  return (
+    <View role="radiogroup" aria-label={t('routine.day')} style={DAY_ROW_STYLE}>
+      {selectWeek(days, selectedDay).map((progress) => (
+        <DayButton
+          key={progress.day}
+          progress={progress}
+          caption={t(progress === days.at(-1) ? 'routine.today' : `routine.shortWeekdays.${getWeekday(progress.day)}`)}
+          isSelected={progress.day === selectedDay}
+          onPress={onSelect}
+        />
+      ))}
+    </View>
+  );
+});
