@@ -13,6 +13,7 @@ import {keychain} from './js/native/keychain';
 import {links} from './js/native/links';
 import {locale} from './js/native/locale';
 import {createNetwork} from './js/native/network';
+import {createNotifications} from './js/native/notifications';
 import {openPhotoDirectory} from './js/native/openPhotoDirectory';
 import {PdfPreview} from './js/native/PdfPreview';
 import {scanner} from './js/native/scanner';
@@ -36,6 +37,7 @@ const services = {
   links,
   locale,
   network: createNetwork(API_URL),
+  notifications: createNotifications(),
   openPhotoDirectory,
   PdfPreview,
   scanner,

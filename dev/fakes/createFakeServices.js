@@ -7,6 +7,7 @@ import {FakePdfPreview} from './FakePdfPreview';
 import {createFakeKeychain} from './keychain';
 import {createFakeLinks} from './links';
 import {createFakeNetwork} from './network';
+import {createFakeNotifications} from './notifications';
 import {createFakeOpenPhotoDirectory} from './openPhotoDirectory';
 import {createFakeScanner} from './scanner';
 import {createFakeSelectPhoto} from './selectPhoto';
@@ -33,6 +34,7 @@ export function createFakeServices({createMap = () => new Map(), languageTags = 
     links: createFakeLinks(),
     locale: {listLanguageTags: () => languageTags},
     network: createFakeNetwork(),
+    notifications: createFakeNotifications(createMap('notifications')),
     openPhotoDirectory: createFakeOpenPhotoDirectory(createMap('photos')),
     PdfPreview: FakePdfPreview,
     scanner: createFakeScanner(),

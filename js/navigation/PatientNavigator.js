@@ -9,8 +9,15 @@ import {ReviewScreen} from '../features/appointments/ReviewScreen';
 import {FaceMapScreen} from '../features/faceMap/FaceMapScreen';
 import {GuidelinesScreen} from '../features/guidelines/GuidelinesScreen';
 import {VisitGuidelinesScreen} from '../features/guidelines/VisitGuidelinesScreen';
+import {HomeProductDetailScreen} from '../features/homeProducts/HomeProductDetailScreen';
+import {HomeProductFormScreen} from '../features/homeProducts/HomeProductFormScreen';
+import {HomeProductScanScreen} from '../features/homeProducts/HomeProductScanScreen';
+import {HomeProductsScreen} from '../features/homeProducts/HomeProductsScreen';
 import {DataImportScreen} from '../features/privacy/DataImportScreen';
 import {ProfileScreen} from '../features/profile/ProfileScreen';
+import {RemindersScreen} from '../features/reminders/RemindersScreen';
+import {useReminderNotifications} from '../features/reminders/useReminderNotifications';
+import {RoutineScreen} from '../features/routine/RoutineScreen';
 import {SummaryPdfScreen} from '../features/summary/SummaryPdfScreen';
 import {SummaryScreen} from '../features/summary/SummaryScreen';
 import {SyncStatusScreen} from '../features/syncStatus/SyncStatusScreen';
@@ -25,12 +32,14 @@ const Stack = createStackNavigator();
 
 const TABS = [
   {name: 'Timeline', component: TimelineScreen, iconName: 'timeline-text-outline'},
+  {name: 'Routine', component: RoutineScreen, iconName: 'checkbox-marked-circle-outline'},
   {name: 'FaceMap', component: FaceMapScreen, iconName: 'face-recognition'},
   {name: 'Summary', component: SummaryScreen, iconName: 'book-open-outline'},
   {name: 'Profile', component: ProfileScreen, iconName: 'account-circle-outline'},
 ];
 
 function PatientTabs() {
+  useReminderNotifications();
   return <TabNavigator tabs={TABS} />;
 }
 
@@ -49,6 +58,11 @@ export function PatientNavigator() {
       <Stack.Screen name="ClinicLinks" component={ClinicLinksScreen} />
       <Stack.Screen name="Guidelines" component={GuidelinesScreen} />
       <Stack.Screen name="VisitGuidelines" component={VisitGuidelinesScreen} />
+      <Stack.Screen name="HomeProducts" component={HomeProductsScreen} />
+      <Stack.Screen name="HomeProductDetail" component={HomeProductDetailScreen} />
+      <Stack.Screen name="HomeProductForm" component={HomeProductFormScreen} />
+      <Stack.Screen name="HomeProductScan" component={HomeProductScanScreen} />
+      <Stack.Screen name="Reminders" component={RemindersScreen} />
       <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
       <Stack.Screen name="DataImport" component={DataImportScreen} />
       {renderPhotoScreens(Stack)}

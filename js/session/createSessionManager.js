@@ -96,8 +96,13 @@ export function createSessionManager({services, apiUrl}) {
     });
     // Removes the exports of the previous run. After a failure, the next launch tries again.
     services.exportFiles.removeAllFiles().catch(() => {});
+    // An expired session keeps its data, but not its reminders. After a failure, the next launch tries again.
+    const unsubscribeFromState = state.subscribe(
+      ({status}) => status === 'signedOut' && services.notifications.cancelReminders().catch(() => {}),
+    );
     restoreSession();
     return () => {
+      unsubscribeFromState();
       unsubscribeFromNetwork();
       state.getState().session?.close();
     };

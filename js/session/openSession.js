@@ -87,6 +87,7 @@ export async function openSession({services, apiUrl, publicClient, connectivity,
     },
     /** Removes everything of the account from this device. Call `close` first. */
     async eraseLocalData() {
+      await services.notifications.cancelReminders();
       await services.exportFiles.removeAllFiles();
       await photoFiles.erase();
       await accountStorage.erase();

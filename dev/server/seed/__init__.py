@@ -4,6 +4,7 @@ from dev.server.seed.accounts import EMPTY_PATIENT_EMAIL, PATIENT_EMAIL, create_
 from dev.server.seed.applications import seed_applications
 from dev.server.seed.clinics import seed_clinics
 from dev.server.seed.registry import seed_registry
+from dev.server.seed.routine import seed_routine
 from semblante.accounts.service import find_user_by_email
 
 
@@ -15,4 +16,5 @@ def seed_database() -> None:
     patient = create_user(PATIENT_EMAIL, "Marina Exemplo")
     create_user(EMPTY_PATIENT_EMAIL, "Lia Exemplo")
     seed_applications(patient)
+    seed_routine(patient)
     seed_clinics(patient)

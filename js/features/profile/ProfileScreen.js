@@ -15,6 +15,7 @@ import {AppLockRow} from './AppLockRow';
 import {ClinicsSection} from './ClinicsSection';
 import {LanguageRow} from './LanguageRow';
 import {PrivacySection} from './PrivacySection';
+import {RemindersRow} from './RemindersRow';
 import {SignOutSheet} from './SignOutSheet';
 
 function IdentityCard({user}) {
@@ -62,6 +63,7 @@ export function ProfileScreen({navigation}) {
             onPress={() => navigation.navigate('EditName')}
           />
           <LanguageRow />
+          {isPatient ? <RemindersRow /> : null}
           <ListRow
             icon="key-outline"
             title={t(user.hasPassword ? 'profile.changePassword' : 'profile.createPassword')}

@@ -13,7 +13,7 @@ import {useFormatter} from '../../components/useFormatter';
 import {useSession} from '../../session/SessionContext';
 
 // The screen that edits a record of each collection. A change without one can be sent again or discarded.
-const EDIT_ROUTES = {applications: 'ApplicationForm'};
+const EDIT_ROUTES = {applications: 'ApplicationForm', homeProducts: 'HomeProductForm'};
 
 function listFieldLabels(t, fieldErrors = {}) {
   const names = Object.keys(fieldErrors).map((path) => path.split('.')[0].replace(/^region.*/, 'regions'));
