@@ -1,0 +1,42 @@
+import {buildApplication} from '../../dev/testing/factories';
+import {addDays, getToday} from '../../js/domain/calendarDates';
+import {getVisibleText, openTab} from '../support/actions';
+import {defineTour} from './defineTour';
+
+async function selectLastTwelveMonths(page, t) {
+  await page.getByRole('button', {name: t('faceMap.period')}).click();
+  await page.getByRole('radio', {name: t('faceMap.periods.lastTwelveMonths')}).click();
+}
+
+defineTour('faceMap', async ({server, openDevice, t, capture}) => {
+  const page = await openDevice(await server.signIn('marina@semblante.test', 'semblante-dev'));
+  await getVisibleText(page, 'Radiesse').waitFor();
+  await openTab(page, t('tabs.FaceMap'));
+  await capture(page, 'full');
+  await page.getByTestId('region-glabella').click();
+  await capture(page, 'region');
+  await selectLastTwelveMonths(page, t);
+  await page.getByRole('radio', {name: t('face.views.left')}).click();
+  await page.getByTestId('region-chin').click();
+  await capture(page, 'profile-untreated-region');
+  await page.getByRole('button', {name: t('regions.submental')}).click();
+  await getVisibleText(page, 'Ultraformer').waitFor();
+  await capture(page, 'off-map-region');
+
+  const account = await server.createAccount();
+  const otherPage = await openDevice(account);
+  await getVisibleText(otherPage, t('timeline.emptyTitle')).waitFor();
+  await openTab(otherPage, t('tabs.FaceMap'));
+  await capture(otherPage, 'empty');
+  await server.pushRecords(account, {
+    applications: [
+      buildApplication({date: `${addDays(getToday(), -365).slice(0, 4)}-01-01`, datePrecision: 'year'}),
+      buildApplication({date: getToday(), type: 'technology', regionIds: []}),
+    ],
+  });
+  await selectLastTwelveMonths(otherPage, t);
+  await getVisibleText(otherPage, t('faceMap.withoutRegion', {count: 1})).scrollIntoViewIfNeeded();
+  await capture(otherPage, 'approximate-date');
+  await otherPage.getByRole('radio', {name: t('types.toxin')}).click();
+  await capture(otherPage, 'no-match');
+});

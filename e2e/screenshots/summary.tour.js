@@ -1,0 +1,64 @@
+import {randomUUID} from 'node:crypto';
+import {buildApplication} from '../../dev/testing/factories';
+import {getVisibleText, openTab, pressButton} from '../support/actions';
+import {defineTour} from './defineTour';
+
+const LONG_NAME = 'Preenchedor de ácido hialurônico reticulado com lidocaína Exemplo Volume Intenso 2 × 1 mL';
+
+function scrollToText(page, text) {
+  return getVisibleText(page, text).evaluate((element) => element.scrollIntoView());
+}
+
+/** Holds the next write of an exported file until `window.failWrite()` rejects it. */
+function holdNextWrite(page) {
+  return page.evaluate(() => {
+    const {exportFiles} = window.services;
+    const {writeFile} = exportFiles;
+    exportFiles.writeFile = () => {
+      exportFiles.writeFile = writeFile;
+      return new Promise((resolve, reject) => (window.failWrite = () => reject(new Error('ENOSPC'))));
+    };
+  });
+}
+
+defineTour('summary', async ({server, openDevice, t, capture}) => {
+  const page = await openDevice(await server.signIn('marina@semblante.test', 'semblante-dev'));
+  await getVisibleText(page, 'Radiesse').waitFor();
+  await openTab(page, t('tabs.Summary'));
+  await capture(page, 'full');
+  await pressButton(page, t('summary.exportJson'));
+  await capture(page, 'json');
+  await pressButton(page, t('common.cancel'));
+  await scrollToText(page, t('summary.homeRoutine'));
+  await capture(page, 'routine');
+
+  await holdNextWrite(page);
+  await pressButton(page, t('summary.exportPdf'));
+  await page.waitForFunction(() => window.failWrite);
+  await capture(page, 'pdf-progress');
+  await page.evaluate(() => window.failWrite());
+  await capture(page, 'pdf-error');
+  await pressButton(page, t('common.retry'));
+  await page.locator('iframe').waitFor();
+  await capture(page, 'pdf-preview');
+
+  const account = await server.createAccount();
+  const otherPage = await openDevice(account);
+  await getVisibleText(otherPage, t('timeline.emptyTitle')).waitFor();
+  await openTab(otherPage, t('tabs.Summary'));
+  await capture(otherPage, 'empty');
+
+  const applications = Array.from({length: 9}, (_, index) =>
+    buildApplication({productName: LONG_NAME, notes: 'Exemplo', batch: `${index}`.padEnd(index ? 6 : 40, 'W')}),
+  );
+  const [{id: applicationId, createdAt, updatedAt}] = applications;
+  const photos = [{id: randomUUID(), applicationId, kind: 'before', createdAt, updatedAt}];
+  await server.pushRecords(account, {applications, photos});
+  await getVisibleText(otherPage, LONG_NAME).waitFor();
+  await scrollToText(otherPage, t('summary.products'));
+  await capture(otherPage, 'long');
+  await pressButton(otherPage, t('summary.exportPdf'));
+  await otherPage.getByRole('checkbox', {name: t('summary.includePhotos', {count: 1})}).click();
+  await getVisibleText(otherPage, t('summary.missingPhotos', {count: 1})).waitFor();
+  await capture(otherPage, 'pdf-missing-photo');
+});
