@@ -1,3 +1,4 @@
+import {createI18n} from '../../js/locales/createI18n';
 import {pressButton} from './actions';
 
 const SAMPLES_BY_KIND = {Antes: 'before', Depois: 'after', Rótulo: 'label'};
@@ -7,12 +8,12 @@ export function queuePickerResult(page, result) {
   return page.evaluate((nextResult) => window.services.selectPhoto.nextResults.push(nextResult), result);
 }
 
-/** Adds a photo to the open application. `kind` is the label of the chip. */
-export async function addPhoto(page, kind, pickerResult = {sample: SAMPLES_BY_KIND[kind]}) {
+/** Adds a photo to the open application. `kind` is the label of the chip, and `t` translates for the page. */
+export async function addPhoto(page, kind, pickerResult = {sample: SAMPLES_BY_KIND[kind]}, t = createI18n('pt-BR').t) {
   await queuePickerResult(page, pickerResult);
-  await page.getByRole('button', {name: /^Adicionar foto/}).click();
+  await page.getByRole('button', {name: t('photos.add')}).click();
   await page.getByRole('radio', {name: kind}).click();
-  await pressButton(page, 'Escolher da galeria');
+  await pressButton(page, t('photos.chooseFromLibrary'));
   await page.getByRole('dialog').waitFor({state: 'detached'});
 }
 

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 import {usePhotoFile} from '../../session/photoHooks';
 import {radius} from '../../theme/tokens';
@@ -15,12 +16,19 @@ function selectFallbackIcon(photo, error) {
 export function PhotoThumbnail({photo, isSelected = false}) {
   const styles = useStyles();
   const {uri, error} = usePhotoFile(photo, 'thumbnail');
+  const [undecodableUri, setUndecodableUri] = useState(null);
   return (
     <View aria-hidden style={styles.frame}>
-      {uri ? (
-        <Image source={{uri}} resizeMode="cover" resizeMethod="resize" style={StyleSheet.absoluteFill} />
+      {uri && uri !== undecodableUri ? (
+        <Image
+          source={{uri}}
+          resizeMode="cover"
+          resizeMethod="resize"
+          onError={() => setUndecodableUri(uri)}
+          style={StyleSheet.absoluteFill}
+        />
       ) : (
-        <Icon name={selectFallbackIcon(photo, error)} color="secondaryText" />
+        <Icon name={uri ? 'image-broken-variant' : selectFallbackIcon(photo, error)} color="secondaryText" />
       )}
       {isSelected ? <View style={[StyleSheet.absoluteFill, styles.selection]} /> : null}
     </View>

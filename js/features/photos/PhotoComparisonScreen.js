@@ -71,5 +71,5 @@ export function PhotoComparisonScreen({navigation, route}) {
 
 const styles = StyleSheet.create({
   sides: {alignItems: 'stretch'},
-  side: {flex: 1, padding: spacing.small - 2, justifyContent: 'center'},
+  side: {flex: 1, padding: spacing.small, justifyContent: 'center'},
 });

@@ -1,9 +1,10 @@
 """Converts an uploaded image to upright sRGB JPEG files that hold nothing but pixels."""
 
+import struct
 from dataclasses import dataclass
 from io import BytesIO
 
-from PIL import Image, ImageCms, ImageOps
+from PIL import ExifTags, Image, ImageCms
 
 from semblante.errors import ApiError
 
@@ -14,8 +15,15 @@ MAX_SOURCE_SIDE = 65_535
 IMAGE_SIDE = 1600
 THUMBNAIL_SIDE = 480
 JPEG_QUALITY = 85
-# Lets the JPEG decoder halve a 12-megapixel image while it reads, which takes a quarter of the memory.
-REDUCING_GAP = 1.2
+TRANSPOSITIONS_BY_ORIENTATION: dict[object, Image.Transpose] = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 # Pillow's own limit is higher than MAX_PIXEL_COUNT, and would report through a warning before our check runs.
 Image.MAX_IMAGE_PIXELS = None
@@ -33,22 +41,36 @@ def encode_photo(content: bytes) -> EncodedPhoto:
         image = decode_image(content)
     except (OSError, SyntaxError, ValueError) as error:
         raise ApiError(422, "invalid_image", "The body is not a complete JPEG, PNG or WebP file.") from error
-    image_content = encode_jpeg(image)
-    image.thumbnail((THUMBNAIL_SIDE, THUMBNAIL_SIDE), Image.Resampling.LANCZOS)
-    return EncodedPhoto(image=image_content, thumbnail=encode_jpeg(image))
+    thumbnail = image.resize(calculate_reduced_size(image, THUMBNAIL_SIDE), Image.Resampling.LANCZOS)
+    return EncodedPhoto(image=encode_jpeg(image), thumbnail=encode_jpeg(thumbnail))
 
 
 def decode_image(content: bytes) -> Image.Image:
     # `open` reads only the header.
     with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as source:
         validate_dimensions(*source.size)
-        image = convert_to_resizable_mode(source)
-        image.thumbnail((IMAGE_SIDE, IMAGE_SIDE), Image.Resampling.LANCZOS, REDUCING_GAP)
-        image = ImageOps.exif_transpose(image)
+        size = calculate_reduced_size(source, IMAGE_SIDE)
+        # The JPEG decoder then halves a 12-megapixel image while it reads, which takes a quarter of the memory.
+        source.draft(None, size)
+        image = convert_to_resizable_mode(source).resize(size, Image.Resampling.LANCZOS)
+        transposition = TRANSPOSITIONS_BY_ORIENTATION.get(read_orientation(source))
     # A new image inherits no EXIF, XMP, comment or profile. White shows through transparent pixels.
-    canvas = Image.new("RGB", image.size, "white")
+    canvas = Image.new("RGB", size, "white")
     canvas.paste(convert_to_srgb(image), mask=image.getchannel("A") if image.mode == "RGBA" else None)
-    return canvas
+    return canvas if transposition is None else canvas.transpose(transposition)
+
+
+def calculate_reduced_size(image: Image.Image, max_side: int) -> tuple[int, int]:
+    scale = min(max_side / max(image.size), 1)
+    return max(round(image.width * scale), 1), max(round(image.height * scale), 1)
+
+
+def read_orientation(image: Image.Image) -> object:
+    """Return None for unreadable EXIF. `ImageOps.exif_transpose` would fail on any damaged tag, which it rewrites."""
+    try:
+        return image.getexif().get(ExifTags.Base.Orientation)
+    except (IndexError, SyntaxError, ValueError, struct.error):
+        return None
 
 
 def validate_dimensions(width: int, height: int) -> None:
