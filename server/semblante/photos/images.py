@@ -15,6 +15,8 @@ MAX_SOURCE_SIDE = 65_535
 IMAGE_SIDE = 1600
 THUMBNAIL_SIDE = 480
 JPEG_QUALITY = 85
+# A fast reduction by a whole factor first brings a large PNG or WebP image to at least this multiple of its final size.
+REDUCING_GAP = 1.2
 TRANSPOSITIONS_BY_ORIENTATION: dict[object, Image.Transpose] = {
     2: Image.Transpose.FLIP_LEFT_RIGHT,
     3: Image.Transpose.ROTATE_180,
@@ -52,7 +54,7 @@ def decode_image(content: bytes) -> Image.Image:
         size = calculate_reduced_size(source, IMAGE_SIDE)
         # The JPEG decoder then halves a 12-megapixel image while it reads, which takes a quarter of the memory.
         source.draft(None, size)
-        image = convert_to_resizable_mode(source).resize(size, Image.Resampling.LANCZOS)
+        image = convert_to_resizable_mode(source).resize(size, Image.Resampling.LANCZOS, reducing_gap=REDUCING_GAP)
         transposition = TRANSPOSITIONS_BY_ORIENTATION.get(read_orientation(source))
     # A new image inherits no EXIF, XMP, comment or profile. White shows through transparent pixels.
     canvas = Image.new("RGB", size, "white")

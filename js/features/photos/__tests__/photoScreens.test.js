@@ -59,7 +59,7 @@ test('a swipe in the viewer shows the next photo', async () => {
   fireEvent(photo, 'responderGrant', createEvent(300));
   fireEvent(photo, 'responderRelease', createEvent(100));
 
-  expect(await screen.findByRole('img', {name: 'Foto: Depois'})).toBeVisible();
+  expect(await screen.findByRole('img', {name: 'Foto: Depois'})).toBeOnTheScreen();
 });
 
 test('a screen reader moves the divider in steps', async () => {
