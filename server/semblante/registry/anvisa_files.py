@@ -36,9 +36,9 @@ def is_valid_gtin(digits: str) -> bool:
 
 def check_registration(number: str, name: str) -> None:
     if not REGISTRATION_NUMBER.fullmatch(number):
-        raise MalformedRowError("an invalid registration number")
+        raise MalformedRowError("rows with an invalid registration number")
     if not name:
-        raise MalformedRowError("no name")
+        raise MalformedRowError("rows without a name")
 
 
 def parse_device_validity(text: str) -> date | None:
@@ -49,7 +49,7 @@ def parse_device_validity(text: str) -> date | None:
     try:
         return date(year, month, day)
     except ValueError as error:
-        raise MalformedRowError("a validity other than VIGENTE or dd/mm/yyyy") from error
+        raise MalformedRowError("rows with a validity other than VIGENTE or dd/mm/yyyy") from error
 
 
 def parse_medicine_validity(text: str) -> date | None:
@@ -64,7 +64,7 @@ def parse_device(values: list[str], report: ReadReport) -> Iterator[ProductRow]:
     number, name, holder, technical_name, validity, risk_class = values
     check_registration(number, name)
     if risk_class.upper() not in RISK_CLASSES:
-        raise MalformedRowError("a risk class other than I, II, III or IV")
+        raise MalformedRowError("rows with a risk class other than I, II, III or IV")
     registration = Registration(number, name, holder, technical_name, parse_device_validity(validity), is_listed=True)
     yield build_device(registration, risk_class.upper())
 
@@ -72,7 +72,7 @@ def parse_device(values: list[str], report: ReadReport) -> Iterator[ProductRow]:
 def parse_medicine(values: list[str], report: ReadReport) -> Iterator[ProductRow]:
     number, name, holder, therapeutic_class, validity, status, ingredient = values
     if not number:
-        report.count_skipped("no registration number")
+        report.count_skipped("rows without a registration number")
         return
     check_registration(number, name)
     if (is_listed := MEDICINE_STATUSES.get(status.upper())) is None:
@@ -81,23 +81,23 @@ def parse_medicine(values: list[str], report: ReadReport) -> Iterator[ProductRow
         )
     valid_until = parse_medicine_validity(validity)
     if validity and valid_until is None:
-        report.count_skipped("an unreadable validity, imported without it")
+        report.count_skipped("unreadable validity dates")
     yield build_medicine(Registration(number, name, holder, therapeutic_class, valid_until, is_listed), ingredient)
 
 
 def parse_price(values: list[str], report: ReadReport) -> Iterator[GtinRow]:
     presentation_number, *eans = values
     if presentation_number in ("", "-"):
-        report.count_skipped("no registration number")
+        report.count_skipped("rows without a registration number")
         return
     if not REGISTRATION_NUMBER.fullmatch(presentation_number):
-        raise MalformedRowError("an invalid registration number")
+        raise MalformedRowError("rows with an invalid registration number")
     product_id = compute_product_id("medicines", presentation_number[:MEDICINE_NUMBER_LENGTH])
     for ean in eans:
         if is_valid_gtin(ean):
             yield GtinRow(ean.zfill(14), product_id)
         elif ean not in ("", "-"):
-            report.count_malformed("an EAN of a wrong length or check digit")
+            report.count_malformed("EANs of a wrong length or check digit")
 
 
 class AnvisaFile(NamedTuple):

@@ -56,7 +56,7 @@ class ReadReport:
 
     def list_skipped(self) -> list[str]:
         return [
-            f"{count} with {reason} (first on line {self.first_line_numbers[reason]})"
+            f"{reason}: {count} (first on line {self.first_line_numbers[reason]})"
             for reason, count in self.skipped_counts.most_common()
         ]
 
@@ -110,7 +110,7 @@ def read_rows(path: Path, file_format: FileFormat, report: ReadReport, log: Log)
             if field_count == len(header):
                 yield [clean_text(row[index]) for index in column_indexes]
             else:
-                report.count_malformed(f"a field count other than {len(header)}")
+                report.count_malformed(f"rows without {len(header)} fields")
     except (csv.Error, OSError, EOFError, zlib.error) as error:
         raise RegistryImportError(f"Reading failed at line {report.line_number}: {error}") from error
     if field_count < len(header):
