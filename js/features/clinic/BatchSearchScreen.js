@@ -16,6 +16,7 @@ import {selectRecallRecipients} from '../../domain/clinicItems';
 import {cleanText, MAX_NAME_LENGTH, normalizeBatch} from '../../domain/text';
 import {useSession} from '../../session/SessionContext';
 import {spacing} from '../../theme/tokens';
+import {ConnectionNotice} from './ConnectionNotice';
 import {fetchRecallRecipients} from './guidelineActions';
 import {WriteGuidelineButton} from './GuidelineSection';
 import {useVisitPages} from './queries';
@@ -49,6 +50,7 @@ function SearchResults({batch, navigation}) {
 
   const header = (
     <Column gap="small" style={styles.summary}>
+      <ConnectionNotice isStale={query.isRefetchError} />
       <Text aria-live="polite" variant="caption" color="secondaryText">
         {t(hasNextPage ? 'clinic.search.partialCount' : 'clinic.search.count', {count: visits.length})}
       </Text>

@@ -19,18 +19,20 @@ import {useVisitText} from './useVisitText';
 /** Passes every change of the enclosing Form to `onSave`. While that fails, it says so and guards the exit. */
 function Autosave({onSave}) {
   const {t} = useTranslation();
-  const {values, initialValues, isSubmitting} = useFormikContext();
+  const {values, dirty, isSubmitting} = useFormikContext();
   const [hasFailed, setHasFailed] = useState(false);
+  const hasChangedRef = useRef(false);
   const saveValues = useEffectEvent(onSave);
 
   useEffect(() => {
-    if (values !== initialValues && !isSubmitting) {
+    hasChangedRef.current ||= dirty;
+    if (hasChangedRef.current && !isSubmitting) {
       saveValues(values).then(
         () => setHasFailed(false),
         () => setHasFailed(true),
       );
     }
-  }, [values, initialValues, isSubmitting]);
+  }, [values, dirty, isSubmitting]);
 
   return hasFailed ? (
     <>
@@ -43,6 +45,7 @@ function Autosave({onSave}) {
 /** A new item starts with the visit's date, or with the date and professional of `previousItem`. */
 function createItem(visit, previousItem, language) {
   const {date = toCalendarDate(visit.createdAt), professional} = previousItem ?? {};
+  // The server's clock can be ahead of the device's.
   const today = getToday();
   return {id: createUuid(), values: createFormValues({date: date > today ? today : date, professional}, language)};
 }
@@ -89,10 +92,17 @@ export function DraftItemScreen({navigation, route}) {
     }
   }
 
-  function renderFooter({status: error, isSubmitting, submitForm}) {
+  function renderFooter({status: error, dirty, isSubmitting, submitForm}) {
     function submit(isAddingAnother) {
       isAddingAnotherRef.current = isAddingAnother;
-      submitForm();
+      // After one "add another" too many, the untouched form must not stand between the user and the summary.
+      const items = draftStore.listItems(visit.id);
+      const isSpare = !dirty && items.length > 0 && !items.some(({id}) => id === item.id);
+      if (isSpare && !isAddingAnother) {
+        navigation.goBack();
+      } else {
+        submitForm();
+      }
     }
 
     return (

@@ -33,9 +33,7 @@ export function GuidelineSection({visit}) {
     <Section title={t('clinic.guideline.section')}>
       {visit.guidelines.map((guideline) => (
         <Card key={guideline.id}>
-          <Text selectable color={guideline.body ? 'text' : 'secondaryText'}>
-            {guideline.body || t('clinic.guideline.erased')}
-          </Text>
+          <Text selectable>{guideline.body}</Text>
           <Row gap="small" isWrapping style={styles.details}>
             <Text variant="caption" color="secondaryText">
               {t('clinic.guideline.sentAt', {time: formatTimestamp(guideline.sentAt)})}

@@ -53,6 +53,7 @@ export function ItemFields() {
         label={t('clinic.form.recentBatches')}
         options={batches.map((batch) => ({value: batch, label: formatBatch(batch)}))}
         value={batches.find(({batch}) => batch === values.batch)}
+        isMono
         onChange={(batch) => setValues(applyBatch(values, batch))}
       />
     ),

@@ -7,7 +7,7 @@ import {SectionTitle} from '../../components/Section';
 import {useDrafts} from '../../session/storeHooks';
 import {spacing} from '../../theme/tokens';
 import {CodeEntryCard} from './CodeEntryCard';
-import {OfflineNotice} from './OfflineNotice';
+import {ConnectionNotice} from './ConnectionNotice';
 import {useVisit, useVisitPages} from './queries';
 import {VisitCard} from './VisitCard';
 import {VisitList} from './VisitList';
@@ -26,7 +26,7 @@ export function ReceptionScreen() {
 
   const header = (
     <Column style={styles.header}>
-      <OfflineNotice />
+      <ConnectionNotice isStale={query.isRefetchError} />
       <CodeEntryCard />
       {unlistedDraftIds.length > 0 ? (
         <View>

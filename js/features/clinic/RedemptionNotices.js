@@ -8,6 +8,6 @@ export function RedemptionNotices({redemption}) {
   if (lockoutSeconds === 0) {
     return <Notice tone="error" message={errorMessage} />;
   }
-  const time = `${Math.floor(lockoutSeconds / 60)}:${String(lockoutSeconds % 60).padStart(2, '0')}`;
-  return <Notice tone="warning" icon="timer-lock-outline" message={t('clinic.code.lockout', {time})} />;
+  const time = {minutes: Math.floor(lockoutSeconds / 60), seconds: lockoutSeconds % 60};
+  return <Notice tone="warning" icon="timer-lock-outline" message={t('clinic.code.lockout', time)} />;
 }

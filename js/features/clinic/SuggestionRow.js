@@ -3,7 +3,7 @@ import {Column} from '../../components/layout';
 import {Text} from '../../components/Text';
 
 /** Captioned FilterChips. It renders nothing without `options`. */
-export function SuggestionRow({label, options, value, onChange}) {
+export function SuggestionRow({label, options, ...props}) {
   if (options.length === 0) {
     return null;
   }
@@ -12,7 +12,7 @@ export function SuggestionRow({label, options, value, onChange}) {
       <Text aria-hidden variant="caption" color="secondaryText">
         {label}
       </Text>
-      <FilterChips label={label} options={options} value={value} onChange={onChange} />
+      <FilterChips label={label} options={options} {...props} />
     </Column>
   );
 }

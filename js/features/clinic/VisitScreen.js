@@ -7,10 +7,10 @@ import {ErrorState, LoadingState} from '../../components/states';
 import {useRefreshControl} from '../../components/useRefreshControl';
 import {selectFinishedItems} from '../../domain/visitDraft';
 import {getVisitState} from '../../domain/visitState';
+import {ConnectionNotice} from './ConnectionNotice';
 import {MoveDraftButton, SendDraftButton} from './draftButtons';
 import {DraftSection} from './DraftSection';
 import {GuidelineSection} from './GuidelineSection';
-import {OfflineNotice} from './OfflineNotice';
 import {useSuggestions, useVisit} from './queries';
 import {SentItemCard} from './SentItemCard';
 import {useUnsentItems} from './useUnsentItems';
@@ -32,7 +32,7 @@ function SentItemSection({visit, hasDraft}) {
   );
 }
 
-function VisitContent({visit, navigation}) {
+function VisitContent({visit, isStale, navigation}) {
   const {t} = useTranslation();
   const refreshControl = useRefreshControl();
   const draftItems = useUnsentItems(visit);
@@ -57,7 +57,7 @@ function VisitContent({visit, navigation}) {
 
   return (
     <Screen title={t('clinic.visit.title')} footer={footer} refreshControl={refreshControl}>
-      <OfflineNotice />
+      <ConnectionNotice isStale={isStale} />
       <VisitDetailsCard visit={visit} hasDraft={hasDraft} />
       {hasDraft ? <DraftSection visit={visit} items={draftItems} /> : null}
       {state === 'open' && finishedCount > 0 ? addButton : null}
@@ -75,7 +75,7 @@ export function VisitScreen({navigation, route}) {
   useSuggestions();
 
   if (visit) {
-    return <VisitContent visit={visit} navigation={navigation} />;
+    return <VisitContent visit={visit} isStale={Boolean(error)} navigation={navigation} />;
   }
   return (
     <Screen title={t('clinic.visit.title')}>

@@ -6,7 +6,7 @@ import {IconButton} from '../../components/IconButton';
 import {Column} from '../../components/layout';
 import {Screen} from '../../components/Screen';
 import {EmptyState} from '../../components/states';
-import {OfflineNotice} from './OfflineNotice';
+import {ConnectionNotice} from './ConnectionNotice';
 import {useVisitPages} from './queries';
 import {VisitCard} from './VisitCard';
 import {VisitList} from './VisitList';
@@ -44,7 +44,7 @@ export function VisitsScreen({navigation}) {
         query={query}
         header={
           <Column gap="small">
-            {query.data ? <OfflineNotice /> : null}
+            {query.data ? <ConnectionNotice isStale={query.isRefetchError} /> : null}
             <FilterChips label={t('clinic.filter.label')} options={options} value={status} onChange={setStatus} />
           </Column>
         }

@@ -140,6 +140,26 @@ describe('a draft', () => {
     expect(await screen.findByText(/1 alteração ainda não foi enviada/)).toBeOnTheScreen();
   });
 
+  test('keeps an item finished when its form is opened and left unchanged', async () => {
+    const {pressButton, readDrafts} = await renderClinic({draftItems: [draftItem]});
+    await pressButton(/1 item não enviado/);
+
+    await pressButton('Editar');
+    await pressButton('Voltar');
+
+    expect((await readDrafts())['visit-1'].items).toEqual([draftItem]);
+  });
+
+  test('can be reviewed from an untouched extra form', async () => {
+    const {pressButton} = await renderClinic({draftItems: [draftItem]});
+    await pressButton(/1 item não enviado/);
+    await pressButton('Registrar produto');
+
+    await pressButton('Revisar');
+
+    expect(await screen.findByRole('button', {name: 'Enviar 1 item'})).toBeOnTheScreen();
+  });
+
   test('that cannot be stored is reported in the form', async () => {
     const {services, actor, pressButton} = await renderClinic();
     await pressButton(/Marina E\./);
