@@ -6,14 +6,14 @@ import {Text} from './Text';
 import {Touchable} from './Touchable';
 
 /** A pressable pill. Pass `isSelected` with the role `radio` or `checkbox`. */
-export function Chip({label, icon, trailingIcon, isSelected, onPress, ...props}) {
+export function Chip({label, icon, trailingIcon, isMono, isSelected, onPress, ...props}) {
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'text';
   return (
     <Touchable aria-checked={isSelected} onPress={() => onPress()} style={styles.touchArea} {...props}>
       <View style={[styles.chip, isSelected && styles.selected]}>
         {icon ? <Icon name={icon} size={18} color={isSelected ? 'onPrimary' : 'primary'} /> : null}
-        <Text variant="label" color={color} style={styles.label}>
+        <Text variant="label" color={color} isMono={isMono} style={styles.label}>
           {label}
         </Text>
         {trailingIcon ? <Icon name={trailingIcon} size={18} color={color} /> : null}

@@ -3,7 +3,7 @@ import {spacing} from '../theme/tokens';
 import {Chip} from './Chip';
 
 /** One choice among `options`, which are `{value, label}`. The row scrolls to the edges of a padded screen. */
-export function FilterChips({label, options, value, onChange}) {
+export function FilterChips({label, options, value, isMono, onChange}) {
   return (
     <ScrollView
       horizontal
@@ -19,6 +19,7 @@ export function FilterChips({label, options, value, onChange}) {
           key={option.label}
           role="radio"
           label={option.label}
+          isMono={isMono}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
         />
