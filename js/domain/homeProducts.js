@@ -25,13 +25,14 @@ export function getWeekday(day) {
   return new Date(day).getUTCDay();
 }
 
+/** Searches from the newest schedule, which most days have. */
 function findSchedule(product, day) {
-  for (const schedule of product.previousSchedules) {
-    if (day < schedule.until) {
-      return schedule;
-    }
+  const {previousSchedules} = product;
+  let index = previousSchedules.length;
+  while (index > 0 && day < previousSchedules[index - 1].until) {
+    index -= 1;
   }
-  return product;
+  return index < previousSchedules.length ? previousSchedules[index] : product;
 }
 
 /**

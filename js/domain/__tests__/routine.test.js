@@ -1,7 +1,14 @@
 import {buildDailyChecks, buildHomeProduct, buildRoutineCheck} from '../../../dev/testing/routineFactories';
 import {addDays} from '../calendarDates';
 import {changeSchedule, WEEKDAYS} from '../homeProducts';
-import {calculateConsistency, calculateStreak, indexRoutine, listChecklistItems, listRecentDays} from '../routine';
+import {
+  calculateConsistency,
+  calculateStreak,
+  createRoutineIndexer,
+  indexRoutine,
+  listChecklistItems,
+  listRecentDays,
+} from '../routine';
 import {createCheckId} from '../routineIds';
 
 // 1 June 2026 is a Monday.
@@ -118,4 +125,25 @@ test('a product that starts in the future is not listed', () => {
   });
 
   expect(items).toEqual([]);
+});
+
+describe('the incremental indexer', () => {
+  const products = [product];
+  const check = buildRoutineCheck(product, '2026-06-01');
+
+  test('returns the identical routine when the server echoes a check', () => {
+    const indexIncrementally = createRoutineIndexer();
+    const routine = indexIncrementally(products, [check]);
+
+    expect(indexIncrementally(products, [{...check}])).toBe(routine);
+  });
+
+  test('does not change a routine that it returned earlier', () => {
+    const indexIncrementally = createRoutineIndexer();
+    const routine = indexIncrementally(products, []);
+
+    indexIncrementally(products, [check]);
+
+    expect(calculateStreak(routine, '2026-06-01')).toBe(0);
+  });
 });

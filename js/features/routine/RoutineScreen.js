@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {Chip} from '../../components/Chip';
@@ -8,7 +8,7 @@ import {Screen} from '../../components/Screen';
 import {SyncIndicator} from '../../components/SyncIndicator';
 import {useRefreshControl} from '../../components/useRefreshControl';
 import {useToday} from '../../components/useToday';
-import {indexRoutine} from '../../domain/routine';
+import {createRoutineIndexer} from '../../domain/routine';
 import {useRecords} from '../../session/storeHooks';
 import {RoutineDays} from './RoutineDays';
 
@@ -19,7 +19,8 @@ export function RoutineScreen({navigation, route}) {
   const refreshControl = useRefreshControl();
   const products = useRecords('homeProducts');
   const checks = useRecords('routineChecks');
-  const routine = useMemo(() => indexRoutine(products, checks), [products, checks]);
+  const [indexRoutine] = useState(createRoutineIndexer);
+  const routine = useMemo(() => indexRoutine(products, checks), [indexRoutine, products, checks]);
   const isEmpty = products.length === 0;
 
   const productsButton = (
