@@ -1,12 +1,18 @@
 import {randomUUID} from 'node:crypto';
 import {buildApplication} from '../../dev/testing/factories';
 import {getVisibleText, openTab, pressButton} from '../support/actions';
+import {expect} from '../support/fixtures';
 import {defineTour} from './defineTour';
 
 const LONG_NAME = 'Preenchedor de ácido hialurônico reticulado com lidocaína Exemplo Volume Intenso 2 × 1 mL';
 
 function scrollToText(page, text) {
   return getVisibleText(page, text).evaluate((element) => element.scrollIntoView());
+}
+
+/** The browser's PDF viewer has no event for its first paint. Until then, its picture is one color and tiny. */
+function waitForPreview(page) {
+  return expect.poll(async () => (await page.locator('iframe').screenshot()).length).toBeGreaterThan(10000);
 }
 
 /** Holds the next write of an exported file until `window.failWrite()` rejects it. */
@@ -39,7 +45,7 @@ defineTour('summary', async ({server, openDevice, t, capture}) => {
   await page.evaluate(() => window.failWrite());
   await capture(page, 'pdf-error');
   await pressButton(page, t('common.retry'));
-  await page.locator('iframe').waitFor();
+  await waitForPreview(page);
   await capture(page, 'pdf-preview');
 
   const account = await server.createAccount();
@@ -60,5 +66,6 @@ defineTour('summary', async ({server, openDevice, t, capture}) => {
   await pressButton(otherPage, t('summary.exportPdf'));
   await otherPage.getByRole('checkbox', {name: t('summary.includePhotos', {count: 1})}).click();
   await getVisibleText(otherPage, t('summary.missingPhotos', {count: 1})).waitFor();
+  await waitForPreview(otherPage);
   await capture(otherPage, 'pdf-missing-photo');
 });

@@ -8,8 +8,8 @@ import {Footnote, Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {useRefreshControl} from '../../components/useRefreshControl';
+import {useToday} from '../../components/useToday';
 import {filterByType} from '../../domain/applications';
-import {getToday} from '../../domain/calendarDates';
 import {calculateShadingLevels, groupByRegion, selectPeriod} from '../../domain/faceMap';
 import {FACE_REGION_IDS} from '../../domain/regions';
 import {useHistory} from '../../session/storeHooks';
@@ -37,7 +37,7 @@ export function FaceMapScreen({navigation}) {
   const [period, setPeriod] = useState('allTime');
   const [type, setType] = useState(null);
   const [selection, setSelection] = useState(null);
-  const today = getToday();
+  const today = useToday();
   const {applicationCount, uncertainCount, withoutRegionCount, regions} = useMemo(
     () => calculateMap({history, type, period, today}),
     [history, type, period, today],

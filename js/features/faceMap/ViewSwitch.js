@@ -33,7 +33,7 @@ export function ViewSwitch({value, onChange}) {
 
 const useStyles = createStylesHook((colors) => ({
   track: {flexDirection: 'row', borderRadius: radius.pill, backgroundColor: colors.surfaceMuted},
-  touchArea: {flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, padding: 3},
+  touchArea: {flexGrow: 1, flexShrink: 1, minWidth: '25%', minHeight: sizes.touchTarget, padding: 3},
   segment: {flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.tiny, borderRadius: radius.pill},
   selectedSegment: {backgroundColor: colors.surface, boxShadow: `0 1px 3px ${colors.shadow}`},
 }));

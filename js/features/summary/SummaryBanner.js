@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {FaceDiagram} from '../../components/face/FaceDiagram';
 import {Column} from '../../components/layout';
 import {Text} from '../../components/Text';
@@ -8,7 +8,7 @@ import {useFormatter} from '../../components/useFormatter';
 import {calculateShadingLevels, groupByRegion} from '../../domain/faceMap';
 import {UNKNOWN_REGION_ID} from '../../domain/regions';
 import {radius, spacing} from '../../theme/tokens';
-import {createStylesHook} from '../../theme/useTheme';
+import {useTheme} from '../../theme/useTheme';
 import {formatDateRange} from './formatDateRange';
 
 const MAX_FACE_HEIGHT = 132;
@@ -17,7 +17,9 @@ const FACE_HEIGHT_TO_WINDOW_WIDTH_RATIO = 0.34;
 export function SummaryBanner({history, batchCount}) {
   const {t} = useTranslation();
   const formatter = useFormatter();
-  const styles = useStyles();
+  const {colors, dark} = useTheme();
+  // In the dark theme, `primary` is too bright for a large area.
+  const [backgroundColor, textColor] = dark ? [colors.primaryContainer, 'text'] : [colors.primary, 'onPrimary'];
   const {width} = useWindowDimensions();
   const regions = useMemo(() => groupByRegion(history), [history]);
   const regionCount = regions.filter(({id}) => id !== UNKNOWN_REGION_ID).length;
@@ -28,15 +30,15 @@ export function SummaryBanner({history, batchCount}) {
   const details = [formatDateRange(history, {t, formatter}), counts.filter(Boolean).join(' · ')];
 
   return (
-    <View style={styles.banner}>
+    <View style={[styles.banner, {backgroundColor}]}>
       <Column gap="tiny" style={styles.text}>
-        <Text variant="caption" color="onPrimary">
+        <Text variant="caption" color={textColor}>
           {t('summary.purpose')}
         </Text>
-        <Text variant="headline" color="onPrimary">
+        <Text variant="headline" color={textColor}>
           {t('faceMap.applicationCount', {count: history.length})}
         </Text>
-        <Text variant="caption" color="onPrimary">
+        <Text variant="caption" color={textColor}>
           {history.length > 0 ? details.filter(Boolean).join('\n') : t('summary.emptyMessage')}
         </Text>
       </Column>
@@ -49,7 +51,7 @@ export function SummaryBanner({history, batchCount}) {
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
     alignItems: 'flex-end',
@@ -57,7 +59,6 @@ const useStyles = createStylesHook((colors) => ({
     paddingRight: spacing.card,
     overflow: 'hidden',
     borderRadius: radius.card,
-    backgroundColor: colors.primary,
   },
   text: {flex: 1, alignSelf: 'center', paddingVertical: spacing.screen},
-}));
+});

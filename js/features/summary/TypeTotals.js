@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
-import {Column, Row} from '../../components/layout';
+import {Fill, Row} from '../../components/layout';
 import {Text} from '../../components/Text';
 import {useFormatter} from '../../components/useFormatter';
 import {APPLICATION_TYPE_ICONS} from '../../theme/tokens';
@@ -18,17 +18,15 @@ export function TypeTotals({types}) {
   return (
     <Card>
       {types.map(({type, applications}) => (
-        <Row key={type} accessible>
+        <Row key={type} accessible gap="small">
           <Icon name={APPLICATION_TYPE_ICONS[type]} color={applicationTypes[type].color} />
-          <Column gap="tiny" style={styles.content}>
-            <Row gap="tiny" isWrapping style={styles.labels}>
-              <Text variant="bodyStrong">{t(`types.${type}`)}</Text>
-              <Text variant="caption" color="secondaryText">
-                {t('summary.latest', {date: formatApplicationDate(applications[0], 'short')})}
-              </Text>
-            </Row>
-            <Bar fraction={applications.length / maxCount} color={applicationTypes[type].color} />
-          </Column>
+          <Fill>
+            <Text variant="bodyStrong">{t(`types.${type}`)}</Text>
+            <Text variant="caption" color="secondaryText">
+              {t('summary.latest', {date: formatApplicationDate(applications[0], 'short')})}
+            </Text>
+          </Fill>
+          <Bar fraction={applications.length / maxCount} color={applicationTypes[type].color} style={styles.bar} />
           <Text variant="cardTitle" style={styles.count}>
             {applications.length}
           </Text>
@@ -39,7 +37,6 @@ export function TypeTotals({types}) {
 }
 
 const styles = StyleSheet.create({
-  content: {flex: 1},
-  labels: {justifyContent: 'space-between', rowGap: 0},
+  bar: {flex: 0.42},
   count: {minWidth: 22, textAlign: 'right'},
 });

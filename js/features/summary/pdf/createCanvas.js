@@ -16,7 +16,7 @@ import {wrapText} from './wrapText';
 const BASELINE_OFFSET = 0.35;
 const ALIGNMENT_FACTORS = {left: 0, center: 0.5, right: 1};
 
-/** Short numbers halve the page content, whose compression is the slowest part of an export. */
+/** Short numbers shrink the page content, whose compression is the slowest part of an export. */
 function roundNumber(number) {
   return Math.round(number * 100) / 100;
 }
