@@ -1,12 +1,20 @@
-import {createClinicDriver} from '../dev/testing/createClinicDriver';
+import {createVisitParties} from '../dev/testing/createVisitDriver';
 import {buildApplication} from '../dev/testing/factories';
 import {fillFields, getButton, getVisibleText, openTab, pressButton} from './support/actions';
 import {expect, test as baseTest} from './support/fixtures';
 
 const test = baseTest.extend({
-  patient: async ({server}, provide) => provide(await server.createAccount()),
-  clinic: async ({server}, provide) => provide(await createClinicDriver(server)),
+  parties: async ({server}, provide) => provide(await createVisitParties(server)),
 });
+
+async function addConfirmedItem(parties) {
+  const {items} = await parties.startVisit({items: [{}]});
+  return parties.reviewItem(items[0], {status: 'confirmed'});
+}
+
+function redeemCode(server, clinic, code) {
+  return server.request('POST', '/clinic/codes/redeem', {account: clinic, body: {code}});
+}
 
 function openReview(page) {
   return page.getByRole('button', {name: /para revisar/}).click();
@@ -16,17 +24,17 @@ function getTimelineCards(page) {
   return page.getByRole('button', {name: /Example Filler/});
 }
 
-test('the code screen names the clinic that redeems the code', async ({patient, clinic, openDevice}) => {
-  const page = await openDevice(patient);
+test('the code screen names the clinic that redeems the code', async ({server, parties, openDevice}) => {
+  const page = await openDevice(parties.patient);
   await pressButton(page, 'Gerar código para a clínica');
 
-  await clinic.redeemCode(await page.getByTestId('appointment-code').textContent());
+  await redeemCode(server, parties.clinic, await page.getByTestId('appointment-code').textContent());
 
   await expect(page.getByRole('heading', {name: 'Código usado por Clínica Aurora'})).toBeVisible();
 });
 
-test('a regenerated code replaces the first, and can be cancelled', async ({patient, clinic, openDevice}) => {
-  const page = await openDevice(patient);
+test('a regenerated code replaces the first, and can be cancelled', async ({server, parties, openDevice}) => {
+  const page = await openDevice(parties.patient);
   await pressButton(page, 'Código de atendimento');
   const codeView = page.getByTestId('appointment-code');
   const firstCode = await codeView.textContent();
@@ -37,12 +45,12 @@ test('a regenerated code replaces the first, and can be cancelled', async ({pati
   await pressButton(page, 'Cancelar código');
 
   await expect(page.getByRole('heading', {name: 'Código cancelado'})).toBeVisible();
-  await expect(clinic.redeemCode(firstCode)).rejects.toThrow('code_cancelled');
-  await expect(clinic.redeemCode(secondCode)).rejects.toThrow('code_cancelled');
+  await expect(redeemCode(server, parties.clinic, firstCode)).rejects.toThrow('code_cancelled');
+  await expect(redeemCode(server, parties.clinic, secondCode)).rejects.toThrow('code_cancelled');
 });
 
-test('the countdown does not depend on the date of the device', async ({patient, openDevice}) => {
-  const page = await openDevice(patient);
+test('the countdown does not depend on the date of the device', async ({parties, openDevice}) => {
+  const page = await openDevice(parties.patient);
   await page.clock.setSystemTime(Date.now() + 3 * 60 * 60 * 1000);
 
   await pressButton(page, 'Código de atendimento');
@@ -50,11 +58,11 @@ test('the countdown does not depend on the date of the device', async ({patient,
   await expect(page.getByRole('timer')).toHaveText(/Válido por mais 1[45] min/);
 });
 
-test('a correction changes the history only after the patient accepts it', async ({patient, clinic, openDevice}) => {
-  const item = await clinic.submitReviewedItem(patient, 'confirmed');
-  const page = await openDevice(patient);
+test('a correction changes the history only after the patient accepts it', async ({parties, openDevice}) => {
+  const item = await addConfirmedItem(parties);
+  const page = await openDevice(parties.patient);
 
-  await clinic.correctItem(item, {amount: 2});
+  await parties.correctItem(item, {amount: 2});
   await expect(page.getByRole('button', {name: /^1 item para revisar/})).toBeVisible();
   await expect(getTimelineCards(page)).toContainText('1,5 mL');
   await openReview(page);
@@ -65,9 +73,9 @@ test('a correction changes the history only after the patient accepts it', async
   await expect(getTimelineCards(page)).toContainText('2 mL');
 });
 
-test('a rejection can be undone, and the item then confirmed', async ({patient, clinic, openDevice}) => {
-  await clinic.submitItems(patient, {});
-  const page = await openDevice(patient);
+test('a rejection can be undone, and the item then confirmed', async ({parties, openDevice}) => {
+  await parties.startVisit({items: [{}]});
+  const page = await openDevice(parties.patient);
   await openReview(page);
   await pressButton(page, 'Recusar');
   await fillFields(page, {'Motivo (a clínica verá)': 'Não reconheço'});
@@ -83,11 +91,11 @@ test('a rejection can be undone, and the item then confirmed', async ({patient, 
 });
 
 test.describe('an item that duplicates a self-entered application', () => {
-  async function chooseForDuplicate({server, patient, clinic, openDevice}, choice) {
+  async function chooseForDuplicate({server, parties, openDevice}, choice) {
     const duplicate = buildApplication({date: '2024-12-01', datePrecision: 'month', notes: 'Inchaço leve'});
-    await server.pushRecords(patient, {applications: [duplicate]});
-    await clinic.submitItems(patient, {});
-    const page = await openDevice(patient);
+    await server.pushRecords(parties.patient, {applications: [duplicate]});
+    await parties.startVisit({items: [{}]});
+    const page = await openDevice(parties.patient);
     await openReview(page);
     await pressButton(page, 'Confirmar');
     await pressButton(page, choice);
@@ -95,8 +103,8 @@ test.describe('an item that duplicates a self-entered application', () => {
     return page;
   }
 
-  test('replaces it and keeps its note', async ({server, patient, clinic, openDevice}) => {
-    const page = await chooseForDuplicate({server, patient, clinic, openDevice}, 'Substituir meu registro');
+  test('replaces it and keeps its note', async ({server, parties, openDevice}) => {
+    const page = await chooseForDuplicate({server, parties, openDevice}, 'Substituir meu registro');
 
     await expect(getTimelineCards(page)).toHaveCount(1);
     await getTimelineCards(page).click();
@@ -104,21 +112,17 @@ test.describe('an item that duplicates a self-entered application', () => {
     await expect(page.getByRole('button', {name: 'Nota particular'})).toContainText('Inchaço leve');
   });
 
-  test('can be kept beside it', async ({server, patient, clinic, openDevice}) => {
-    const page = await chooseForDuplicate({server, patient, clinic, openDevice}, 'Manter os dois');
+  test('can be kept beside it', async ({server, parties, openDevice}) => {
+    const page = await chooseForDuplicate({server, parties, openDevice}, 'Manter os dois');
 
     await expect(getTimelineCards(page)).toHaveCount(2);
   });
 });
 
-test('a guideline read offline from its application is later read for the clinic', async ({
-  patient,
-  clinic,
-  openDevice,
-}) => {
-  const {visitId} = await clinic.submitReviewedItem(patient, 'confirmed');
-  await clinic.sendGuideline(visitId, 'Texto da clínica');
-  const page = await openDevice(patient);
+test('a guideline read offline from its application is later read for the clinic', async ({parties, openDevice}) => {
+  const {visitId} = await addConfirmedItem(parties);
+  await parties.sendGuideline(visitId, 'Texto da clínica');
+  const page = await openDevice(parties.patient);
   await getButton(page, 'Orientações, 1 não lida').waitFor();
   await page.context().setOffline(true);
 
@@ -127,22 +131,22 @@ test('a guideline read offline from its application is later read for the clinic
   await expect(getVisibleText(page, 'Texto da clínica')).toBeVisible();
   await page.context().setOffline(false);
 
-  await expect.poll(async () => (await clinic.fetchVisit(visitId)).guidelines[0].readAt).not.toBeNull();
+  await expect.poll(async () => (await parties.readVisit(visitId)).guidelines[0].readAt).not.toBeNull();
 });
 
-test('a revoked clinic is blocked until the patient allows it again', async ({patient, clinic, openDevice}) => {
-  const [{visitId}] = await clinic.submitItems(patient, {});
-  const page = await openDevice(patient);
+test('a revoked clinic is blocked until the patient allows it again', async ({parties, openDevice}) => {
+  const {id: visitId} = await parties.startVisit({items: [{}]});
+  const page = await openDevice(parties.patient);
   await openTab(page, 'Perfil');
   await page.getByRole('button', {name: 'Clínicas vinculadas'}).click();
 
   await pressButton(page, 'Revogar');
   await pressButton(page, 'Revogar acesso');
   await getVisibleText(page, 'Acesso revogado').waitFor();
-  await expect(clinic.sendGuideline(visitId, 'Texto')).rejects.toThrow('link_revoked');
+  await expect(parties.sendGuideline(visitId, 'Texto')).rejects.toThrow('link_revoked');
   await pressButton(page, 'Permitir de novo');
   await pressButton(page, 'Permitir acesso');
   await getVisibleText(page, 'Acesso permitido').waitFor();
 
-  await expect(clinic.sendGuideline(visitId, 'Texto')).resolves.toMatchObject({body: 'Texto'});
+  await expect(parties.sendGuideline(visitId, 'Texto')).resolves.toMatchObject({body: 'Texto'});
 });

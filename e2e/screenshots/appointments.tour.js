@@ -1,4 +1,4 @@
-import {createClinicDriver} from '../../dev/testing/createClinicDriver';
+import {createVisitParties} from '../../dev/testing/createVisitDriver';
 import {buildApplication} from '../../dev/testing/factories';
 import {fillFields, getButton, getVisibleText, openTab, pressButton} from '../support/actions';
 import {defineTour} from './defineTour';
@@ -22,7 +22,7 @@ function pressMatch(page, name) {
 }
 
 defineTour('appointmentCode', async ({server, openDevice, t, capture}) => {
-  const clinic = await createClinicDriver(server, LONG_CLINIC_NAME);
+  const clinic = await server.createClinic(LONG_CLINIC_NAME);
   const page = await openDevice(await server.createAccount());
   await getVisibleText(page, t('timeline.emptyTitle')).waitFor();
   await capture(page, 'entry');
@@ -37,7 +37,8 @@ defineTour('appointmentCode', async ({server, openDevice, t, capture}) => {
   await getVisibleText(page, t('appointmentCode.cancelled.title')).waitFor();
   await capture(page, 'cancelled');
   await pressButton(page, t('appointmentCode.create'));
-  await clinic.redeemCode(await page.getByTestId('appointment-code').textContent());
+  const code = await page.getByTestId('appointment-code').textContent();
+  await server.request('POST', '/clinic/codes/redeem', {account: clinic, body: {code}});
   await getVisibleText(page, LONG_CLINIC_NAME).waitFor();
   await capture(page, 'used');
   await pressButton(page, t('appointmentCode.create'));
@@ -49,15 +50,12 @@ defineTour('appointmentCode', async ({server, openDevice, t, capture}) => {
 
 defineTour('review', async ({server, openDevice, t, capture}) => {
   const patient = await server.createAccount();
-  const clinic = await createClinicDriver(server);
+  const parties = await createVisitParties(server, {patient});
   await server.pushRecords(patient, {
     applications: [buildApplication({productName: 'Preenchimento', notes: 'Inchaço leve.'})],
   });
-  const [filler] = await clinic.submitItems(
-    patient,
-    {productName: 'Hialurônico Lips', expiryDate: '2024-11-30'},
-    TOXIN,
-  );
+  const visit = await parties.startVisit({items: [{productName: 'Hialurônico Lips', expiryDate: '2024-11-30'}, TOXIN]});
+  const [filler] = visit.items;
   const page = await openDevice(patient);
   const pressInCard = (name, label) => getButton(page.getByRole('group', {name, exact: true}), label).click();
   await getVisibleText(page, t('review.bannerTitle', {count: 2})).waitFor();
@@ -81,10 +79,10 @@ defineTour('review', async ({server, openDevice, t, capture}) => {
   await capture(page, 'rejected');
   await pressButton(page, t('common.back'));
 
-  await clinic.correctItem(filler, {batch: 'L2292', expiryDate: '2026-11-30', professional: 'Dra. Helena Exemplo'});
+  await parties.correctItem(filler, {batch: 'L2292', expiryDate: '2026-11-30', professional: 'Dra. Helena Exemplo'});
   await getVisibleText(page, t('review.correction.changes')).waitFor();
   await capture(page, 'correction');
-  await clinic.sendGuideline(filler.visitId, GUIDELINE);
+  await parties.sendGuideline(filler.visitId, GUIDELINE);
   await page.context().setOffline(true);
   await pressButton(page, t('review.correction.accept'));
   await page.getByRole('alert').waitFor();
@@ -102,9 +100,8 @@ defineTour('guidelines', async ({server, openDevice, t, capture}) => {
   await pressButton(page, t('guidelines.title'));
   await capture(page, 'empty');
   for (const name of ['Clínica Aurora', LONG_CLINIC_NAME]) {
-    const clinic = await createClinicDriver(server, name);
-    const {visitId} = await clinic.submitReviewedItem(patient, 'confirmed');
-    await clinic.sendGuideline(visitId, GUIDELINE);
+    const parties = await createVisitParties(server, {patient, clinic: await server.createClinic(name)});
+    await parties.sendGuideline((await parties.startVisit()).id, GUIDELINE);
   }
   await pressMatch(page, LONG_CLINIC_NAME);
   await capture(page, 'visit');
@@ -122,7 +119,8 @@ defineTour('clinicLinks', async ({server, openDevice, t, capture}) => {
   await pressMatch(page, t('clinicLinks.title'));
   await capture(page, 'empty');
   for (const name of ['Clínica Aurora', LONG_CLINIC_NAME]) {
-    await (await createClinicDriver(server, name)).submitItems(patient, {});
+    const parties = await createVisitParties(server, {patient, clinic: await server.createClinic(name)});
+    await parties.startVisit();
   }
   await getButton(page.getByRole('group', {name: LONG_CLINIC_NAME}), t('clinicLinks.revoke.button')).click();
   await capture(page, 'revoke');

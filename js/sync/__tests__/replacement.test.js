@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
-import {createClinicDriver} from '../../../dev/testing/createClinicDriver';
 import {createDevice} from '../../../dev/testing/createDevice';
+import {createVisitParties} from '../../../dev/testing/createVisitDriver';
 import {buildApplication} from '../../../dev/testing/factories';
 import {startInMemoryServer} from '../../../dev/testing/startInMemoryServer';
 import {replaceDuplicate} from '../../api/appointments';
@@ -19,7 +19,8 @@ beforeEach(async () => {
   const account = await server.createAccount();
   duplicate = buildApplication({notes: 'First note'});
   await server.pushRecords(account, {applications: [duplicate]});
-  [item] = await (await createClinicDriver(server)).submitItems(account, {});
+  const parties = await createVisitParties(server, {patient: account});
+  [item] = (await parties.startVisit({items: [{}]})).items;
   device = await createDevice({apiUrl: server.apiUrl, account});
   await device.sync();
 });
