@@ -2,12 +2,6 @@ import {act, configure} from '@testing-library/react-native';
 import {NativeModules, ReactNativeVersion} from 'react-native';
 
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
-// Testing Library recognizes a switch only by its iOS host name.
-jest.mock('react-native/Libraries/Components/Switch/AndroidSwitchNativeComponent', () => ({
-  __esModule: true,
-  default: 'RCTSwitch',
-  Commands: {setNativeValue() {}},
-}));
 
 // The preset reports version 1000, for which React Navigation uses the deprecated InteractionManager.
 const {major, minor, patch} = ReactNativeVersion;

@@ -1,10 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Switch} from 'react-native-paper';
 import {useStore} from 'zustand';
-import {ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
+import {SwitchRow} from '../../components/SwitchRow';
 import {useAppLock} from '../../session/AppLockContext';
 import {spacing} from '../../theme/tokens';
 
@@ -32,11 +31,12 @@ export function AppLockRow() {
 
   return (
     <View style={messageKey && styles.rowWithNotice}>
-      <ListRow
+      <SwitchRow
         icon="lock-outline"
         title={t('appLock.title')}
         description={t('appLock.description')}
-        trailing={<Switch aria-label={t('appLock.title')} value={isEnabled} onValueChange={toggleLock} />}
+        isOn={isEnabled}
+        onChange={toggleLock}
       />
       <Notice tone="error" message={messageKey && t(messageKey)} />
     </View>

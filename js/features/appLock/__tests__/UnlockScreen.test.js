@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 import {createFakeServices} from '../../../../dev/fakes/createFakeServices';
 import {buildApplication, buildUser} from '../../../../dev/testing/factories';
@@ -116,8 +116,8 @@ test('a phone without a passcode is told to set one', async () => {
   services.biometrics.setResult('noPasscode');
   await actor.press(screen.getByRole('tab', {name: 'Perfil'}));
 
-  fireEvent(screen.getByRole('switch', {name: 'Bloqueio do app'}), 'valueChange', true);
+  await actor.press(screen.getByRole('switch', {name: /Bloqueio do app/}));
 
   expect(await screen.findByText(/não tem bloqueio de tela/)).toBeOnTheScreen();
-  expect(screen.getByRole('switch', {name: 'Bloqueio do app'})).not.toBeChecked();
+  expect(screen.getByRole('switch', {name: /Bloqueio do app/})).not.toBeChecked();
 });
