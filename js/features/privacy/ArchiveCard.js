@@ -6,6 +6,7 @@ import {Notice} from '../../components/Notice';
 import {useFormatter} from '../../components/useFormatter';
 import {formatAmountNumber} from '../../domain/amounts';
 import {useIsOffline, useSession} from '../../session/SessionContext';
+import {useRecords} from '../../session/storeHooks';
 import {ExportCard} from './ExportCard';
 import {useShareDownload} from './useShareDownload';
 
@@ -34,9 +35,11 @@ export function ArchiveCard() {
   const {t} = useTranslation();
   const {client, queryClient, syncEngine} = useSession();
   const isOffline = useIsOffline();
+  const waitingPhotoCount = useRecords('photos').filter((photo) => !photo.uploadedAt).length;
   const archiveState = useQuery({
     queryKey: QUERY_KEY,
     queryFn: () => fetchArchiveState(client),
+    enabled: !isOffline,
     refetchInterval: (query) => query.state.data?.archive?.status === 'pending' && POLL_INTERVAL_MS,
   });
   const archiveRequest = useMutation({
@@ -54,6 +57,10 @@ export function ArchiveCard() {
       message={t('privacy.export.archiveMessage')}
       error={isOffline ? null : (archiveRequest.error ?? download.error ?? archiveState.error)}
     >
+      <Notice
+        tone="warning"
+        message={waitingPhotoCount > 0 && t('privacy.export.photosNotUploaded', {count: waitingPhotoCount})}
+      />
       {archive ? <ArchiveStatus archive={archive} /> : null}
       {isReady ? (
         <Button

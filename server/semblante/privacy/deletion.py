@@ -28,7 +28,7 @@ def request_deletion(user_id: UUID) -> None:
     user, session_ids = block_account(user_id, requested_at)
     if user is None:
         return
-    # `restore.read_deletion_log` parses this line. The level is the lowest that Flask logs by default.
+    # `restore.read_deletion_log` parses this line. It is a warning so that a log filter does not drop it.
     current_app.logger.warning(
         "account_deletion user_id_hash=%s requested_at=%d", hash_user_id(user_id), requested_at.timestamp()
     )

@@ -46,7 +46,7 @@ def erase_due_accounts() -> int:
             erased_count += erase_account(user_id)
         except Exception:
             db.session.rollback()
-            current_app.logger.exception("Erasure failed for user_id_hash=%s", hash_user_id(user_id))
+            current_app.logger.exception("Erasure failed", extra={"fields": {"userIdHash": hash_user_id(user_id)}})
     delete_unreadable_records()
     return erased_count
 

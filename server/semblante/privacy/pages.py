@@ -26,12 +26,16 @@ PAGE_HEADERS = {
 }
 
 blueprint = Blueprint("privacy_pages", __name__)
-LOCALE_PARAMETER = {"name": "locale", "in": "path", "schema": {"type": "string", "enum": list(LOCALES)}}
-document_public_page = blueprint.doc(
-    security=[],
-    parameters=[LOCALE_PARAMETER],
-    responses={200: {"description": "An HTML page", "content": {"text/html": {"schema": {"type": "string"}}}}},
-)
+
+
+def document_public_page(*error_statuses: int) -> Any:
+    """Document a route without authentication that answers 200 and `error_statuses` in HTML."""
+    page = {"description": "An HTML page", "content": {"text/html": {"schema": {"type": "string"}}}}
+    return blueprint.doc(
+        security=[],
+        parameters=[{"name": "locale", "in": "path", "schema": {"type": "string", "enum": list(LOCALES)}}],
+        responses=dict.fromkeys((200, *error_statuses), page),
+    )
 
 
 @cache
@@ -71,21 +75,21 @@ def show_invalid_link(error: InvalidChallengeError) -> Response:
 
 
 @blueprint.get("/privacy/<locale>")
-@document_public_page
+@document_public_page()
 def show_privacy_notice(locale: str) -> Response:
     """Show the privacy notice."""
     return render_page("notice", **get_controller())
 
 
 @blueprint.get("/account-deletion/<locale>")
-@document_public_page
+@document_public_page()
 def show_deletion_form(locale: str) -> Response:
     """Show the form that asks for the account's email."""
     return render_page("deletion_form")
 
 
 @blueprint.post("/account-deletion/<locale>")
-@document_public_page
+@document_public_page(422, 429)
 def submit_deletion_form(locale: str) -> Response:
     """Email a confirmation link to the form field `email`. The page is the same whether or not it has an account."""
     typed_email = request.form.get("email", "")
@@ -99,7 +103,7 @@ def submit_deletion_form(locale: str) -> Response:
 
 
 @blueprint.get("/account-deletion/<locale>/confirm")
-@document_public_page
+@document_public_page(400)
 def show_deletion_confirmation(locale: str) -> Response:
     """Show a button that confirms the query's `token`. The page changes nothing, because mail scanners open links."""
     token = request.args.get("token", "")
@@ -108,7 +112,7 @@ def show_deletion_confirmation(locale: str) -> Response:
 
 
 @blueprint.post("/account-deletion/<locale>/confirm")
-@document_public_page
+@document_public_page(400, 429)
 def confirm_deletion(locale: str) -> Response:
     """Request deletion of the account that the form field `token` identifies."""
     limit_address("SIGN_IN")

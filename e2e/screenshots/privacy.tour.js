@@ -1,0 +1,100 @@
+import {getButton, getVisibleText, openTab, pressButton} from '../support/actions';
+import {createPatientWithHistory, setPickedFile} from '../support/privacy';
+import {defineTour} from './defineTour';
+
+defineTour('privacy', async ({server, openDevice, t, capture}) => {
+  const page = await openDevice(await server.createAccount());
+  await openTab(page, t('tabs.Profile'));
+  await getButton(page, t('privacy.deletion.title')).scrollIntoViewIfNeeded();
+  await capture(page, 'profile');
+  await pressButton(page, t('privacy.notice.title'));
+  await capture(page, 'notice');
+  await getVisibleText(page, 'Semblante Exemplo Ltda.').scrollIntoViewIfNeeded();
+  await capture(page, 'notice-controller');
+  await pressButton(page, t('common.back'));
+
+  await pressButton(page, t('privacy.deletion.title'));
+  await capture(page, 'deletion');
+  await pressButton(page, t('privacy.deletion.request'));
+  await capture(page, 'deletion-confirmation');
+  await pressButton(page, t('privacy.deletion.confirm'));
+  await getVisibleText(page, t('auth.endReasons.deleted')).waitFor();
+  await capture(page, 'deleted');
+
+  await page.context().setOffline(true);
+  await pressButton(page, t('auth.createAccount'));
+  await getButton(page, t('privacy.readNotice')).scrollIntoViewIfNeeded();
+  await capture(page, 'sign-up');
+  await pressButton(page, t('privacy.readNotice'));
+  await getVisibleText(page, t('privacy.controllerUnavailable')).scrollIntoViewIfNeeded();
+  await capture(page, 'notice-offline');
+});
+
+defineTour('dataExport', async ({server, openDevice, t, capture}) => {
+  const page = await openDevice(await server.createAccount());
+  await openTab(page, t('tabs.Profile'));
+  await pressButton(page, t('privacy.export.title'));
+  await getButton(page, t('privacy.export.requestArchive')).click({trial: true});
+  await capture(page, 'main');
+  await pressButton(page, t('privacy.export.requestArchive'));
+  await getButton(page, t('privacy.export.shareArchive')).waitFor();
+  await capture(page, 'archive-ready');
+
+  for (const [status, textKey] of Object.entries({pending: 'archivePending', failed: 'archiveFailed'})) {
+    await page.route('**/me/export/archive', (route) => route.fulfill({json: {archive: {status}}}));
+    await pressButton(page, t('common.back'));
+    await pressButton(page, t('privacy.export.title'));
+    await getVisibleText(page, t(`privacy.export.${textKey}`)).waitFor();
+    await capture(page, `archive-${status}`);
+  }
+  await page.context().setOffline(true);
+  await capture(page, 'offline');
+});
+
+defineTour('dataImport', async ({server, openDevice, t, capture}) => {
+  const account = await createPatientWithHistory(server);
+  const dataExport = await server.request('GET', '/me/export', {account});
+  const page = await openDevice(await server.createAccount());
+
+  async function selectFile(content, buttonKey) {
+    await setPickedFile(page, JSON.stringify(content));
+    await pressButton(page, t(buttonKey));
+  }
+
+  await openTab(page, t('tabs.Profile'));
+  await pressButton(page, t('privacy.import.title'));
+  await capture(page, 'start');
+  await selectFile({...dataExport, homeProducts: []}, 'privacy.import.selectFile');
+  await getVisibleText(page, t('privacy.import.refusedTitle')).waitFor();
+  await capture(page, 'damaged');
+  await selectFile(dataExport, 'privacy.import.selectFile');
+  await getButton(page, t('privacy.import.confirm')).waitFor();
+  await capture(page, 'preview');
+  await pressButton(page, t('privacy.import.confirm'));
+  await getVisibleText(page, t('privacy.import.done')).waitFor();
+  await getVisibleText(page, t('privacy.import.done')).waitFor({state: 'hidden'});
+
+  await openTab(page, t('tabs.Profile'));
+  await pressButton(page, t('privacy.import.title'));
+  await selectFile(dataExport, 'privacy.import.selectFile');
+  await getVisibleText(page, t('privacy.import.nothingNew')).waitFor();
+  await capture(page, 'nothing-new');
+});
+
+defineTour('publicPages', async ({server, openDevice, t, capture}) => {
+  const page = await openDevice();
+  const {email} = await server.createAccount();
+  const language = await page.evaluate(() => navigator.language);
+  await page.goto(`${server.apiUrl}/privacy/${language}`);
+  await capture(page, 'notice');
+  await page.getByRole('link', {name: t('privacy.deletion.title')}).click();
+  await page.getByRole('textbox').fill(email);
+  await capture(page, 'deletion-form');
+  await page.getByRole('button').click();
+  await page.getByRole('textbox').waitFor({state: 'detached'});
+  await capture(page, 'email-sent');
+  await page.goto((await server.waitForMail(email, 2)).link);
+  await capture(page, 'confirmation');
+  await page.goto(`${server.apiUrl}/account-deletion/${language}/confirm?token=expired`);
+  await capture(page, 'invalid-link');
+});
