@@ -1,0 +1,167 @@
+import {createVisitParties} from '../../dev/testing/createVisitDriver';
+import {fillFields, getField, getVisibleText, openTab, pressButton} from '../support/actions';
+import {chooseChip, FILLER, getItemCard, getVisitCard, scanQrCode, selectRegion, TOXIN} from '../support/clinic';
+import {defineTour} from './defineTour';
+
+const DAY_SECONDS = 24 * 60 * 60;
+const GUIDELINE = 'Evite deitar e fazer exercícios nas próximas 4 horas. Em caso de dúvida, ligue para a clínica.';
+const LONG_ITEM = {
+  type: 'biostimulator',
+  productName: 'Bioestimulador de colágeno com hidroxiapatita de cálcio e lidocaína, seringa preenchida',
+  batch: 'B0417-2099-LOTE-DE-EXEMPLO-COMPRIDO-0001',
+  regionIds: ['jaw_left', 'jaw_right', 'neck'],
+};
+
+async function addPatient(server, clinic, displayName) {
+  return createVisitParties(server, {clinic, patient: await server.createAccount({displayName})});
+}
+
+async function waitForText(page, text) {
+  await getVisibleText(page, text).last().waitFor();
+}
+
+async function waitForToastToClose(page) {
+  await page.getByRole('status').waitFor({state: 'hidden'});
+}
+
+defineTour('clinicCode', async ({server, openDevice, t, capture}) => {
+  const page = await openDevice(await server.createClinic());
+  async function enterCode(code, expectedText) {
+    await fillFields(page, {[t('clinic.code.label')]: code});
+    await pressButton(page, t('clinic.code.submit'));
+    await waitForText(page, expectedText);
+  }
+
+  await waitForText(page, t('clinic.reception.noOpenVisits'));
+  await capture(page, 'empty');
+  await enterCode('K7M4X0', t('validation.codeLookAlike'));
+  await capture(page, 'look-alike');
+  await pressButton(page, t('clinic.code.scan'));
+  await scanQrCode(page, 'https://example.com');
+  await capture(page, 'foreign-qr');
+  await pressButton(page, t('clinic.code.type'));
+  await page.evaluate(() => window.services.scanner.setAccess('denied'));
+  await pressButton(page, t('clinic.code.scan'));
+  await capture(page, 'camera-denied');
+  await pressButton(page, t('clinic.code.type'));
+  for (const digit of '23456') {
+    await enterCode(`K7M4X${digit}`, t('errors.code_not_found'));
+  }
+  await enterCode('K7M4X7', /\d+ min \d+ s/);
+  await capture(page, 'lockout');
+  await openTab(page, t('tabs.ClinicVisits'));
+  await waitForText(page, t('clinic.visits.emptyTitle'));
+  await capture(page, 'no-visits');
+  await page.context().setOffline(true);
+  await chooseChip(page, t('clinic.filter.pending'));
+  await waitForText(page, t('common.needsConnection'));
+  await capture(page, 'offline');
+  await page.context().setOffline(false);
+  await waitForText(page, t('clinic.filter.empty.pending'));
+  await capture(page, 'no-pending');
+  await openTab(page, t('tabs.Account'));
+  await capture(page, 'account');
+});
+
+defineTour('clinicDraft', async ({server, openDevice, t, capture}) => {
+  const {clinic, startVisit, setLinkRevoked} = await createVisitParties(server);
+  await (await addPatient(server, clinic, 'Beatriz Exemplo')).startVisit({items: [FILLER, TOXIN], reference: '1093'});
+  await startVisit();
+  const page = await openDevice(clinic);
+
+  await getVisitCard(page).waitFor();
+  await capture(page, 'open-visits');
+  await getVisitCard(page).click();
+  await capture(page, 'new-visit');
+  await pressButton(page, t('clinic.reference.add'));
+  await capture(page, 'reference');
+  await pressButton(page, t('common.close'));
+  await pressButton(page, t('clinic.visit.addItem'));
+  await chooseChip(page, TOXIN.productName);
+  await chooseChip(page, TOXIN.batch);
+  await capture(page, 'form');
+  await fillFields(page, {[t('application.amount')]: '36'});
+  await selectRegion(page, 'forehead');
+  await chooseChip(page, TOXIN.professional);
+  await capture(page, 'form-end');
+  await pressButton(page, t('clinic.form.addAnotherLabel'));
+  await page.getByRole('status').waitFor();
+  await chooseChip(page, FILLER.productName);
+  await pressButton(page, t('common.back'));
+  await waitForToastToClose(page);
+  await capture(page, 'summary');
+  await page.context().setOffline(true);
+  await pressButton(page, t('clinic.draft.send', {count: 1}));
+  await waitForText(page, t('clinic.draft.kept'));
+  await capture(page, 'send-offline');
+  await page.context().setOffline(false);
+  await setLinkRevoked(true);
+  await waitForText(page, t('clinic.draft.blocked.revoked'));
+  await capture(page, 'revoked');
+  await setLinkRevoked(false);
+  await server.advanceClock(DAY_SECONDS + 60);
+  await page.reload();
+  await waitForText(page, t('clinic.reception.noOpenVisits'));
+  await capture(page, 'closed-draft');
+  await getVisitCard(page).click();
+  await pressButton(page, t('clinic.draft.move'));
+  await capture(page, 'move');
+});
+
+defineTour('clinicRecords', async ({server, openDevice, t, capture}) => {
+  const {clinic, startVisit, reviewItem, correctItem, sendGuideline} = await createVisitParties(server);
+  const other = await addPatient(server, clinic, 'Maria-Auxiliadora-da-Conceição Exemplo');
+  await other.startVisit({items: [LONG_ITEM, FILLER], reference: 'Prontuário 2099/000123, unidade Jardins, sala 4'});
+  const visit = await startVisit({items: [TOXIN, FILLER], reference: '4821'});
+  await correctItem(await reviewItem(visit.items[0], {status: 'confirmed'}), {batch: 'C7713', amount: 32});
+  await reviewItem(visit.items[1], {status: 'rejected', rejectReason: 'O preenchimento ficou para o mês que vem.'});
+  await sendGuideline(visit.id, GUIDELINE);
+  const page = await openDevice(clinic);
+
+  await openTab(page, t('tabs.ClinicVisits'));
+  await getVisitCard(page).waitFor();
+  await capture(page, 'list');
+  await getVisitCard(page).click();
+  await capture(page, 'visit');
+  await pressButton(page, t('clinic.correction.withdraw'));
+  await capture(page, 'withdraw');
+  await pressButton(page, t('clinic.item.keep'));
+  await pressButton(getItemCard(page, FILLER.productName), t('clinic.item.correct'));
+  await capture(page, 'correction');
+  await pressButton(page, t('common.close'));
+  await page.getByRole('button', {name: t('clinic.guideline.write')}).scrollIntoViewIfNeeded();
+  await capture(page, 'visit-end');
+  await pressButton(page, t('clinic.guideline.write'));
+  await capture(page, 'guideline');
+});
+
+defineTour('clinicSearch', async ({server, openDevice, t, capture}) => {
+  const {clinic, startVisit} = await createVisitParties(server);
+  await (await addPatient(server, clinic, 'Beatriz Exemplo')).startVisit({items: [FILLER]});
+  await startVisit({items: [FILLER, TOXIN]});
+  const deleted = await addPatient(server, clinic, 'Carla Exemplo');
+  await deleted.sendGuideline((await deleted.startVisit({items: [FILLER], reference: '77'})).id, GUIDELINE);
+  await server.request('POST', '/me/deletion', {account: deleted.patient});
+  await server.advanceClock(8 * DAY_SECONDS);
+  const page = await openDevice(await server.signIn(clinic.email));
+  async function search(batch, expectedText) {
+    await getField(page, t('application.batch')).fill(batch);
+    await pressButton(page, t('clinic.search.submit'));
+    await waitForText(page, expectedText);
+  }
+
+  await openTab(page, t('tabs.ClinicVisits'));
+  await pressButton(page, t('clinic.search.title'));
+  await capture(page, 'intro');
+  await search('X999', t('clinic.search.noResultTitle'));
+  await capture(page, 'no-result');
+  await search('L2291', t('clinic.search.count', {count: 3}));
+  await capture(page, 'results');
+  await pressButton(page, t('clinic.search.writeToAll', {batch: 'L2291'}));
+  await waitForText(page, t('clinic.guideline.recipients', {count: 2}));
+  await capture(page, 'recall');
+  await pressButton(page, t('common.close'));
+  await getVisitCard(page, t('clinic.visit.anonymous')).click();
+  await waitForText(page, t('clinic.visit.state.anonymized'));
+  await capture(page, 'anonymized');
+});
