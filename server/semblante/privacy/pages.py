@@ -78,7 +78,7 @@ def show_invalid_link(error: InvalidChallengeError) -> Response:
 @document_public_page()
 def show_privacy_notice(locale: str) -> Response:
     """Show the privacy notice."""
-    return render_page("notice", **get_controller())
+    return render_page("notice", controller=get_controller())
 
 
 @blueprint.get("/account-deletion/<locale>")

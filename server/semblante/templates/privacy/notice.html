@@ -11,7 +11,7 @@
 {% endfor %}
 <section class="card">
   <h2>{{ texts.notice.controllerTitle }}</h2>
-  <p><strong>{{ controller_name }}</strong><br />{{ controller_contact }}</p>
+  <p><strong>{{ controller.controller_name }}</strong><br />{{ controller.controller_contact }}</p>
 </section>
 <p class="secondary">{{ texts.notice.version }}</p>
 {% endblock %}
