@@ -5,7 +5,7 @@ import {useFormField} from '../../components/form/useFormField';
 import {SectionTitle} from '../../components/Section';
 
 /** Binds `options`, which are Chip props with a `value`, to the Formik field `name`: an array when `isMultiple`. */
-export function ChipsField({name, label, options, isMultiple = false}) {
+export function ChipsField({name, label, options, isMultiple = false, Group = ChipGroup, Option = Chip}) {
   const {ref, value: selection, error, setValue} = useFormField(name);
   const isSelected = (value) => (isMultiple ? selection.includes(value) : selection === value);
 
@@ -16,9 +16,9 @@ export function ChipsField({name, label, options, isMultiple = false}) {
   return (
     <View ref={ref} collapsable={false}>
       <SectionTitle>{label}</SectionTitle>
-      <ChipGroup role={isMultiple ? 'group' : 'radiogroup'} aria-label={label}>
+      <Group role={isMultiple ? 'group' : 'radiogroup'} aria-label={label}>
         {options.map(({value, ...chipProps}) => (
-          <Chip
+          <Option
             key={value}
             role={isMultiple ? 'checkbox' : 'radio'}
             isSelected={isSelected(value)}
@@ -26,7 +26,7 @@ export function ChipsField({name, label, options, isMultiple = false}) {
             {...chipProps}
           />
         ))}
-      </ChipGroup>
+      </Group>
       <FieldError message={error} />
     </View>
   );

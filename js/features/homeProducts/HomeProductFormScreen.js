@@ -6,6 +6,7 @@ import {Form, SubmitButton} from '../../components/form/Form';
 import {FormDateField} from '../../components/form/FormDateField';
 import {FormTextField} from '../../components/form/FormTextField';
 import {Footnote} from '../../components/Notice';
+import {DayRow} from '../../components/routine/DayRow';
 import {SLOT_ICONS} from '../../components/routine/icons';
 import {useRoutineFormatter} from '../../components/routine/useRoutineFormatter';
 import {Screen} from '../../components/Screen';
@@ -22,6 +23,7 @@ import {parseExactDate} from '../../domain/parseDate';
 import {useSession} from '../../session/SessionContext';
 import {BarcodeField} from './BarcodeField';
 import {ChipsField} from './ChipsField';
+import {WeekdayChip} from './WeekdayChip';
 
 function ProductFields({storedCategory}) {
   const {t} = useTranslation();
@@ -47,6 +49,8 @@ function ProductFields({storedCategory}) {
         name="weekdays"
         label={t('homeProducts.weekdays')}
         isMultiple
+        Group={DayRow}
+        Option={WeekdayChip}
         options={WEEKDAYS.map((value) => ({
           value,
           label: t(`routine.shortWeekdays.${value}`),

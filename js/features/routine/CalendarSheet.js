@@ -2,12 +2,13 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Row} from '../../components/layout';
 import {Footnote} from '../../components/Notice';
+import {DayRow} from '../../components/routine/DayRow';
 import {Sheet} from '../../components/Sheet';
 import {Text} from '../../components/Text';
 import {useFormatter} from '../../components/useFormatter';
 import {getWeekday, WEEKDAYS} from '../../domain/homeProducts';
 import {spacing} from '../../theme/tokens';
-import {DAY_COLUMN_STYLE, DAY_ROW_STYLE, DayButton, DayCircle} from './DayButton';
+import {DAY_COLUMN_STYLE, DayButton, DayCircle} from './DayButton';
 
 const LEGEND_STATUSES = ['complete', 'partial', 'missed'];
 
@@ -25,7 +26,7 @@ export function CalendarSheet({days, selectedDay, onSelect, onDismiss}) {
   return (
     <Sheet title={t('routine.recentDays')} onDismiss={onDismiss}>
       <Text color="secondaryText">{t('routine.calendarHint', {start, end})}</Text>
-      <View role="radiogroup" aria-label={t('routine.recentDays')} style={[DAY_ROW_STYLE, styles.grid]}>
+      <DayRow role="radiogroup" aria-label={t('routine.recentDays')} style={styles.grid}>
         {WEEKDAYS.map((weekday) => (
           <View key={weekday} aria-hidden style={DAY_COLUMN_STYLE}>
             <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={1.2}>
@@ -44,7 +45,7 @@ export function CalendarSheet({days, selectedDay, onSelect, onDismiss}) {
             onPress={selectDay}
           />
         ))}
-      </View>
+      </DayRow>
       <Row isWrapping style={styles.legend}>
         {LEGEND_STATUSES.map((status) => (
           <Row key={status} gap="tiny">

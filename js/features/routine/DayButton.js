@@ -8,11 +8,8 @@ import {getDayStatus} from '../../domain/routine';
 import {radius, sizes} from '../../theme/tokens';
 import {createStylesHook} from '../../theme/useTheme';
 
-export const WEEK_DAY_COUNT = 7;
 /** The style of one of a week's seven columns. */
 export const DAY_COLUMN_STYLE = {width: '14.28%', alignItems: 'center'};
-/** Widens a padded row of days, so that each column is a full touch target on a screen 320 points wide. */
-export const DAY_ROW_STYLE = {flexDirection: 'row', marginHorizontal: -14};
 
 /** A day's status has its own shape, and not only its own color: a disc, a ring, a dashed ring or nothing. */
 export function DayCircle({status, isSelected = false, size = 42, children}) {

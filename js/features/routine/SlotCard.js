@@ -82,7 +82,7 @@ export function SlotCard({slot, items, onChange}) {
 
 const styles = StyleSheet.create({
   card: {paddingVertical: spacing.tiny, gap: 0},
-  header: {minHeight: sizes.touchTarget, rowGap: 0, columnGap: 6},
+  header: {minHeight: sizes.touchTarget, alignContent: 'center', rowGap: 0, columnGap: 6},
   slotIcon: {width: 28, alignItems: 'center'},
   title: {flexGrow: 1},
   checkAll: {paddingHorizontal: spacing.tiny},

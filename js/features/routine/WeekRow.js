@@ -1,8 +1,8 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {DayRow, WEEK_DAY_COUNT} from '../../components/routine/DayRow';
 import {getWeekday} from '../../domain/homeProducts';
-import {DAY_ROW_STYLE, DayButton, WEEK_DAY_COUNT} from './DayButton';
+import {DayButton} from './DayButton';
 
 /** Cuts `days` into weeks from today backwards, and returns the one that has `selectedDay`. */
 function selectWeek(days, selectedDay) {
@@ -14,7 +14,7 @@ function selectWeek(days, selectedDay) {
 export const WeekRow = memo(({days, selectedDay, onSelect}) => {
   const {t} = useTranslation();
   return (
-    <View role="radiogroup" aria-label={t('routine.day')} style={DAY_ROW_STYLE}>
+    <DayRow role="radiogroup" aria-label={t('routine.day')}>
       {selectWeek(days, selectedDay).map((progress) => (
         <DayButton
           key={progress.day}
@@ -24,6 +24,6 @@ export const WeekRow = memo(({days, selectedDay, onSelect}) => {
           onPress={onSelect}
         />
       ))}
-    </View>
+    </DayRow>
   );
 });
