@@ -70,7 +70,7 @@ defineTour('review', async ({server, openDevice, t, capture}) => {
   await capture(page, 'reject');
   await pressButton(page, t('review.rejectItem'));
   await pressInCard(filler.productName, t('review.confirm'));
-  await getVisibleText(page, t('review.rejectedToast')).waitFor({state: 'hidden'});
+  await page.getByText(t('review.rejectedToast'), {exact: true}).waitFor({state: 'hidden'});
   await capture(page, 'duplicate');
   await pressButton(page, t('review.duplicate.replace'));
   await getVisibleText(page, t('review.emptyTitle')).waitFor();

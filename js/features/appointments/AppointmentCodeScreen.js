@@ -101,5 +101,5 @@ export function AppointmentCodeScreen({navigation}) {
 }
 
 const styles = StyleSheet.create({
-  actions: {justifyContent: 'space-around'},
+  actions: {justifyContent: 'space-between'},
 });

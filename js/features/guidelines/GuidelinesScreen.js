@@ -23,7 +23,7 @@ function VisitCard({guidelines, onPress}) {
         </Fill>
         <Icon name="chevron-right" color="secondaryText" />
       </Row>
-      <Text numberOfLines={2}>{guidelines[0].body}</Text>
+      <Text numberOfLines={2}>{guidelines[0].body.replace(/\s+/g, ' ')}</Text>
       <Row gap="small" isWrapping>
         <Tag label={t('guidelines.count', {count: guidelines.length})} />
         {unreadCount > 0 ? (
