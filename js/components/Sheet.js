@@ -1,5 +1,5 @@
 import {NavigationContext} from '@react-navigation/native';
-import {useContext, useEffect} from 'react';
+import {createContext, useContext, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BackHandler, Keyboard, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {Portal} from 'react-native-paper';
@@ -7,8 +7,24 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing} from '../theme/tokens';
 import {createStylesHook} from '../theme/useTheme';
 import {IconButton} from './IconButton';
-import {Row} from './layout';
+import {Fill, Row} from './layout';
 import {Text} from './Text';
+
+const OpenSheetCountContext = createContext(() => {});
+
+/** Renders the sheets of its children. While one is open, it hides the children from Android's screen reader. */
+export function SheetHost({children}) {
+  const [openCount, setOpenCount] = useState(0);
+  return (
+    <OpenSheetCountContext value={setOpenCount}>
+      <Portal.Host>
+        <Fill collapsable={false} importantForAccessibility={openCount > 0 ? 'no-hide-descendants' : 'auto'}>
+          {children}
+        </Fill>
+      </Portal.Host>
+    </OpenSheetCountContext>
+  );
+}
 
 /**
  * A bottom sheet, open while it is mounted. Its content renders in a portal: it has the session and the theme, but not
@@ -19,8 +35,13 @@ export function Sheet({title, footer, onDismiss, children}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useContext(NavigationContext);
+  const setOpenCount = useContext(OpenSheetCountContext);
 
-  useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => {
+    Keyboard.dismiss();
+    setOpenCount((count) => count + 1);
+    return () => setOpenCount((count) => count - 1);
+  }, [setOpenCount]);
   useEffect(() => navigation?.addListener('blur', () => onDismiss()), [navigation, onDismiss]);
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

@@ -1,10 +1,10 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {useEffect, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Portal} from 'react-native-paper';
 import {useStore} from 'zustand';
 import {FailureScreen} from '../components/RootErrorBoundary';
 import {Screen} from '../components/Screen';
+import {SheetHost} from '../components/Sheet';
 import {LoadingState} from '../components/states';
 import {useToast} from '../components/Toast';
 import {useDeepLink} from '../services/DeepLinkContext';
@@ -19,13 +19,13 @@ import {PatientNavigator} from './PatientNavigator';
 
 const PASSWORD_RESET_STATE = {routes: [{name: 'Tabs'}, {name: 'ChangePassword', params: {isEmailVerified: true}}]};
 
-/** The portal host lies inside the session's providers, so that sheets can use the session. */
+/** The sheet host lies inside the session's providers, so that sheets can use the session. */
 function Navigation({initialState, children}) {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   return (
     <NavigationContainer theme={navigationTheme} initialState={initialState}>
-      <Portal.Host>{children}</Portal.Host>
+      <SheetHost>{children}</SheetHost>
     </NavigationContainer>
   );
 }
