@@ -12,7 +12,7 @@ export function ScreenHeader({title, variant, actions}) {
   const navigation = useNavigation();
   const isTab = variant === 'tab';
   return (
-    <Row gap="small" style={[styles.header, isTab ? styles.tab : styles.stack]}>
+    <Row gap={isTab ? 'tiny' : 'small'} style={[styles.header, isTab ? styles.tab : styles.stack]}>
       {isTab ? null : (
         <IconButton
           icon={variant === 'form' ? 'close' : 'arrow-left'}
@@ -25,6 +25,8 @@ export function ScreenHeader({title, variant, actions}) {
         role="heading"
         variant={isTab ? 'screenTitle' : 'headerTitle'}
         maxFontSizeMultiplier={1.4}
+        numberOfLines={isTab ? 1 : undefined}
+        adjustsFontSizeToFit={isTab}
         style={styles.title}
       >
         {title}
