@@ -18,6 +18,7 @@ RISK_CLASSES = ("I", "II", "III", "IV", "")
 REGISTRATION_NUMBER = re.compile(r"[0-9]{7,13}")
 FULL_DATE = re.compile(r"(\d\d?)/(\d\d?)/(\d{4})")
 MONTH_AND_YEAR = re.compile(r"(0?[1-9]|1[0-2])/?((?:19|20)\d\d)")
+SPREADSHEET_QUOTED_VALUE = re.compile(r'"[^"]*(?:""[^"]*)+"')
 GTIN = re.compile(r"[0-9]{8}|[0-9]{12,14}")
 
 
@@ -60,8 +61,13 @@ def parse_medicine_validity(text: str) -> date | None:
     return date(year, month, calendar.monthrange(year, month)[1])
 
 
+def remove_spreadsheet_quoting(value: str) -> str:
+    """The device file has no quoting, but a spreadsheet that saves it again quotes the values that contain a quote."""
+    return value[1:-1].replace('""', '"').strip() if SPREADSHEET_QUOTED_VALUE.fullmatch(value) else value
+
+
 def parse_device(values: list[str], report: ReadReport) -> Iterator[ProductRow]:
-    number, name, holder, technical_name, validity, risk_class = values
+    number, name, holder, technical_name, validity, risk_class = map(remove_spreadsheet_quoting, values)
     check_registration(number, name)
     if risk_class.upper() not in RISK_CLASSES:
         raise MalformedRowError("rows with a risk class other than I, II, III or IV")

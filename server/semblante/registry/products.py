@@ -16,7 +16,7 @@ from semblante.registry.text import normalize_search_text
 from semblante.schemas import MAX_NAME_LENGTH
 
 PRODUCT_ID_NAMESPACE = UUID("5f0c1f5e-7a0b-4c5d-9a53-3b1e6f1c8d24")
-CNPJ_PREFIX = re.compile(r"^[\d./-]{11,18} - ")
+CNPJ_PREFIX = re.compile(r"^[\d./-]{11,18} [-\u2013] ")
 
 
 class Registration(NamedTuple):
@@ -53,7 +53,8 @@ def compute_product_id(source: Source, registration_number: str) -> UUID:
 
 
 def build_device(registration: Registration, risk_class: str) -> ProductRow:
-    rule = classify_device(normalize_search_text(f"{registration.name} {registration.category}"), risk_class)
+    normalized_names = f"{normalize_search_text(registration.name)} {normalize_search_text(registration.category)}"
+    rule = classify_device(normalized_names, risk_class)
     return build_product("devices", registration, rule, normalized_ingredient="")
 
 

@@ -1,4 +1,4 @@
-"""Registry routes, for patients and clinics."""
+"""Registry routes. They return a finished response, because marshmallow would take longer than a search."""
 
 from typing import Any
 
@@ -16,9 +16,11 @@ blueprint = Blueprint("registry", __name__)
 @require_role("patient", "clinic")
 @blueprint.arguments(schemas.RegistryQuerySchema, location="query")
 @blueprint.response(200, schemas.RegistryResultsSchema)
-def search_registry(query: dict[str, Any]) -> dict[str, Any]:
+def search_registry(query: dict[str, Any]) -> Response:
     """Return up to 50 products by text, registration number or GTIN. Aesthetic products come first."""
-    return {"products": service.search_products(query["q"], query["gtin"], include_expired=query["include_expired"])}
+    return jsonify(
+        products=service.search_products(query["q"], query["gtin"], include_expired=query["include_expired"])
+    )
 
 
 @blueprint.get("/registry/catalog")
@@ -27,6 +29,6 @@ def search_registry(query: dict[str, Any]) -> dict[str, Any]:
 @blueprint.alt_response(304, description="The catalog still has the ETag in If-None-Match.", success=True)
 def get_catalog() -> Response:
     """Return every aesthetic product, for offline search."""
-    response = jsonify(schemas.RegistryCatalogSchema().dump(service.build_catalog()))
+    response = jsonify(service.build_catalog())
     response.add_etag()
     return response.make_conditional(request)

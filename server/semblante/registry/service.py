@@ -1,16 +1,17 @@
 """Searches the registry, and lists the offline catalog."""
 
 import re
-from collections import defaultdict
 from typing import Any
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, case, func, or_, select
+from sqlalchemy import ColumnElement, and_, func, or_, select
 
 from semblante.extensions import db
 from semblante.registry.anvisa_files import MEDICINE_NUMBER_LENGTH
 from semblante.registry.models import RegistryGtin, RegistryImport, RegistryProduct
 from semblante.registry.products import build_active_condition, get_registry_date
 from semblante.registry.text import split_search_words
+from semblante.schemas import convert_to_camel_case
 
 MAX_RESULT_COUNT = 50
 # A shorter word matches too much of the registry, so such a query searches the aesthetic products only.
@@ -20,6 +21,17 @@ PRESENTATION_NUMBER_LENGTH = 13
 LABELED_NUMBER = re.compile(r"(?:reg|registro|anvisa|ms|no|n)*(\d{7,})")
 
 IS_AESTHETIC = RegistryProduct.application_type.is_not(None)
+RESPONSE_COLUMNS = [
+    *(
+        column.label(convert_to_camel_case(column.name))
+        for column in RegistryProduct.__table__.columns
+        if column.name not in ("is_listed", "search_name")
+    ),
+    select(RegistryImport.fetched_at)
+    .where(RegistryImport.source == RegistryProduct.source)
+    .scalar_subquery()
+    .label("fetchedAt"),
+]
 
 
 def build_gtin_condition(digits: str) -> ColumnElement[bool]:
@@ -62,27 +74,33 @@ def search_products(query: str | None, gtin: str | None, *, include_expired: boo
 def list_products(
     conditions: list[ColumnElement[bool]], ordering: list[ColumnElement[Any]], limit: int | None
 ) -> list[dict[str, Any]]:
-    status = case(
-        (build_active_condition(RegistryProduct), "active"),
-        (RegistryProduct.valid_until < get_registry_date(), "expired"),
-        else_="cancelled",
-    )
-    fetched_at = select(RegistryImport.fetched_at).where(RegistryImport.source == RegistryProduct.source)
+    """Return the matching products in the shape of RegistryProductSchema."""
     statement = (
-        select(*RegistryProduct.__table__.c, status.label("status"), fetched_at.scalar_subquery().label("fetched_at"))
+        select(*RESPONSE_COLUMNS, build_active_condition(RegistryProduct).label("isActive"))
         .where(*conditions)
         .order_by(*ordering, RegistryProduct.search_name, RegistryProduct.registration_number)
         .limit(limit)
     )
-    rows = db.session.execute(statement).all()
-    gtins_by_product_id = defaultdict(list)
-    gtin_statement = select(RegistryGtin).where(RegistryGtin.product_id.in_([row.id for row in rows]))
-    for product_gtin in db.session.scalars(gtin_statement.order_by(RegistryGtin.gtin)):
-        gtins_by_product_id[product_gtin.product_id].append(product_gtin.gtin)
-    return [{**row._asdict(), "gtins": gtins_by_product_id[row.id]} for row in rows]
+    products = [dict(row) for row in db.session.execute(statement).mappings()]
+    gtins_by_product_id = load_gtins([product["id"] for product in products if product["source"] == "medicines"])
+    today = get_registry_date()
+    for product in products:
+        has_date_passed = product["validUntil"] is not None and product["validUntil"] < today
+        product["status"] = "active" if product.pop("isActive") else "expired" if has_date_passed else "cancelled"
+        product["gtins"] = gtins_by_product_id.get(product["id"], [])
+    return products
+
+
+def load_gtins(product_ids: list[UUID]) -> dict[UUID, list[str]]:
+    gtins_by_product_id: dict[UUID, list[str]] = {}
+    if product_ids:
+        statement = select(RegistryGtin.product_id, RegistryGtin.gtin).where(RegistryGtin.product_id.in_(product_ids))
+        for product_id, gtin in db.session.execute(statement.order_by(RegistryGtin.gtin)):
+            gtins_by_product_id.setdefault(product_id, []).append(gtin)
+    return gtins_by_product_id
 
 
 def build_catalog() -> dict[str, Any]:
     """Return every aesthetic product, active or not, with the time at which the older product file was fetched."""
     fetched_at = db.session.scalar(select(func.min(RegistryImport.fetched_at)).where(RegistryImport.source != "prices"))
-    return {"products": list_products([IS_AESTHETIC], [], limit=None), "fetched_at": fetched_at}
+    return {"products": list_products([IS_AESTHETIC], [], limit=None), "fetchedAt": fetched_at}

@@ -5,7 +5,7 @@ import re
 import unicodedata
 from functools import lru_cache
 
-BLANK_CHARACTERS = re.compile(r"[\s\x00-\x1f\x7f-\x9f\ufffd]+")
+UNPRINTABLE_CHARACTERS = re.compile(r"[\x00-\x1f\x7f-\x9f\ufffd]+")
 IGNORED_CHARACTERS = re.compile(r"[\u0300-\u036f.]")
 WORD = re.compile(r"[a-z0-9]+")
 
@@ -14,7 +14,7 @@ WORD = re.compile(r"[a-z0-9]+")
 @lru_cache(maxsize=4096)
 def clean_text(text: str) -> str:
     """Resolve HTML entities, and replace each run of white space, control characters and undefined bytes by a space."""
-    return BLANK_CHARACTERS.sub(" ", html.unescape(text)).strip()
+    return " ".join(UNPRINTABLE_CHARACTERS.sub(" ", html.unescape(text)).split())
 
 
 def split_search_words(text: str) -> list[str]:
@@ -22,5 +22,6 @@ def split_search_words(text: str) -> list[str]:
     return WORD.findall(IGNORED_CHARACTERS.sub("", unicodedata.normalize("NFD", text.lower())))
 
 
+@lru_cache(maxsize=4096)
 def normalize_search_text(text: str) -> str:
     return " ".join(split_search_words(text))

@@ -29,6 +29,7 @@ DEVICE_ROW = build_device_row('Solução "Exemplo" ')
         pytest.param(build_device_file("", DEVICE_ROW, ";;;;;;", ""), id="blank rows"),
         pytest.param(encode_lines(["Produtos para saúde", "", DEVICE_HEADER, DEVICE_ROW]), id="title rows"),
         pytest.param(build_device_file(DEVICE_ROW, DEVICE_ROW), id="one row for each manufacturer"),
+        pytest.param(build_device_file(build_device_row('"Solução ""Exemplo"" "')), id="quoted by a spreadsheet"),
         pytest.param(build_device_file(DEVICE_ROW.replace("ç", "&#231")), id="html entity"),
         pytest.param(build_device_file(DEVICE_ROW).replace(b'" ;', b'"\x81;'), id="undefined byte"),
     ],

@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from semblante.registry.products import get_registry_date
+from semblante.registry.schemas import RegistryCatalogSchema
 from tests.registry.files import (
     build_device_file,
     build_device_row,
@@ -127,6 +128,12 @@ def test_the_catalog_has_only_aesthetic_products(run_import, clinic):
     run_import(devices=build_device_file(build_device_row("Sculptra"), build_device_row("Sonda", "80000000002")))
 
     assert [product["name"] for product in clinic.get("/registry/catalog").json["products"]] == ["Sculptra"]
+
+
+def test_the_catalog_has_the_documented_shape(run_import, patient):
+    run_import(medicines=build_medicine_file(build_medicine_row()))
+
+    assert RegistryCatalogSchema().validate(patient.get("/registry/catalog").json) == {}
 
 
 def test_an_unchanged_catalog_answers_304(run_import, patient):
