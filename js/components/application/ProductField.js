@@ -58,10 +58,11 @@ function StoredGtin({gtin, onRemove}) {
 /** Says what the last scan has filled, and what is left to the user. */
 function ScanNotices({scan, values}) {
   const {t} = useTranslation();
-  const needsProduct = scan.outcome && !values.productName && values.gtin === scan.gtin;
+  const isUnmatched = scan.outcome && values.gtin === scan.gtin;
+  const outcome = values.productName ? 'attached' : scan.outcome;
   return (
     <>
-      <Notice message={needsProduct && t(`registry.scanOutcomes.${scan.outcome}`)} />
+      <Notice message={isUnmatched && t(`registry.scanOutcomes.${outcome}`)} />
       <Notice tone="primary" message={(scan.batch || scan.expiryDate) && t('registry.checkScannedFields')} />
       <Notice tone="warning" message={scan.error === 'invalid_expiry' && t('barcodeErrors.invalid_expiry')} />
     </>
