@@ -1,0 +1,75 @@
+import {buildApplication} from '../../dev/testing/factories';
+import {fillFields, getVisibleText, pressButton} from '../support/actions';
+import {setCameraAccess, showCode} from '../support/scanner';
+import {defineTour} from './defineTour';
+
+async function openForm({server, openDevice, t}, applications = []) {
+  const account = await server.createAccount();
+  const page = await openDevice(account);
+  await pressButton(page, t('timeline.addFirst'));
+  await server.pushRecords(account, {applications});
+  return page;
+}
+
+defineTour('productSearch', async ({t, capture, ...fixtures}) => {
+  const page = await openForm({...fixtures, t}, [
+    buildApplication({productName: 'Peeling da clínica', type: 'other', brand: ''}),
+    buildApplication({productName: 'BOTOX', type: 'toxin', brand: 'Allergan', registrationNumber: '101470045'}),
+  ]);
+  const searchProducts = (query) => fillFields(page, {[t('registry.searchLabel')]: query});
+
+  await fillFields(page, {[t('application.productName')]: 'juv'});
+  await getVisibleText(page, 'VOLIFT').waitFor();
+  await capture(page, 'suggestions');
+
+  await pressButton(page, t('registry.openSearch'));
+  await pressButton(page, t('registry.clearSearch'));
+  await getVisibleText(page, 'Peeling da clínica').waitFor();
+  await capture(page, 'recent');
+  await searchProducts('rennova');
+  await getVisibleText(page, 'Cannula').waitFor();
+  await capture(page, 'results');
+  await searchProducts('dysport');
+  await page.getByRole('checkbox', {name: t('registry.includeExpired')}).click();
+  await capture(page, 'expired');
+  await searchProducts('fenol');
+  await getVisibleText(page, t('registry.noResultTitle')).waitFor();
+  await capture(page, 'no-result');
+
+  await page.route('**/registry?*', (route) => route.abort());
+  await searchProducts('sculptra');
+  await getVisibleText(page, t('registry.searchFailed')).waitFor();
+  await capture(page, 'error');
+  await page.context().setOffline(true);
+  await searchProducts('xeomin');
+  await capture(page, 'offline');
+  await page.getByRole('button', {name: 'XEOMIN'}).click();
+  await capture(page, 'chosen');
+});
+
+defineTour('productScan', async ({t, capture, ...fixtures}) => {
+  const page = await openForm({...fixtures, t});
+  await pressButton(page, t('registry.openSearch'));
+  await capture(page, 'search-intro');
+
+  await pressButton(page, t('registry.openScanner'));
+  await capture(page, 'camera');
+  await showCode(page, {format: 'qr-code', value: 'https://example.com/promotion'});
+  await capture(page, 'wrong-code');
+  await showCode(page, {format: 'data-matrix', value: '01078900000000171737030110L2291'});
+  await getVisibleText(page, t('registry.scanOutcomes.unmatched')).waitFor();
+  await capture(page, 'no-match');
+
+  await pressButton(page, t('registry.openScanner'));
+  await showCode(page, {format: 'data-matrix', value: '01078973168029391737063010C8123C3'});
+  await getVisibleText(page, '198600019').waitFor();
+  await capture(page, 'match');
+
+  for (const status of ['denied', 'unavailable']) {
+    await setCameraAccess(page, status);
+    await pressButton(page, t('registry.openScanner'));
+    await getVisibleText(page, t(`scanner.${status}Title`)).waitFor();
+    await capture(page, status);
+    await pressButton(page, t('registry.enterManually'));
+  }
+});
