@@ -1,15 +1,13 @@
 """A patient with a row in every table that can hold one, and helpers that inspect all tables."""
 
-import io
-
-from PIL import Image
 from sqlalchemy import select
 
 from semblante.extensions import db
 from semblante.privacy.tasks import erase_due_accounts
 from tests.accounts_client import request_email
 from tests.clinics import actions
-from tests.factories import build_application, build_tombstone, create_timestamp
+from tests.factories import build_application, build_tombstone
+from tests.photos.factories import add_photo
 from tests.routine.factories import build_home_product, build_reminder_setting, build_routine_check
 
 DAY_SECONDS = 24 * 60 * 60
@@ -22,22 +20,6 @@ TABLES_WITHOUT_USER_DATA = {
     "registry_imports",
     "registry_products",
 }
-
-
-def add_photo(patient, application):
-    photo = {
-        **build_application(),
-        "applicationId": application["id"],
-        "kind": "before",
-        "createdAt": create_timestamp(),
-    }
-    patient.push(photos=[photo])
-    image = io.BytesIO()
-    Image.new("RGB", (40, 30), "teal").save(image, "JPEG")
-    assert (
-        patient.put(f"/photos/{photo['id']}/image", data=image.getvalue(), content_type="image/jpeg").status_code == 200
-    )
-    return photo
 
 
 def create_full_history(patient, clinic, mailbox):

@@ -9,7 +9,8 @@ import pytest
 from semblante.privacy import archives
 from semblante.privacy.tasks import delete_expired_archives
 from tests.factories import build_application
-from tests.privacy.history import DAY_SECONDS, add_photo, read_tables
+from tests.photos.factories import add_photo
+from tests.privacy.history import DAY_SECONDS, read_tables
 
 ARCHIVE_PATH = "/me/export/archive"
 FILE_PATH = "/me/export/archive/file"
