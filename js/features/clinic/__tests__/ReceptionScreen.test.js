@@ -1,3 +1,4 @@
+import {notifyManager} from '@tanstack/react-query';
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {createFakeServices} from '../../../../dev/fakes/createFakeServices';
 import {buildItemContent} from '../../../../dev/testing/createVisitDriver';
@@ -51,6 +52,8 @@ async function submitCode({actor, pressButton}, text) {
   await pressButton('Iniciar');
 }
 
+// react-query notifies its observers from a timer, outside the act scope of any user event.
+beforeAll(() => notifyManager.setNotifyFunction((notify) => act(notify)));
 beforeEach(() => jest.clearAllMocks());
 
 describe('code entry', () => {
