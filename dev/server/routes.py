@@ -6,13 +6,14 @@ from flask import Flask, Response, request
 
 from dev.server.clock import AdvanceableClock
 from dev.server.mailbox import FakeMailbox
-from semblante.accounts.tasks import delete_expired_credentials
+from semblante.accounts.tasks import delete_expired_credentials, deliver_emails
 from semblante.clinics.tasks import expire_codes
 from semblante.privacy.tasks import delete_expired_archives, erase_due_accounts
 
 # The periodic jobs that need no network.
 OFFLINE_JOBS = (
     delete_expired_credentials,
+    deliver_emails,
     expire_codes,
     delete_expired_archives,
     erase_due_accounts,

@@ -8,6 +8,7 @@ from flask import Flask
 
 # Times are in UTC.
 BEAT_SCHEDULE = {
+    "deliver-emails": {"task": "semblante.accounts.tasks.deliver_emails", "schedule": crontab()},
     "refresh-registry": {
         "task": "semblante.registry.tasks.run_registry_refresh",
         "schedule": crontab(hour=7, minute=0),

@@ -73,6 +73,18 @@ class EmailChallenge(Model):
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
 
+class OutgoingEmail(Model):
+    """An email that the worker has yet to deliver. It outlasts an outage of Redis or of the SMTP server."""
+
+    __tablename__ = "outgoing_emails"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    recipient: Mapped[str]
+    subject: Mapped[str]
+    body: Mapped[str]
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+
 class ErasedAccount(Model):
     """Lets a device of an erased account receive `account_deleted` without the server storing the user id."""
 

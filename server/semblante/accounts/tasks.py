@@ -1,26 +1,44 @@
 """Background jobs of the accounts package."""
 
+from datetime import timedelta
+from smtplib import SMTPRecipientsRefused
+
 from celery import shared_task
 from flask import current_app
 from flask_mail import Message
-from sqlalchemy import delete
+from sqlalchemy import delete, select
 
 from semblante.accounts.challenges import CHALLENGE_LIFETIME
-from semblante.accounts.models import AuthSession, EmailChallenge
+from semblante.accounts.models import AuthSession, EmailChallenge, OutgoingEmail
 from semblante.database import get_current_time
 from semblante.extensions import db, mail
 
-
-class MailDeliveryError(Exception):
-    """Replaces an SMTP error, whose message can quote the recipient and which Celery would log."""
+MAX_DELIVERY_DELAY = timedelta(days=1)
 
 
-@shared_task(autoretry_for=(MailDeliveryError,), retry_backoff=True, retry_backoff_max=300, max_retries=500)
-def deliver_email(recipient: str, subject: str, body: str) -> None:
+# Flask-Mail sets no socket timeout, so the time limit ends a delivery to a server that does not answer.
+@shared_task(soft_time_limit=120)
+def deliver_emails() -> None:
+    """Send and delete each stored email, newest first. One that fails stays for the next run."""
+    db.session.execute(delete(OutgoingEmail).where(OutgoingEmail.created_at < get_current_time() - MAX_DELIVERY_DELAY))
+    db.session.commit()
+    for email_id in db.session.scalars(select(OutgoingEmail.id).order_by(OutgoingEmail.created_at.desc())).all():
+        # A concurrent run skips the locked row, so the email is sent once.
+        email = db.session.get(OutgoingEmail, email_id, with_for_update={"skip_locked": True})
+        if email is not None and send_email(email):
+            db.session.delete(email)
+        db.session.commit()
+
+
+def send_email(email: OutgoingEmail) -> bool:
+    """Return False when another attempt may succeed."""
     try:
-        mail.send(Message(subject=subject, recipients=[recipient], body=body))
+        mail.send(Message(subject=email.subject, recipients=[email.recipient], body=email.body))
     except OSError as error:  # smtplib.SMTPException is a subclass.
-        raise MailDeliveryError(f"Delivery failed with {type(error).__name__}") from None
+        # The error's message can quote the recipient.
+        current_app.logger.warning("Delivery of the email %s failed with %s", email.id, type(error).__name__)
+        return isinstance(error, SMTPRecipientsRefused) and all(code >= 500 for code, _ in error.recipients.values())
+    return True
 
 
 @shared_task

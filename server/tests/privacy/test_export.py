@@ -13,6 +13,7 @@ TABLES_WITHOUT_SECTION = {
     "auth_sessions": "the section sessions",
     "photo_files": "the archive",
     "email_challenges": "a credential that lasts 15 minutes",
+    "outgoing_emails": "a message that the user is about to receive",
     "export_archives": "a copy of the export",
     "export_archive_chunks": "a copy of the export",
 }
