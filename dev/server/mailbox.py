@@ -12,8 +12,8 @@ from aiosmtpd.smtp import SMTP, Envelope, Session
 
 
 class FakeMailbox:
-    def __init__(self) -> None:
-        self.port = find_free_port()
+    def __init__(self, port: int) -> None:
+        self.port = port
         self.messages: list[dict[str, Any]] = []
 
     async def handle_DATA(self, server: SMTP, session: Session, envelope: Envelope) -> str:  # noqa: N802
@@ -48,8 +48,8 @@ def find_free_port() -> int:
 
 
 @contextmanager
-def run_mailbox() -> Iterator[FakeMailbox]:
-    mailbox = FakeMailbox()
+def run_mailbox(port: int | None = None) -> Iterator[FakeMailbox]:
+    mailbox = FakeMailbox(port or find_free_port())
     controller = Controller(mailbox, hostname="127.0.0.1", port=mailbox.port, server_hostname="localhost")
     controller.start()
     try:
