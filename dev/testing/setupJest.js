@@ -1,3 +1,4 @@
+import {notifyManager} from '@tanstack/react-query';
 import {act, configure} from '@testing-library/react-native';
 import {NativeModules, ReactNativeVersion} from 'react-native';
 
@@ -17,5 +18,8 @@ global.requestAnimationFrame = (callback) =>
 NativeModules.NativeAnimatedModule.startAnimatingNode = (animationId, nodeTag, {frames}, onEnd) =>
   // The tab navigator's animation has one frame. Were it finished, a timer would update the state 32 ms later.
   requestAnimationFrame(() => onEnd({finished: frames?.length !== 1}));
+
+// React Query notifies its observers from a timer.
+notifyManager.setNotifyFunction(act);
 
 configure({asyncUtilTimeout: 10000});
