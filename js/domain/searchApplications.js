@@ -1,6 +1,9 @@
 import {normalizeBatch, normalizeSearchText} from './text';
 
 const SEARCHED_FIELDS = ['productName', 'brand', 'professional', 'clinicName', 'notes', 'patientNote'];
+// People copy a batch from a recall notice with its label and punctuation, as in "Botox, lote nº C7731."
+const BATCH_LABEL_PATTERN = /\b(lotes?|lot|batch)\b[\s:.#]*(n\.?[º°]|no\.)?/g;
+const WORD_SEPARATOR_PATTERN = /[\s,;:#()"“”\u200b-\u200f]+/;
 
 /** Normalizes the searched text once, so that a keystroke only compares strings. */
 export function createSearchIndex(applications) {
@@ -11,19 +14,35 @@ export function createSearchIndex(applications) {
   }));
 }
 
-/** Returns the applications whose batch contains the whole `query`, or that contain each of its words. */
+function splitWords(text) {
+  return text
+    .split(WORD_SEPARATOR_PATTERN)
+    .map((word) => word.replace(/\.$/, ''))
+    .filter(normalizeBatch);
+}
+
+/** Drops the label of a batch, unless `query` has nothing else. */
+function listQueryWords(query) {
+  const text = normalizeSearchText(query);
+  const words = splitWords(text.replace(BATCH_LABEL_PATTERN, ' '));
+  return words.length > 0 ? words : splitWords(text);
+}
+
+/**
+ * Returns the applications that contain each word of `query`. One whose batch equals any of the words also matches,
+ * because a recall notice can list several batches.
+ */
 export function searchApplications(searchIndex, query) {
-  // People copy a batch together with its label, as in "Lote: C7731".
-  const unlabeledQuery = query.replace(/^\s*(lote|lot|batch)[\s:]+(?=\S)/i, '');
-  const batchQuery = normalizeBatch(unlabeledQuery);
-  const words = normalizeSearchText(unlabeledQuery)
-    .split(/\s+/)
-    .map((word) => ({word, batchWord: normalizeBatch(word)}));
+  const words = listQueryWords(query);
+  if (words.length === 0) {
+    return [];
+  }
+  const batchWords = words.map(normalizeBatch);
   return searchIndex
     .filter(
       ({batch, text}) =>
-        batch.includes(batchQuery) ||
-        words.every(({word, batchWord}) => text.includes(word) || batch.includes(batchWord)),
+        batchWords.includes(batch) ||
+        words.every((word, index) => text.includes(word) || batch.includes(batchWords[index])),
     )
     .map(({application}) => application);
 }

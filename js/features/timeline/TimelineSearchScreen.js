@@ -2,6 +2,7 @@ import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {TextField} from '../../components/form/TextField';
+import {HistoryNotLoadedNotice} from '../../components/HistoryNotLoadedNotice';
 import {IconButton} from '../../components/IconButton';
 import {Column} from '../../components/layout';
 import {Footnote, Notice} from '../../components/Notice';
@@ -16,7 +17,7 @@ import {ApplicationList} from './ApplicationList';
 
 function useSearchResults(applications, query) {
   const searchIndex = useMemo(() => createSearchIndex(applications), [applications]);
-  return useMemo(() => (query ? searchApplications(searchIndex, query) : []), [searchIndex, query]);
+  return useMemo(() => searchApplications(searchIndex, query), [searchIndex, query]);
 }
 
 /** Says how many applications lack a batch, because "nothing found" must not read as "not affected by a recall". */
@@ -69,6 +70,7 @@ export function TimelineSearchScreen() {
             ) : null
           }
         />
+        <HistoryNotLoadedNotice />
         <Notice tone="warning" message={pendingCount > 0 && t('timeline.pendingMatches', {count: pendingCount})} />
         {results.length > 0 ? (
           <Text aria-live="polite" variant="caption" color="secondaryText">
