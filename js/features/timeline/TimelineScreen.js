@@ -24,6 +24,12 @@ export function TimelineScreen({navigation}) {
   const applications = useMemo(() => filterByType(history, type), [history, type]);
   const isEmpty = history.length === 0;
 
+  // An active filter could hide the application that the user is about to save.
+  function addApplication() {
+    setType(null);
+    navigation.navigate('ApplicationForm');
+  }
+
   const actions = (
     <>
       {isEmpty ? null : (
@@ -73,7 +79,7 @@ export function TimelineScreen({navigation}) {
           </EmptyState>
         }
       />
-      <FloatingButton label={t('common.add')} onPress={() => navigation.navigate('ApplicationForm')} />
+      <FloatingButton label={t('common.add')} onPress={addApplication} />
     </Screen>
   );
 }

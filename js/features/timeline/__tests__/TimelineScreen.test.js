@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
-import {buildApplication} from '../../../../dev/testing/factories';
-import {renderOfflineApp} from '../../../../dev/testing/renderApp';
+import {createFakeServices} from '../../../../dev/fakes/createFakeServices';
+import {buildApplication, buildUser} from '../../../../dev/testing/factories';
+import {openStore, renderApp, renderOfflineApp} from '../../../../dev/testing/renderApp';
 
 function renderTimeline(applications) {
   return renderOfflineApp({records: {applications}});
@@ -32,6 +33,18 @@ test('the type filter hides the other types', async () => {
   expect(screen.getAllByText(/^Example/).map((text) => text.props.children)).toEqual(['Example Toxin']);
 });
 
+test('a new application shows even when another type was filtered', async () => {
+  const {actor} = await renderTimeline([buildApplication({type: 'toxin'})]);
+  await actor.press(screen.getByRole('radio', {name: 'Toxina'}));
+
+  await actor.press(screen.getByRole('button', {name: /Adicionar$/}));
+  await actor.press(screen.getByRole('radio', {name: 'Tecnologia'}));
+  await actor.paste(screen.getByLabelText('Nome do produto'), 'Laser');
+  await actor.press(screen.getByRole('button', {name: 'Salvar aplicação'}));
+
+  expect(await screen.findByText('Laser')).toBeOnTheScreen();
+});
+
 test('with 2,000 applications only the visible rows are mounted', async () => {
   await renderTimeline(Array.from({length: 2000}, () => buildApplication()));
 
@@ -54,4 +67,15 @@ test('a search says when only an unreviewed item has the batch', async () => {
   await actor.paste(screen.getByLabelText('Buscar no histórico'), 'c-7731');
 
   expect(screen.getByText(/ainda não revisado/)).toBeOnTheScreen();
+});
+
+test('a search warns while this device has not pulled the history', async () => {
+  const [services, user] = [createFakeServices(), buildUser()];
+  await (await openStore(services, user)).saveRecord('applications', buildApplication());
+  services.network.setOffline(true);
+  const {actor} = await renderApp({services, account: {user}});
+
+  await actor.press(screen.getByRole('button', {name: 'Buscar'}));
+
+  expect(screen.getByText(/Seu histórico ainda não foi baixado/)).toBeOnTheScreen();
 });
