@@ -80,8 +80,10 @@ export function createSessionManager({services, apiUrl}) {
     return endSession(endReason);
   }
 
+  /** Ignores an unchanged `user`: every live update fetches it, and a new object renders every screen again. */
   async function updateUser(user) {
-    if (state.getState().session?.userId === user.id) {
+    const {session, user: currentUser} = state.getState();
+    if (session?.userId === user.id && JSON.stringify(user) !== JSON.stringify(currentUser)) {
       state.setState({user});
       await saveUser(user);
     }

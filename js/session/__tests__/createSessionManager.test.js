@@ -1,6 +1,7 @@
 import {createFakeServices} from '../../../dev/fakes/createFakeServices';
 import {buildApplication} from '../../../dev/testing/factories';
 import {startInMemoryServer} from '../../../dev/testing/startInMemoryServer';
+import {fetchProfile} from '../../api/accounts';
 import {createSessionManager} from '../createSessionManager';
 
 let server;
@@ -79,4 +80,25 @@ test("the next account neither sees nor sends the previous account's changes", a
   await getSession().syncEngine.requestSync();
 
   expect(getSession().store.listRecords('applications')).toEqual([]);
+});
+
+test('an unchanged profile notifies no subscriber', async () => {
+  await manager.startSession(await server.createAccount());
+  const listener = jest.fn();
+  manager.state.subscribe(listener);
+
+  await manager.updateUser(await fetchProfile(getSession().client));
+
+  expect(listener).not.toHaveBeenCalled();
+});
+
+test('a changed profile survives a restart', async () => {
+  const account = await server.createAccount();
+  await manager.startSession(account);
+
+  await manager.updateUser({...account.user, displayName: 'Bia Exemplo'});
+  getSession().close();
+  await manager.restoreSession();
+
+  expect(manager.state.getState().user.displayName).toBe('Bia Exemplo');
 });
