@@ -2,7 +2,7 @@
 import {useMemo, useSyncExternalStore} from 'react';
 import {useStore} from 'zustand';
 import {selectHistory} from '../domain/applications';
-import {useSession} from './SessionContext';
+import {useIsOffline, useSession} from './SessionContext';
 
 /** `readValue` receives the store. It must return an identical value while the store is unchanged. */
 export function useStoreValue(readValue) {
@@ -46,4 +46,12 @@ export function useSyncStatus() {
 /** Returns false until the first page has arrived. Before that, an empty store does not mean an empty account. */
 export function useHasPulled() {
   return useStoreValue((store) => store.getCursor() !== '');
+}
+
+/** Returns true while the first page is expected: it has not arrived, the device is online and no sync has failed. */
+export function useIsFirstPullPending() {
+  const hasPulled = useHasPulled();
+  const isOffline = useIsOffline();
+  const {error} = useSyncStatus();
+  return !hasPulled && !isOffline && !error;
 }

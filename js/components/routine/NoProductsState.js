@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {useIsOffline} from '../../session/SessionContext';
-import {useHasPulled, useSyncStatus} from '../../session/storeHooks';
+import {useHasPulled, useIsFirstPullPending} from '../../session/storeHooks';
 import {EmptyState, LoadingState} from '../states';
 import {HOME_PRODUCT_ICON} from './icons';
 
@@ -8,10 +7,9 @@ import {HOME_PRODUCT_ICON} from './icons';
 export function NoProductsState({children}) {
   const {t} = useTranslation();
   const hasPulled = useHasPulled();
-  const isOffline = useIsOffline();
-  const {error} = useSyncStatus();
+  const isFirstPullPending = useIsFirstPullPending();
 
-  if (!hasPulled && !isOffline && !error) {
+  if (isFirstPullPending) {
     return <LoadingState message={t('routine.loading')} />;
   }
   return (

@@ -4,8 +4,7 @@ import {useWindowDimensions} from 'react-native';
 import {Button} from '../../components/Button';
 import {FaceIllustration} from '../../components/face/FaceIllustration';
 import {EmptyState, LoadingState} from '../../components/states';
-import {useIsOffline} from '../../session/SessionContext';
-import {useHasPulled, useSyncStatus} from '../../session/storeHooks';
+import {useHasPulled, useIsFirstPullPending} from '../../session/storeHooks';
 
 /** Tells an account without applications from one whose applications have not arrived yet. */
 export function EmptyTimeline() {
@@ -13,10 +12,9 @@ export function EmptyTimeline() {
   const navigation = useNavigation();
   const {height} = useWindowDimensions();
   const hasPulled = useHasPulled();
-  const isOffline = useIsOffline();
-  const {error} = useSyncStatus();
+  const isFirstPullPending = useIsFirstPullPending();
 
-  if (!hasPulled && !isOffline && !error) {
+  if (isFirstPullPending) {
     return <LoadingState message={t('timeline.loading')} />;
   }
   return (
