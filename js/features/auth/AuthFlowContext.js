@@ -40,7 +40,7 @@ export function AuthFlowProvider({children}) {
     }
 
     /** Signs in, or resolves with the parameters of the SignUp screen when the account still has to be created. */
-    async function verify(credentials) {
+    async function verifyCredentials(credentials) {
       const result = await verifyEmail(publicClient, credentials);
       const {purpose, signupValues} = (result.user ?? result).email === request?.email ? request : {};
       if (result.user) {
@@ -60,7 +60,7 @@ export function AuthFlowProvider({children}) {
       );
     }
 
-    return {request, sendEmail, verify, createAccount};
+    return {request, sendEmail, verifyCredentials, createAccount};
   }, [request, publicClient, startSession, showToast, t, i18n]);
 
   return <AuthFlowContext value={flow}>{children}</AuthFlowContext>;

@@ -13,7 +13,7 @@ export function EmailLinkScreen({navigation, route}) {
   const {sendEmail} = useAuthFlow();
   const {purpose, email: initialEmail = ''} = route.params;
 
-  async function submit({email}) {
+  async function handleSubmit({email}) {
     await sendEmail({email, purpose});
     navigation.navigate('VerifyCode');
   }
@@ -22,7 +22,7 @@ export function EmailLinkScreen({navigation, route}) {
     <Form
       initialValues={{email: initialEmail}}
       validate={({email}) => omitEmptyErrors({email: validateEmail(email)})}
-      onSubmit={submit}
+      onSubmit={handleSubmit}
     >
       {({submitForm}) => (
         <Screen title={t(`auth.emailLink.${purpose}.title`)} footer={<SubmitButton label={t('auth.sendCode')} />}>

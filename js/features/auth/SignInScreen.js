@@ -16,12 +16,12 @@ export function SignInScreen({navigation}) {
   const {t} = useTranslation();
   const {publicClient, startSession} = useSessionManager();
 
-  async function submit({email, password}) {
+  async function handleSubmit({email, password}) {
     await startSession(await signIn(publicClient, {email: normalizeEmail(email), password}));
   }
 
   return (
-    <Form initialValues={{email: '', password: ''}} validate={validateSignIn} onSubmit={submit}>
+    <Form initialValues={{email: '', password: ''}} validate={validateSignIn} onSubmit={handleSubmit}>
       {({values: {email}, submitForm}) => (
         <Screen title={t('auth.signIn')} footer={<SubmitButton label={t('auth.signIn')} />}>
           <EmailField />

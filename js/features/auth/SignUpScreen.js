@@ -56,12 +56,20 @@ export function SignUpScreen({navigation, route}) {
   const isEmailVerified = Boolean(signupToken);
   const earlierValues = isEmailVerified && request?.email === verifiedEmail ? request.signupValues : undefined;
 
-  async function submit(values) {
-    if (isEmailVerified) {
+  async function requestCode(email, signupValues) {
+    await sendEmail({email, purpose: 'signUp', signupValues});
+    navigation.navigate('VerifyCode');
+  }
+
+  async function completeSignUp(values) {
+    try {
       await createAccount(signupToken, values);
-    } else {
-      await sendEmail({email: values.email, purpose: 'signUp', signupValues: values});
-      navigation.navigate('VerifyCode');
+    } catch (error) {
+      if (error.code !== 'invalid_email_code') {
+        throw error;
+      }
+      // `signupToken` expired while the form was open. A new code completes the sign-up with the same values.
+      await requestCode(verifiedEmail, values);
     }
   }
 
@@ -69,7 +77,7 @@ export function SignUpScreen({navigation, route}) {
     <Form
       initialValues={earlierValues ?? EMPTY_VALUES}
       validate={(values) => validateSignUp(values, isEmailVerified)}
-      onSubmit={submit}
+      onSubmit={(values) => (isEmailVerified ? completeSignUp(values) : requestCode(values.email, values))}
     >
       {({values, setValues}) => (
         <Screen

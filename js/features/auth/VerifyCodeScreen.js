@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {EmailCodeField} from '../../components/form/credentialFields';
@@ -11,17 +12,20 @@ import {useAuthFlow} from './AuthFlowContext';
 
 export function VerifyCodeScreen({navigation}) {
   const {t} = useTranslation();
-  const {request, sendEmail, verify} = useAuthFlow();
+  const {request, sendEmail, verifyCredentials} = useAuthFlow();
   const showToast = useToast();
+  const [isResending, setIsResending] = useState(false);
 
-  async function submit({code}) {
-    const signupParameters = await verify({email: request.email, code});
+  async function handleSubmit({code}) {
+    const signupParameters = await verifyCredentials({email: request.email, code});
     if (signupParameters) {
       navigation.replace('SignUp', signupParameters);
     }
   }
 
+  // Each email invalidates the previous code, so a second press must not send another.
   async function resendEmail({resetForm, setStatus}) {
+    setIsResending(true);
     try {
       await sendEmail(request);
       resetForm();
@@ -29,19 +33,25 @@ export function VerifyCodeScreen({navigation}) {
     } catch (error) {
       setStatus(error);
     }
+    setIsResending(false);
   }
 
   return (
     <Form
       initialValues={{code: ''}}
       validate={({code}) => omitEmptyErrors({code: validateEmailCode(code)})}
-      onSubmit={submit}
+      onSubmit={handleSubmit}
     >
       {(form) => (
         <Screen title={t('auth.verifyTitle')} footer={<SubmitButton label={t('auth.confirm')} />}>
           <Notice tone="primary" icon="email-outline" message={t('auth.codeSent', {email: request.email})} />
           <EmailCodeField onSubmitEditing={form.submitForm} />
-          <Button label={t('auth.resendCode')} variant="text" onPress={() => resendEmail(form)} />
+          <Button
+            label={t('auth.resendCode')}
+            variant="text"
+            isLoading={isResending}
+            onPress={() => resendEmail(form)}
+          />
         </Screen>
       )}
     </Form>

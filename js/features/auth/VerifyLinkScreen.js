@@ -11,13 +11,13 @@ import {useAuthFlow} from './AuthFlowContext';
 export function VerifyLinkScreen({navigation, route}) {
   const {t} = useTranslation();
   const {formatError} = useFormatter();
-  const {verify} = useAuthFlow();
+  const {verifyCredentials} = useAuthFlow();
   const [error, setError] = useState(null);
 
   async function verifyLink() {
     setError(null);
     try {
-      const signupParameters = await verify({token: route.params.token});
+      const signupParameters = await verifyCredentials({token: route.params.token});
       if (signupParameters) {
         navigation.replace('SignUp', signupParameters);
       }
