@@ -9,6 +9,7 @@ from werkzeug.security import check_password_hash, generate_password_hash
 
 from semblante.accounts import challenges
 from semblante.accounts.emails import enqueue_email
+from semblante.accounts.events import emit_to_sessions
 from semblante.accounts.models import AuthSession, Clinic, User
 from semblante.accounts.sessions import SessionTokens, start_session
 from semblante.database import get_current_time
@@ -66,15 +67,18 @@ def sign_in(email: str, password: str) -> SessionTokens:
 def change_password(auth_session: AuthSession, password: str, current_password: str | None) -> None:
     """Set the password and end the user's other sessions."""
     user = auth_session.user
-    if not is_email_recently_verified(auth_session):
-        if current_password is None or user.password_hash is None:
-            message = "The request needs currentPassword, or an emailed sign-in within the last 15 minutes."
-            raise ApiError(403, "verification_required", message)
+    if current_password is not None and user.password_hash is not None:
         if not check_password_hash(user.password_hash, current_password):
             raise ApiError(403, "wrong_password", "currentPassword is wrong.")
+    elif not is_email_recently_verified(auth_session):
+        message = "The request needs currentPassword, or an emailed sign-in within the last 15 minutes."
+        raise ApiError(403, "verification_required", message)
     user.password_hash = hash_password(password)
-    db.session.execute(delete(AuthSession).where(AuthSession.user_id == user.id, AuthSession.id != auth_session.id))
+    other_sessions = delete(AuthSession).where(AuthSession.user_id == user.id, AuthSession.id != auth_session.id)
+    ended_session_ids = db.session.scalars(other_sessions.returning(AuthSession.id)).all()
     db.session.commit()
+    # The event makes each connected device send a request, whose 401 takes the history off its screen.
+    emit_to_sessions(ended_session_ids)
 
 
 def update_profile(user: User, values: dict[str, str]) -> User:

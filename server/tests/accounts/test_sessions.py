@@ -59,6 +59,20 @@ def test_password_session_needs_the_current_password(patient, current_password, 
     assert sign_in_second_device(patient).put("/me/password", json=body).status_code == expected_status
 
 
+def test_wrong_current_password_is_refused_even_after_an_emailed_sign_in(patient):
+    body = {"password": NEW_PASSWORD, "currentPassword": "wrong"}
+
+    assert patient.put("/me/password", json=body).json["code"] == "wrong_password"
+
+
+def test_new_password_notifies_the_ended_sessions(app, patient):
+    socket = socketio.test_client(app, auth={"token": sign_in_second_device(patient).access_token})
+
+    patient.put("/me/password", json={"password": NEW_PASSWORD})
+
+    assert [event["name"] for event in socket.get_received()] == ["changed"]
+
+
 def test_emailed_sign_in_replaces_the_current_password_for_15_minutes_only(patient, clock):
     clock.advance(15 * 60)
     patient.refresh()
