@@ -37,7 +37,7 @@ export function RegionPicker({regionIds, isUnknownAllowed, onChange}) {
   const levels = markRegions(regionIds);
   const missingSides = listMissingSides(regionIds);
   const availableWidth = windowWidth - 2 * (spacing.screen + sizes.touchTarget + spacing.small);
-  const toggle = (toggledIds) => onChange(toggleRegions(regionIds, toggledIds));
+  const toggleSelection = (toggledIds) => onChange(toggleRegions(regionIds, toggledIds));
 
   return (
     <Column gap="small">
@@ -48,7 +48,7 @@ export function RegionPicker({regionIds, isUnknownAllowed, onChange}) {
           height={Math.min(MAX_FACE_HEIGHT, availableWidth / FACE_ASPECT_RATIO)}
           levels={levels}
           label={t(`face.views.${view}`)}
-          onRegionPress={(id) => toggle([id])}
+          onRegionPress={(id) => toggleSelection([id])}
         />
         <ViewButton view={secondOtherView} levels={levels} onPress={setView} />
       </View>
@@ -59,11 +59,11 @@ export function RegionPicker({regionIds, isUnknownAllowed, onChange}) {
             label={t(`regions.${id}`)}
             aria-label={t('face.removeRegion', {region: t(`regions.${id}`)})}
             trailingIcon="close"
-            onPress={() => toggle([id])}
+            onPress={() => toggleSelection([id])}
           />
         ))}
         {missingSides.length > 0 ? (
-          <Chip icon="flip-horizontal" label={t('face.bothSides')} onPress={() => toggle(missingSides)} />
+          <Chip icon="flip-horizontal" label={t('face.bothSides')} onPress={() => toggleSelection(missingSides)} />
         ) : null}
         <Chip icon="format-list-checks" label={t('face.openList')} onPress={() => setIsListOpen(true)} />
       </ChipGroup>
@@ -71,7 +71,7 @@ export function RegionPicker({regionIds, isUnknownAllowed, onChange}) {
         <RegionListSheet
           regionIds={regionIds}
           isUnknownAllowed={isUnknownAllowed}
-          onToggle={toggle}
+          onToggle={toggleSelection}
           onDismiss={() => setIsListOpen(false)}
         />
       ) : null}

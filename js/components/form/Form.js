@@ -5,7 +5,7 @@ import {useFormatter} from '../useFormatter';
 
 /** Formik, with a rejection of `onSubmit` kept as the form's status. The typed values stay. */
 export function Form({onSubmit, ...props}) {
-  async function submit(values, helpers) {
+  async function handleSubmit(values, helpers) {
     helpers.setStatus(undefined);
     try {
       await onSubmit(values, helpers);
@@ -14,7 +14,7 @@ export function Form({onSubmit, ...props}) {
     }
   }
 
-  return <Formik onSubmit={submit} {...props} />;
+  return <Formik onSubmit={handleSubmit} {...props} />;
 }
 
 /** Submits the enclosing Form, and shows the error of its last submit. */

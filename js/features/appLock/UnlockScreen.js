@@ -35,14 +35,14 @@ export function UnlockScreen({isSettingUnreadable}) {
   const messageKey = isSettingUnreadable ? 'appLock.unreadable' : MESSAGE_KEYS_BY_RESULT[result];
   const isPasscodeRemoved = messageKey === 'appLock.passcodeRemoved';
 
-  async function unlock() {
+  async function requestUnlock() {
     setResult('pending');
     setResult(await (isSettingUnreadable ? appLock.loadSetting() : appLock.unlock(t('appLock.unlockPrompt'))));
   }
 
   const handleMount = useEffectEvent(() => {
     Keyboard.dismiss();
-    unlock();
+    requestUnlock();
   });
   useEffect(() => handleMount(), []);
   useExitOnBackPress();
@@ -54,7 +54,7 @@ export function UnlockScreen({isSettingUnreadable}) {
           label={t('appLock.unlock')}
           icon="lock-open-outline"
           isLoading={result === 'pending'}
-          onPress={unlock}
+          onPress={requestUnlock}
         />
       )}
       <Button

@@ -24,7 +24,7 @@ export function ApplicationFormScreen({navigation, route}) {
   );
   const isAddingAnotherRef = useRef(false);
 
-  async function submit(values) {
+  async function handleSubmit(values) {
     const content = buildApplicationContent(values, language);
     const isAddingAnother = isAddingAnotherRef.current;
     // When another device has deleted the edited application, what was typed is saved as a new one.
@@ -41,7 +41,7 @@ export function ApplicationFormScreen({navigation, route}) {
     }
   }
 
-  function save(submitForm, isAddingAnother) {
+  function startSubmit(submitForm, isAddingAnother) {
     isAddingAnotherRef.current = isAddingAnother;
     submitForm();
   }
@@ -51,13 +51,13 @@ export function ApplicationFormScreen({navigation, route}) {
       key={draft.id}
       initialValues={createFormValues(draft, language)}
       validate={(values) => validateApplication(values, {today: getToday(), language})}
-      onSubmit={submit}
+      onSubmit={handleSubmit}
     >
       {({submitForm, isSubmitting}) => (
         <Screen
           variant="form"
           title={t(editedId ? 'application.editTitle' : 'application.addTitle')}
-          footer={<SubmitButton label={t('application.save')} onPress={() => save(submitForm, false)} />}
+          footer={<SubmitButton label={t('application.save')} onPress={() => startSubmit(submitForm, false)} />}
         >
           <ApplicationFields />
           {editedId ? null : (
@@ -66,7 +66,7 @@ export function ApplicationFormScreen({navigation, route}) {
               icon="plus"
               variant="outlined"
               disabled={isSubmitting}
-              onPress={() => save(submitForm, true)}
+              onPress={() => startSubmit(submitForm, true)}
             />
           )}
           <DiscardGuard />

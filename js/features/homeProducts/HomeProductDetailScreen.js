@@ -1,13 +1,12 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {Fact} from '../../components/application/ApplicationFacts';
 import {Button} from '../../components/Button';
 import {Card, Divider} from '../../components/Card';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {useRoutineFormatter} from '../../components/routine/useRoutineFormatter';
 import {Screen} from '../../components/Screen';
 import {EmptyState} from '../../components/states';
-import {Text} from '../../components/Text';
 import {useToast} from '../../components/Toast';
 import {getToday} from '../../domain/calendarDates';
 import {restoreProduct} from '../../domain/homeProducts';
@@ -15,19 +14,6 @@ import {useSession} from '../../session/SessionContext';
 import {useRecord} from '../../session/storeHooks';
 import {ArchiveSheet} from './ArchiveSheet';
 import {ProductHeading} from './ProductHeading';
-
-function Fact({label, value, isMono}) {
-  return (
-    <View accessible>
-      <Text variant="caption" color="secondaryText">
-        {label}
-      </Text>
-      <Text variant="bodyStrong" isMono={isMono}>
-        {value}
-      </Text>
-    </View>
-  );
-}
 
 function ProductFacts({product}) {
   const {t} = useTranslation();
@@ -37,9 +23,9 @@ function ProductFacts({product}) {
     <Card>
       <ProductHeading product={product} />
       <Divider />
-      <Fact label={t('homeProducts.schedule')} value={formatSchedule(product)} />
-      <Fact label={t('homeProducts.periods', {count: periodLabels.length})} value={periodLabels.join('\n')} />
-      {product.gtin ? <Fact label={t('homeProducts.barcode')} value={product.gtin} isMono /> : null}
+      <Fact label={t('homeProducts.schedule')} value={formatSchedule(product)} isWide />
+      <Fact label={t('homeProducts.periods', {count: periodLabels.length})} value={periodLabels.join('\n')} isWide />
+      {product.gtin ? <Fact label={t('homeProducts.barcode')} value={product.gtin} isMono isWide /> : null}
     </Card>
   );
 }
@@ -67,14 +53,14 @@ export function HomeProductDetailScreen({navigation, route}) {
     navigation.goBack();
   }
 
-  function restore() {
+  function handleRestore() {
     store.saveRecord('homeProducts', {id, ...restoreProduct(product, getToday())}).then(
       () => showToast(t('homeProducts.restored')),
       () => showToast(t('routine.saveFailed')),
     );
   }
 
-  async function archive(archivedAt) {
+  async function handleArchive(archivedAt) {
     await store.saveRecord('homeProducts', {id, archivedAt});
     leaveScreen('homeProducts.archived');
   }
@@ -99,7 +85,7 @@ export function HomeProductDetailScreen({navigation, route}) {
           label={t('homeProducts.restore')}
           icon="archive-arrow-up-outline"
           variant="outlined"
-          onPress={restore}
+          onPress={handleRestore}
         />
       ) : (
         <Button
@@ -115,7 +101,9 @@ export function HomeProductDetailScreen({navigation, route}) {
         variant="dangerText"
         onPress={() => setOpenSheet('delete')}
       />
-      {openSheet === 'archive' ? <ArchiveSheet product={product} onArchive={archive} onDismiss={closeSheet} /> : null}
+      {openSheet === 'archive' ? (
+        <ArchiveSheet product={product} onArchive={handleArchive} onDismiss={closeSheet} />
+      ) : null}
       {openSheet === 'delete' ? (
         <ConfirmSheet
           title={t('homeProducts.deleteTitle')}

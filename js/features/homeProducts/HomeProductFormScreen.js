@@ -71,7 +71,7 @@ export function HomeProductFormScreen({navigation, route}) {
   const [initialProduct] = useState(getProduct);
   const [initialValues] = useState(() => createProductFormValues(initialProduct, getToday()));
 
-  async function submit(values) {
+  async function handleSubmit(values) {
     const product = getProduct();
     const today = getToday();
     // When another device has deleted the edited product, what was typed is saved as a new one.
@@ -87,7 +87,7 @@ export function HomeProductFormScreen({navigation, route}) {
     <Form
       initialValues={initialValues}
       validate={(values) => validateHomeProduct(values, getProduct())}
-      onSubmit={submit}
+      onSubmit={handleSubmit}
     >
       <Screen
         variant="form"

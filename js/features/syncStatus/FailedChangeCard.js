@@ -33,7 +33,7 @@ export function FailedChangeCard({change: {collection, record, serverRecord, err
   const fieldLabels = listFieldLabels(t, error.fields);
   const fieldHint = fieldLabels.length > 0 ? ` ${t('sync.checkFields', {fields: fieldLabels.join(', ')})}` : '';
 
-  function retry() {
+  function retryChange() {
     store.retryChange(collection, record.id).catch((retryError) => showToast(formatError(retryError)));
   }
 
@@ -51,7 +51,7 @@ export function FailedChangeCard({change: {collection, record, serverRecord, err
         {editRoute ? (
           <Button label={t('sync.fix')} isCompact onPress={() => navigation.navigate(editRoute, {id: record.id})} />
         ) : (
-          <Button label={t('common.retry')} isCompact onPress={retry} />
+          <Button label={t('common.retry')} isCompact onPress={retryChange} />
         )}
       </Row>
       {isDiscarding ? (

@@ -1,6 +1,8 @@
 import {act, screen} from '@testing-library/react-native';
+import {buildRegistryProduct} from '../../../../dev/testing/registryFactories';
 import {renderOfflineApp} from '../../../../dev/testing/renderApp';
 import {buildHomeProduct, buildRoutineCheck} from '../../../../dev/testing/routineFactories';
+import * as registryApi from '../../../api/registry';
 import {getToday} from '../../../domain/calendarDates';
 
 const EAN = '7890000000017';
@@ -78,6 +80,16 @@ describe('a scan', () => {
     await scanCode(app);
 
     expect(await screen.findByDisplayValue('Sérum Exemplo')).toBeOnTheScreen();
+  });
+
+  test("of a registry product's code fills the name", async () => {
+    const app = await openProducts({homeProducts: [product]});
+    jest.spyOn(registryApi, 'fetchProductByGtin').mockResolvedValueOnce(buildRegistryProduct({name: 'Creme Exemplo'}));
+    await app.pressButton(/Adicionar$/);
+
+    await scanCode(app);
+
+    expect(await screen.findByDisplayValue('Creme Exemplo')).toBeOnTheScreen();
   });
 
   test('keeps a name that was already typed', async () => {
