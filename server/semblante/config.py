@@ -62,6 +62,7 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
         "EMAIL_LIMIT_PER_ADDRESS": "30 per hour",
         "EXPORT_LIMIT_PER_ACCOUNT": "30 per hour",
         "ARCHIVE_LIMIT_PER_ACCOUNT": "5 per hour",
+        "PHOTO_UPLOAD_LIMIT_PER_ACCOUNT": "200 per hour",
         "SOCKETIO": {"async_mode": "gevent", "message_queue": redis_url, "channel": "semblante"},
         "CELERY": {
             "broker_url": redis_url,
