@@ -25,7 +25,8 @@ module.exports = defineConfig({
     timezoneId: 'America/Sao_Paulo',
     actionTimeout: 15000,
     screenshot: 'only-on-failure',
-    launchOptions: {executablePath: findChromium()},
+    // Phones do not hint fonts, and hinting changes where lines wrap.
+    launchOptions: {executablePath: findChromium(), args: ['--font-render-hinting=none']},
   },
   webServer: [
     {command: 'exec dev/scripts/python -m dev.server --temporary', url: `${API_URL}/health`, ...serverOptions},

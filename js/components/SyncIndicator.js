@@ -18,17 +18,17 @@ export function SyncIndicator() {
 
   let notice;
   if (failedCount > 0) {
-    notice = <Notice tone="error" message={t('sync.failedCount', {count: failedCount})} />;
+    notice = {tone: 'error', message: t('sync.failedCount', {count: failedCount})};
   } else if (isOffline) {
-    notice = <Notice icon="cloud-off-outline" message={t('sync.offline', {count: queue.length})} />;
+    notice = {icon: 'cloud-off-outline', message: t('sync.offline', {count: queue.length})};
   } else if (error && queue.length > 0) {
-    notice = <Notice icon="cloud-clock-outline" message={t('sync.waitingCount', {count: queue.length})} />;
+    notice = {icon: 'cloud-clock-outline', message: t('sync.waitingCount', {count: queue.length})};
   } else {
     return null;
   }
   return (
-    <Touchable onPress={() => navigation.navigate('SyncStatus')} style={styles.touchArea}>
-      {notice}
+    <Touchable aria-label={notice.message} onPress={() => navigation.navigate('SyncStatus')} style={styles.touchArea}>
+      <Notice {...notice} />
     </Touchable>
   );
 }
