@@ -67,7 +67,9 @@ def remove_spreadsheet_quoting(value: str) -> str:
 
 
 def parse_device(values: list[str], report: ReadReport) -> Iterator[ProductRow]:
-    number, name, holder, technical_name, validity, risk_class = map(remove_spreadsheet_quoting, values)
+    number, name, holder, technical_name, validity, risk_class = [
+        remove_spreadsheet_quoting(value) if '"' in value else value for value in values
+    ]
     check_registration(number, name)
     if risk_class.upper() not in RISK_CLASSES:
         raise MalformedRowError("rows with a risk class other than I, II, III or IV")
@@ -157,4 +159,4 @@ def read_records(source: Source, path: Path, report: ReadReport, log: Log) -> It
         try:
             yield from anvisa_file.parse_row(values, report)
         except MalformedRowError as error:
-            report.count_malformed(str(error))
+            report.count_malformed(str(error), values)

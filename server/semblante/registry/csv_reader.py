@@ -15,6 +15,7 @@ from semblante.registry.text import clean_text
 
 MAX_HEADER_ROW_NUMBER = 200
 PROGRESS_INTERVAL_ROWS = 20_000
+BATCH_CHARACTER_COUNT = 64 * 1024
 MAX_MALFORMED_SHARE = 0.1
 # Nearly all non-ASCII characters of an ANVISA file are Portuguese, and at most half of a wrongly decoded one.
 MIN_PORTUGUESE_SHARE = 0.7
@@ -45,13 +46,16 @@ class ReadReport:
     skipped_counts: Counter[str] = field(default_factory=Counter)
     first_line_numbers: dict[str, int] = field(default_factory=dict)
     line_number: int = 0
+    # The numbers in malformed rows. A shifted row does not tell which of them is the registration number or a GTIN.
+    malformed_row_numbers: set[str] = field(default_factory=set)
 
     def count_skipped(self, reason: str) -> None:
         self.skipped_counts[reason] += 1
         self.first_line_numbers.setdefault(reason, self.line_number)
 
-    def count_malformed(self, reason: str) -> None:
+    def count_malformed(self, reason: str, values: Iterable[str] = ()) -> None:
         self.malformed_count += 1
+        self.malformed_row_numbers.update(value for value in map(str.strip, values) if value.isdecimal())
         self.count_skipped(reason)
 
     def list_skipped(self) -> list[str]:
@@ -66,10 +70,11 @@ def read_lines(path: Path, encoding: str, report: ReadReport) -> Iterator[str]:
     character_counts: Counter[str] = Counter()
     open_file = gzip.open if path.suffix == ".gz" else open
     with open_file(path, "rt", encoding=encoding, errors="replace", newline="") as file:
-        for line in file:
-            report.line_number += 1
-            character_counts.update(NON_ASCII_CHARACTER.findall(line))
-            yield line
+        while lines := file.readlines(BATCH_CHARACTER_COUNT):
+            character_counts.update(NON_ASCII_CHARACTER.findall("".join(lines)))
+            for line in lines:
+                report.line_number += 1
+                yield line
     portuguese_count = sum(character_counts[character] for character in PORTUGUESE_CHARACTERS)
     if portuguese_count < MIN_PORTUGUESE_SHARE * character_counts.total():
         raise RegistryImportError(f"The encoding is not {encoding}: most accented letters decode to other characters.")
@@ -110,7 +115,7 @@ def read_rows(path: Path, file_format: FileFormat, report: ReadReport, log: Log)
             if field_count == len(header):
                 yield [clean_text(row[index]) for index in column_indexes]
             else:
-                report.count_malformed(f"rows without {len(header)} fields")
+                report.count_malformed(f"rows without {len(header)} fields", row)
     except (csv.Error, OSError, EOFError, zlib.error) as error:
         raise RegistryImportError(f"Reading failed at line {report.line_number}: {error}") from error
     if field_count < len(header):

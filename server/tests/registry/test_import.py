@@ -114,6 +114,36 @@ def test_a_device_that_leaves_the_file_is_cancelled(run_import, search_products)
     assert search_products("80000000000", includeExpired=True)[0]["status"] == "cancelled"
 
 
+@pytest.mark.parametrize("fields", [{"validity": "31/02/2030"}, {"risk_class": "V"}, {"name": "Gel; Exemplo"}])
+def test_a_device_stays_active_when_its_row_is_malformed(run_import, search_products, fields):
+    other_rows = build_device_rows(20)
+    run_import(devices=build_device_file(build_device_row(number="81000000000"), *other_rows))
+
+    result = run_import(devices=build_device_file(build_device_row(number="81000000000", **fields), *other_rows))
+
+    assert result.exit_code == 0
+    assert len(search_products("81000000000")) == 1
+
+
+def test_an_inactive_duplicate_does_not_replace_a_malformed_active_row(run_import, search_products):
+    inactive_rows = [build_medicine_row(status="Inativo")] * 20
+    run_import(medicines=build_medicine_file(build_medicine_row(), *inactive_rows))
+
+    result = run_import("--force", medicines=build_medicine_file(build_medicine_row() + ";extra", *inactive_rows))
+
+    assert result.exit_code == 0
+    assert len(search_products("exemplox")) == 1
+
+
+def test_a_gtin_stays_when_its_row_is_malformed(run_import):
+    other_rows = [build_price_row("7890000000024")] * 20
+    run_import(prices=build_price_file(build_price_row(), *other_rows))
+
+    result = run_import(prices=build_price_file(build_price_row() + ";extra", *other_rows))
+
+    assert "0 GTINs added, 0 removed" in result.output
+
+
 @pytest.mark.parametrize(("options", "active_count"), [([], 10), (["--force"], 8)])
 def test_a_drop_of_more_than_a_tenth_needs_force(run_import, search_products, options, active_count):
     rows = build_device_rows(10)
