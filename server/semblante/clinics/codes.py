@@ -55,8 +55,8 @@ def redeem_code(clinic_id: UUID, typed_code: str, reference: str | None) -> Visi
     lockout.begin_code_attempt(clinic_id)
     code = db.session.get(AppointmentCode, SEPARATOR_PATTERN.sub("", typed_code).upper())
     if code is None:
-        lockout.count_unknown_code(clinic_id)
-        raise ApiError(404, "code_not_found", "The code does not exist.")
+        headers = lockout.count_unknown_code(clinic_id)
+        raise ApiError(404, "code_not_found", "The code does not exist.", headers=headers)
 
     lock_user(code.user_id)
     db.session.refresh(code)

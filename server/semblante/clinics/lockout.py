@@ -23,9 +23,12 @@ def begin_code_attempt(clinic_id: UUID) -> None:
         raise RateLimitError(lockout.reset_time)
 
 
-def count_unknown_code(clinic_id: UUID) -> None:
+def count_unknown_code(clinic_id: UUID) -> dict[str, str]:
+    """Return the headers of the response, which have Retry-After when this attempt starts a lockout."""
     key = (NAMESPACE, str(clinic_id))
     limiter.limiter.hit(FAILURE_LIMIT, *key)
-    if not limiter.limiter.test(FAILURE_LIMIT, *key):
-        limiter.limiter.hit(LOCKOUT_LIMIT, *key)
-        limiter.limiter.clear(FAILURE_LIMIT, *key)
+    if limiter.limiter.test(FAILURE_LIMIT, *key):
+        return {}
+    limiter.limiter.hit(LOCKOUT_LIMIT, *key)
+    limiter.limiter.clear(FAILURE_LIMIT, *key)
+    return {"Retry-After": str(LOCKOUT_LIMIT.get_expiry())}

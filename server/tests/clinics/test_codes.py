@@ -129,6 +129,12 @@ def test_lockout_lasts_10_minutes_from_the_fifth_unknown_code(patient, clinic, c
     assert redeem_code(clinic, code).status_code == 201
 
 
+def test_fifth_unknown_code_announces_the_lockout(clinic):
+    responses = [redeem_code(clinic, UNKNOWN_CODE) for _ in range(5)]
+
+    assert [response.headers.get("Retry-After") for response in responses] == [None, None, None, None, "600"]
+
+
 def test_lockout_concerns_one_clinic_only(patient, clinic, other_clinic):
     enter_unknown_codes(clinic, 5)
 
