@@ -16,7 +16,8 @@ import {useSyncedRequest} from './useSyncedRequest';
 export function CorrectionCard({item}) {
   const {t} = useTranslation();
   const send = useSyncedRequest();
-  const [isDeclining, setIsDeclining] = useState(false);
+  // The sheet covers the correction, so it closes when the clinic sends another version.
+  const [askedVersion, setAskedVersion] = useState(null);
   const answer = (correctionStatus) =>
     send((client) => reviewItem(client, item, {correctionStatus}), t(`review.correction.${correctionStatus}`));
   const acceptance = useMutation({mutationFn: () => answer('accepted')});
@@ -28,7 +29,7 @@ export function CorrectionCard({item}) {
         variant="outlined"
         isCompact
         disabled={acceptance.isPending}
-        onPress={() => setIsDeclining(true)}
+        onPress={() => setAskedVersion(item.version)}
       />
       <Button
         label={t('review.correction.accept')}
@@ -46,13 +47,13 @@ export function CorrectionCard({item}) {
       <Divider />
       <SectionTitle aria-level={3}>{t('review.correction.result')}</SectionTitle>
       <ApplicationFacts application={{...item, ...item.correction}} />
-      {isDeclining ? (
+      {askedVersion === item.version ? (
         <ConfirmSheet
           title={t('review.correction.declineTitle')}
           message={t('review.correction.declineMessage')}
           confirmLabel={t('review.correction.decline')}
           onConfirm={() => answer('declined')}
-          onDismiss={() => setIsDeclining(false)}
+          onDismiss={() => setAskedVersion(null)}
         />
       ) : null}
     </ItemCard>
