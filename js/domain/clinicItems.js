@@ -40,10 +40,13 @@ export function isSameContent(first, second) {
   return serializeContent(first) === serializeContent(second);
 }
 
-/** Returns the visits that have exactly `batch` and can receive a guideline. A search also finds longer batches. */
+/**
+ * Returns the visits that have exactly `batch` and can receive a guideline. A search also finds longer batches.
+ * The batch of a correction counts, also of a declined one, because the clinic states that it applied that batch.
+ */
 export function selectRecallRecipients(visits, batch) {
-  const hasBatch = (content) => normalizeBatch(content.batch ?? '') === normalizeBatch(batch);
+  const hasBatch = (content) => normalizeBatch(content?.batch ?? '') === normalizeBatch(batch);
   return visits.filter(
-    (visit) => visit.isLinkActive && visit.items.some((item) => hasBatch(item) || hasBatch(getLatestContent(item))),
+    (visit) => visit.isLinkActive && visit.items.some((item) => hasBatch(item) || hasBatch(item.correction)),
   );
 }

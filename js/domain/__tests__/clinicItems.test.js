@@ -43,6 +43,11 @@ test.each([
     buildVisit({batch: null, correctionStatus: 'pending', correction: buildItemContent()}),
     1,
   ],
+  [
+    'the batch in a declined correction',
+    buildVisit({batch: null, correctionStatus: 'declined', correction: buildItemContent()}),
+    1,
+  ],
   ['a longer batch', buildVisit({batch: 'L22910'}), 0],
   ['a revoked link', buildVisit({batch: 'L2291'}, {isLinkActive: false}), 0],
 ])('recall recipients of L2291 in a visit with %s', (_, visit, recipientCount) => {
