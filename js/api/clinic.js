@@ -7,7 +7,7 @@ export function redeemCode(client, code) {
 }
 
 /**
- * @param {{cursor?: string, status?: string, batch?: string, isOpen?: boolean}} params
+ * @param {{cursor?: string, status?: string, batch?: string, isOpen?: boolean, samePatientVisitId?: string}} params
  * @returns {Promise<Schemas['VisitPage']>}
  */
 export function fetchVisitPage(client, params) {

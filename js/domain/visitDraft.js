@@ -14,6 +14,11 @@ export function selectFinishedItems(items) {
   return items.filter((item) => item.content);
 }
 
+/** Returns the draft `items` of which the server, which holds `storedItems`, has no version. */
+export function selectNewItems(items, storedItems) {
+  return items.filter((item) => !storedItems.some(({id}) => id === item.id));
+}
+
 /** Returns whether the server, which holds `storedItems`, already has everything that was entered in `item`. */
 export function isItemDelivered(item, storedItems) {
   const storedItem = storedItems.find(({id}) => id === item.id);

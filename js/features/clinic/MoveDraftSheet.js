@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
 import {Sheet} from '../../components/Sheet';
+import {ErrorState, LoadingState} from '../../components/states';
 import {Text} from '../../components/Text';
 import {useFormatter} from '../../components/useFormatter';
 import {useSession} from '../../session/SessionContext';
@@ -10,23 +11,32 @@ import {moveDraft} from './draftActions';
 import {useVisitPages} from './queries';
 import {useVisitText} from './useVisitText';
 
-/** Moves the draft of a closed visit to an open one. It offers only visits with the same patient name. */
+/** Moves the draft of a closed visit to an open one. The server matches the patient, because names can be equal. */
 export function MoveDraftSheet({visit, onMoved, onDismiss}) {
   const {t} = useTranslation();
   const {formatError} = useFormatter();
   const {formatVisitCaption} = useVisitText();
   const {draftStore} = useSession();
-  const {data: openVisits = []} = useVisitPages({isOpen: true});
-  const targetVisits = openVisits.filter(({id, patientName}) => id !== visit.id && patientName === visit.patientName);
+  const query = useVisitPages({isOpen: true, samePatientVisitId: visit.id});
   const {mutate, error, isPending} = useMutation({
     mutationFn: (targetVisit) => moveDraft(draftStore, visit, targetVisit),
     onSuccess: (_, targetVisit) => onMoved(targetVisit),
   });
+
+  if (!query.data) {
+    return (
+      <Sheet title={t('clinic.draft.move')} onDismiss={onDismiss}>
+        {query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : <LoadingState />}
+      </Sheet>
+    );
+  }
+
+  const targetVisits = query.data;
   const messageKey = targetVisits.length > 0 ? 'clinic.draft.moveMessage' : 'clinic.draft.moveUnavailable';
 
   return (
     <Sheet title={t('clinic.draft.move')} onDismiss={onDismiss}>
-      <Text color="secondaryText">{t(messageKey, {name: visit.patientName})}</Text>
+      <Text color="secondaryText">{t(messageKey)}</Text>
       {targetVisits.map((targetVisit) => (
         <ListRow
           key={targetVisit.id}

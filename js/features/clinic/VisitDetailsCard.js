@@ -15,8 +15,8 @@ const STATE_ICONS = {
   anonymized: 'shield-lock-outline',
 };
 
-/** Who the visit is with, and what it still accepts. With `hasDraft`, a state that blocks the draft is a warning. */
-export function VisitDetailsCard({visit, hasDraft}) {
+/** Who the visit is with, and what it still accepts. With `isDraftBlocked`, the state is a warning. */
+export function VisitDetailsCard({visit, isDraftBlocked}) {
   const {t} = useTranslation();
   const {formatTimestamp} = useVisitText();
   const [isEditingReference, setIsEditingReference] = useState(false);
@@ -24,7 +24,7 @@ export function VisitDetailsCard({visit, hasDraft}) {
   const icon = STATE_ICONS[state];
 
   let explanation = null;
-  if (hasDraft && state !== 'open') {
+  if (isDraftBlocked) {
     explanation = <Notice tone="warning" icon={icon} message={t(`clinic.draft.blocked.${state}`)} />;
   } else if (visit.openUntil) {
     const time = formatTimestamp(visit.openUntil);

@@ -5,7 +5,7 @@ import {Screen} from '../../components/Screen';
 import {Section} from '../../components/Section';
 import {ErrorState, LoadingState} from '../../components/states';
 import {useRefreshControl} from '../../components/useRefreshControl';
-import {selectFinishedItems} from '../../domain/visitDraft';
+import {selectFinishedItems, selectNewItems} from '../../domain/visitDraft';
 import {getVisitState} from '../../domain/visitState';
 import {ConnectionNotice} from './ConnectionNotice';
 import {MoveDraftButton, SendDraftButton} from './draftButtons';
@@ -39,6 +39,8 @@ function VisitContent({visit, isStale, navigation}) {
   const finishedCount = selectFinishedItems(draftItems).length;
   const hasDraft = draftItems.length > 0;
   const state = getVisitState(visit);
+  // A closed visit still accepts an edit of an item that it has.
+  const canSend = state === 'open' || (state === 'closed' && selectNewItems(draftItems, visit.items).length === 0);
 
   const addButton = (
     <Button
@@ -49,16 +51,18 @@ function VisitContent({visit, isStale, navigation}) {
     />
   );
   let footer = null;
-  if (state === 'open') {
-    footer = finishedCount > 0 ? <SendDraftButton visit={visit} itemCount={finishedCount} /> : addButton;
-  } else if (state === 'closed' && hasDraft) {
+  if (canSend && finishedCount > 0) {
+    footer = <SendDraftButton visit={visit} itemCount={finishedCount} />;
+  } else if (state === 'open') {
+    footer = addButton;
+  } else if (state === 'closed' && !canSend) {
     footer = <MoveDraftButton visit={visit} />;
   }
 
   return (
     <Screen title={t('clinic.visit.title')} footer={footer} refreshControl={refreshControl}>
       <ConnectionNotice isStale={isStale} />
-      <VisitDetailsCard visit={visit} hasDraft={hasDraft} />
+      <VisitDetailsCard visit={visit} isDraftBlocked={hasDraft && !canSend} />
       {hasDraft ? <DraftSection visit={visit} items={draftItems} /> : null}
       {state === 'open' && finishedCount > 0 ? addButton : null}
       {visit.items ? <SentItemSection visit={visit} hasDraft={hasDraft} /> : null}

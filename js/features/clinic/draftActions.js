@@ -1,6 +1,6 @@
 import {v5 as deriveUuid} from 'uuid';
 import {correctItem, submitItems} from '../../api/clinic';
-import {isItemDelivered, putDraftItem, selectFinishedItems} from '../../domain/visitDraft';
+import {isItemDelivered, putDraftItem, selectFinishedItems, selectNewItems} from '../../domain/visitDraft';
 
 const MAX_SUBMISSION_ITEM_COUNT = 50;
 
@@ -25,11 +25,13 @@ export async function sendDraft(client, {draftStore, visitId, onStored}) {
   return items.length;
 }
 
-/** Moves a draft to another visit. The new ids are derived, so that repeating an interrupted move adds nothing. */
+/**
+ * Moves a draft to another visit. The new ids are derived, so that repeating an interrupted move adds nothing.
+ * An edit of an item that `sourceVisit` already has stays, because the patient would otherwise receive the item twice.
+ */
 export async function moveDraft(draftStore, sourceVisit, targetVisit) {
-  const movedItems = draftStore
-    .listItems(sourceVisit.id)
-    .map((item) => ({...item, id: deriveUuid(item.id, targetVisit.id)}));
+  const newItems = selectNewItems(draftStore.listItems(sourceVisit.id), sourceVisit.items);
+  const movedItems = newItems.map((item) => ({...item, id: deriveUuid(item.id, targetVisit.id)}));
   await draftStore.updateItems(targetVisit, (items) => movedItems.reduce(putDraftItem, items));
-  await draftStore.updateItems(sourceVisit, () => []);
+  await draftStore.updateItems(sourceVisit, (items) => items.filter((item) => !newItems.includes(item)));
 }

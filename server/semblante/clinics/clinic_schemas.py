@@ -90,6 +90,9 @@ class VisitQuerySchema(Schema):
     status = fields.String(load_default=None, validate=validate.OneOf(STATUSES))
     batch = Text(load_default="", max_length=MAX_NAME_LENGTH)
     is_open = fields.Boolean(load_default=False, metadata={"description": "Only visits that accept items."})
+    same_patient_visit_id = fields.UUID(
+        load_default=None, metadata={"description": "Only visits of the patient of this visit of the clinic."}
+    )
 
 
 class VisitPageSchema(Schema):

@@ -31,7 +31,14 @@ class VisitDetails:
 
 
 def list_visits(
-    clinic_id: UUID, limit: int, cursor: UUID | None, status: str | None, batch: str, is_open: bool
+    clinic_id: UUID,
+    limit: int,
+    cursor: UUID | None,
+    *,
+    status: str | None,
+    batch: str,
+    is_open: bool,
+    same_patient_visit_id: UUID | None = None,
 ) -> dict[str, Any]:
     """Return one page, newest first. `status` and `batch` select items, and the visits that have such an item."""
     item_conditions = build_item_conditions(status, batch)
@@ -42,6 +49,10 @@ def list_visits(
         )
     if is_open:
         conditions += [Visit.created_at > get_current_time() - VISIT_DURATION, get_active_link_condition()]
+    if same_patient_visit_id is not None:
+        given_visit = aliased(Visit)
+        patient_id = select(given_visit.user_id).filter_by(id=same_patient_visit_id, clinic_id=clinic_id)
+        conditions.append(Visit.user_id == patient_id.scalar_subquery())
     if cursor is not None:
         last_visit = aliased(Visit)
         position = select(last_visit.created_at, last_visit.id).filter_by(id=cursor, clinic_id=clinic_id)

@@ -112,6 +112,21 @@ def test_open_filter_omits_closed_and_revoked_visits(patient, other_patient, cli
     assert [visit["id"] for visit in actions.list_visits(clinic, isOpen=True)] == [open_visit_id]
 
 
+def test_same_patient_filter_omits_another_patient_with_the_same_name(patient, other_patient, clinic):
+    other_patient.patch("/me", json={"displayName": patient.user["displayName"]})
+    first_id, _, second_id = (actions.start_visit(device, clinic) for device in (patient, other_patient, patient))
+
+    visits = actions.list_visits(clinic, samePatientVisitId=first_id)
+
+    assert {visit["id"] for visit in visits} == {first_id, second_id}
+
+
+def test_same_patient_filter_matches_nothing_for_a_visit_of_another_clinic(patient, clinic, other_clinic):
+    actions.start_visit(patient, clinic)
+
+    assert actions.list_visits(clinic, samePatientVisitId=actions.start_visit(patient, other_clinic)) == []
+
+
 def test_clinic_changes_the_reference(patient, clinic):
     visit_id = actions.start_visit(patient, clinic, reference="100")
 

@@ -93,6 +93,15 @@ describe('code entry', () => {
     expect(await screen.findByText(message)).toBeOnTheScreen();
   });
 
+  test('the unknown code that starts a lockout shows the time left', async () => {
+    const app = await renderClinic();
+    clinicApi.redeemCode.mockRejectedValue(new ApiError({code: 'code_not_found', retryAfterSeconds: 600}));
+
+    await submitCode(app, 'K7M4XP');
+
+    expect(await screen.findByText(/Tente de novo em \d+ min/)).toBeOnTheScreen();
+  });
+
   test('a link at launch fills the code, and waits for the user', async () => {
     const services = createFakeServices();
     services.links.receiveUrl('semblante://code/k7m4xp');
@@ -114,6 +123,29 @@ describe('a draft', () => {
 
     expect(await screen.findByRole('button', {name: 'Mover rascunho'})).toBeOnTheScreen();
     expect(screen.getByText('L2291')).toBeOnTheScreen();
+  });
+
+  test('is not offered to an open visit of another patient with the same name', async () => {
+    const {pressButton} = await renderClinic({visit: buildVisit({isOpen: false}), draftItems: [draftItem]});
+    clinicApi.fetchVisitPage.mockImplementation(async (_, {samePatientVisitId}) => ({
+      visits: samePatientVisitId === 'visit-1' ? [] : [buildVisit({id: 'visit-2'})],
+      nextCursor: null,
+    }));
+    await pressButton(/1 item não enviado/);
+
+    await pressButton('Mover rascunho');
+
+    expect(await screen.findByText(/não tem outro atendimento aberto/)).toBeOnTheScreen();
+  });
+
+  test('can send an edit of an item that its closed visit has', async () => {
+    const storedItem = {id: draftItem.id, ...draftItem.content, batch: 'A1', status: 'pending'};
+    const visit = buildVisit({isOpen: false, items: [storedItem]});
+    const {pressButton} = await renderClinic({visit, draftItems: [{...draftItem, isEdited: true}]});
+
+    await pressButton(/1 item não enviado/);
+
+    expect(await screen.findByRole('button', {name: 'Enviar 1 item'})).toBeOnTheScreen();
   });
 
   test('loses an item that the server turns out to have', async () => {
@@ -172,5 +204,35 @@ describe('a draft', () => {
     await actor.press(screen.getByRole('radio', {name: 'Toxina'}));
 
     expect(await screen.findByText(/Não foi possível guardar o rascunho/)).toBeOnTheScreen();
+  });
+});
+
+describe('a correction that conflicts with another device', () => {
+  async function submitConflictingCorrection() {
+    const item = {id: 'item-1', visitId: 'visit-1', ...buildItemContent(), status: 'pending', version: 1};
+    const app = await renderClinic({visit: buildVisit({items: [item]})});
+    await app.pressButton(/Marina E\./);
+    await app.pressButton('Corrigir');
+    await app.actor.paste(screen.getByDisplayValue(item.batch), 'B2');
+    clinicApi.fetchVisit.mockResolvedValue(buildVisit({items: [{...item, batch: 'C3', version: 2}]}));
+    clinicApi.correctItem.mockRejectedValueOnce(new ApiError({code: 'version_conflict'}));
+    await app.pressButton('Enviar correção');
+    await screen.findByText(/mudou enquanto você editava/);
+    return app;
+  }
+
+  test('keeps the form', async () => {
+    await submitConflictingCorrection();
+
+    expect(screen.getByDisplayValue('B2')).toBeOnTheScreen();
+  });
+
+  test('prevails when it is sent again', async () => {
+    const {pressButton} = await submitConflictingCorrection();
+
+    await pressButton('Enviar correção');
+
+    await screen.findByText('Correção enviada');
+    expect(clinicApi.correctItem.mock.lastCall[2]).toMatchObject({batch: 'B2', expectedVersion: 2});
   });
 });

@@ -148,6 +148,17 @@ test('a moved draft is sent to the new visit', async () => {
   expect(device.draftStore.state.getState()).toEqual({});
 });
 
+test('an edit of an item that has arrived is not moved to the new visit', async () => {
+  const device = await openClinicDevice();
+  await device.saveItem('A1');
+  await sendWithLostResponse(device);
+  await device.saveItem('A2', {isEdited: true});
+
+  await moveDraft(device.draftStore, await device.readVisit(device.visit.id), await device.startVisit());
+
+  expect(Object.keys(device.draftStore.state.getState())).toEqual([device.visit.id]);
+});
+
 describe('sendGuidelines', () => {
   test('repeats nothing after a lost response', async () => {
     const device = await openClinicDevice();
