@@ -1,13 +1,15 @@
 """Reads the changes that follow a cursor."""
 
 from datetime import datetime
+from functools import cache
+from itertools import compress
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, Executable, and_, bindparam, exists, select
 
 from semblante.accounts.models import User
-from semblante.accounts.revisions import Tombstone
+from semblante.accounts.revisions import SyncedRecord, Tombstone
 from semblante.errors import ApiError
 from semblante.extensions import db
 from semblante.sync.collection import Collection
@@ -30,24 +32,46 @@ def pull_changes(user: User, cursor: str) -> dict[str, Any]:
     end_revision = min(user.revision, start_revision + PAGE_REVISION_COUNT)
     changes: dict[str, list[dict[str, Any]]] = {collection.name: [] for collection in COLLECTIONS}
     if end_revision > start_revision:
-        for collection in COLLECTIONS:
-            is_in_page = collection.model.revision.between(start_revision + 1, end_revision)
-            changes[collection.name] = read_records(collection, user.id, is_in_page, collection.get_pull_condition())
-        tombstones = select(
-            Tombstone.collection, Tombstone.record_id, Tombstone.deleted_at, Tombstone.successor_id
-        ).where(Tombstone.user_id == user.id, Tombstone.revision.between(start_revision + 1, end_revision))
-        for collection_name, record_id, deleted_at, successor_id in db.session.execute(tombstones):
-            changes[collection_name].append(serialize_tombstone(record_id, deleted_at, successor_id))
+        page = {"user_id": user.id, "start_revision": start_revision, "end_revision": end_revision}
+        connection = db.session.connection()
+        # A page usually holds one edit, so one query finds the tables that are worth reading.
+        has_tombstones, *has_records = connection.execute(select_table_presence(), page).one()
+        for collection in compress(COLLECTIONS, has_records):
+            keys = [field.data_key or name for name, field in collection.record_schema.fields.items()]
+            rows = connection.execute(select_records(collection), page).all()
+            changes[collection.name] = [dict(zip(keys, row, strict=True)) for row in rows]
+        if has_tombstones:
+            for collection_name, record_id, deleted_at, successor_id in connection.execute(select_tombstones(), page):
+                changes[collection_name].append(serialize_tombstone(record_id, deleted_at, successor_id))
     return {"changes": changes, "cursor": f"{epoch}.{end_revision}", "hasMore": end_revision < user.revision}
 
 
-def read_records(collection: Collection[Any], user_id: UUID, *conditions: ColumnElement[bool]) -> list[dict[str, Any]]:
-    """Return the user's rows that meet `conditions`, with the JSON keys of `collection.record_schema`."""
-    schema_fields = collection.record_schema.fields
-    keys = [field.data_key or name for name, field in schema_fields.items()]
-    columns = [getattr(collection.model, name) for name in schema_fields]
-    rows = db.session.execute(select(*columns).where(collection.model.user_id == user_id, *conditions))
-    return [dict(zip(keys, row, strict=True)) for row in rows]
+def match_page(model: type[SyncedRecord] | type[Tombstone]) -> ColumnElement[bool]:
+    """Return a condition with the parameters `user_id`, `start_revision` and `end_revision`."""
+    return and_(
+        model.user_id == bindparam("user_id"),
+        model.revision > bindparam("start_revision"),
+        model.revision <= bindparam("end_revision"),
+    )
+
+
+@cache
+def select_table_presence() -> Executable:
+    """Select whether the page has tombstones, then whether it has records of each collection."""
+    models = (Tombstone, *(collection.model for collection in COLLECTIONS))
+    return select(*(exists().where(match_page(model)) for model in models))
+
+
+@cache
+def select_records(collection: Collection[Any]) -> Executable:
+    columns = [getattr(collection.model, name) for name in collection.record_schema.fields]
+    return select(*columns).where(match_page(collection.model), collection.get_pull_condition())
+
+
+@cache
+def select_tombstones() -> Executable:
+    columns = (Tombstone.collection, Tombstone.record_id, Tombstone.deleted_at, Tombstone.successor_id)
+    return select(*columns).where(match_page(Tombstone))
 
 
 def serialize_tombstone(record_id: UUID, deleted_at: datetime, successor_id: UUID | None = None) -> dict[str, Any]:

@@ -6,7 +6,7 @@ from typing import Any
 from uuid import UUID
 
 from marshmallow import ValidationError
-from sqlalchemy import select
+from sqlalchemy import ARRAY, ColumnElement, SQLColumnExpression, Uuid, any_, literal, select
 
 from semblante.accounts.events import emit_change_event
 from semblante.accounts.revisions import SyncedRecord, Tombstone, increment_revision
@@ -73,7 +73,7 @@ class CollectionWriter:
         model = collection.model
         record_ids = collect_ids(changes, "id")
         self.records = {
-            record.id: record for record in db.session.scalars(select(model).where(model.id.in_(record_ids)))
+            record.id: record for record in db.session.scalars(select(model).where(match_ids(model.id, record_ids)))
         }
         self.tombstones = self.read_tombstones(collection, record_ids)
 
@@ -88,13 +88,13 @@ class CollectionWriter:
                 referenced_ids |= successor_ids
             parent_model = parent.collection.model
             own_parents = select(parent_model.id).where(parent_model.user_id == user_id)
-            self.parent_ids = set(db.session.scalars(own_parents.where(parent_model.id.in_(referenced_ids))))
+            self.parent_ids = set(db.session.scalars(own_parents.where(match_ids(parent_model.id, referenced_ids))))
 
     def read_tombstones(self, collection: Collection[Any], record_ids: set[UUID]) -> dict[UUID, Tombstone]:
         statement = select(Tombstone).where(
             Tombstone.user_id == self.user_id,
             Tombstone.collection == collection.name,
-            Tombstone.record_id.in_(record_ids),
+            match_ids(Tombstone.record_id, record_ids),
         )
         return {tombstone.record_id: tombstone for tombstone in db.session.scalars(statement)}
 
@@ -196,8 +196,14 @@ def get_change_id(change: Change) -> str | None:
 def collect_ids(changes: list[Change], key: str) -> set[UUID]:
     """Return the valid UUIDs under `key`. Validation reports the invalid ones later."""
     ids = set()
-    for change in changes:
-        if isinstance(value := change.get(key), str):
-            with suppress(ValueError):
-                ids.add(UUID(value))
+    for text in {value for change in changes if isinstance(value := change.get(key), str)}:
+        with suppress(ValueError):
+            ids.add(UUID(text))
     return ids
+
+
+def match_ids(column: SQLColumnExpression[UUID], ids: set[UUID]) -> ColumnElement[bool]:
+    """Return the condition that `column` is in `ids`. PostgreSQL parses one array faster than a parameter for each."""
+    if db.engine.dialect.name == "postgresql":
+        return column == any_(literal(list(ids), ARRAY(Uuid())))
+    return column.in_(ids)
