@@ -58,7 +58,7 @@ def match_page(model: type[SyncedRecord] | type[Tombstone]) -> ColumnElement[boo
 @cache
 def select_table_presence() -> Executable:
     """Select whether the page has tombstones, then whether it has records of each collection."""
-    models = (Tombstone, *(collection.model for collection in COLLECTIONS))
+    models: list[type[SyncedRecord] | type[Tombstone]] = [Tombstone, *(collection.model for collection in COLLECTIONS)]
     return select(*(exists().where(match_page(model)) for model in models))
 
 
