@@ -1,20 +1,10 @@
 import {createStore as createObservableState} from 'zustand/vanilla';
 import {COLLECTION_NAMES} from './collections';
+import {createCollectionLists} from './createCollectionLists';
 import {createTransaction, findEntry} from './createTransaction';
 import {deleteRecord, discardChange, retryChange, saveRecord} from './localChanges';
 import {applyPulledPage, applyPushResults, applyServerRecord, requeueOwnRecords} from './serverChanges';
 import {readState, writeTransaction} from './shards';
-
-/** Caches `calculate` by the identity of its first argument, which the store replaces on every change. */
-function memoizeByIdentity(calculate) {
-  const results = new WeakMap();
-  return (key, ...otherArguments) => {
-    if (!results.has(key)) {
-      results.set(key, calculate(key, ...otherArguments));
-    }
-    return results.get(key);
-  };
-}
 
 function indexEntries(entries) {
   const indexes = new Map();
@@ -30,6 +20,10 @@ export async function createStore({accountStorage, getTime = Date.now}) {
   const state = createObservableState(() => null);
   state.setState(await readState(accountStorage));
   const indexes = Object.fromEntries(COLLECTION_NAMES.map((name) => [name, indexEntries(getEntries(name))]));
+  const lists = Object.fromEntries(
+    COLLECTION_NAMES.map((name) => [name, createCollectionLists(name, () => getEntries(name))]),
+  );
+  let queue;
   let lastCommit = Promise.resolve();
 
   function getEntries(collection) {
@@ -42,6 +36,7 @@ export async function createStore({accountStorage, getTime = Date.now}) {
       applyChanges(transaction);
       if (transaction.changedShards.size > 0 || transaction.isMetadataChanged()) {
         await writeTransaction(accountStorage, transaction);
+        transaction.changedShards.forEach((shardIndexes, name) => lists[name].invalidateShards(shardIndexes));
         state.setState(transaction.getState());
       }
     });
@@ -62,15 +57,13 @@ export async function createStore({accountStorage, getTime = Date.now}) {
     );
   }
 
-  const extractRecords = memoizeByIdentity((entries) =>
-    entries.filter((entry) => entry && !entry.record.deletedAt).map((entry) => entry.record),
-  );
-  const extractChanges = memoizeByIdentity((entries, collection) =>
-    entries.filter((entry) => entry?.queued).map(({record, queued}) => ({collection, record, ...queued})),
-  );
-  const extractQueue = memoizeByIdentity((entries) =>
-    COLLECTION_NAMES.flatMap((collection) => extractChanges(entries[collection], collection)),
-  );
+  function listQueue() {
+    const {entries} = state.getState();
+    if (queue?.entries !== entries) {
+      queue = {entries, changes: COLLECTION_NAMES.flatMap((name) => lists[name].listChanges())};
+    }
+    return queue.changes;
+  }
 
   return {
     subscribe: state.subscribe,
@@ -78,10 +71,15 @@ export async function createStore({accountStorage, getTime = Date.now}) {
     /** Returns whether the store has the record or its tombstone. */
     hasId: (collection, id) => Boolean(findEntry(getEntries(collection), indexes[collection], id)),
     /** Returns the same array until the collection changes. Do not mutate it. */
-    listRecords: (collection) => extractRecords(getEntries(collection)),
+    listRecords: (collection) => lists[collection].listRecords(),
     /** Returns `[{collection, record, serverRecord?, error?}]`, parents first. */
-    listQueue: () => extractQueue(state.getState().entries),
+    listQueue,
     getCursor: () => state.getState().metadata.cursor,
+    /** Returns whether the last page of the first pull is stored. */
+    hasPulled() {
+      const {cursor, isPartial} = state.getState().metadata;
+      return cursor !== '' && !isPartial;
+    },
 
     saveRecords,
     saveRecord: (collection, record) => saveRecords([{collection, record}]),

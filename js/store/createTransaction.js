@@ -73,8 +73,11 @@ export function createTransaction(state, indexesByCollection) {
     setEntry,
     removeEntry,
     listEntries: (collection) => entries[collection].filter(Boolean),
-    setCursor(cursor) {
-      metadata = cursor === metadata.cursor ? metadata : {...metadata, cursor};
+    setCursor(cursor, hasMore = false) {
+      if (cursor !== metadata.cursor) {
+        const isFirstPull = metadata.cursor === '' || metadata.isPartial;
+        metadata = {...metadata, cursor, isPartial: isFirstPull && hasMore ? true : undefined};
+      }
     },
     isMetadataChanged: () => metadata !== state.metadata,
     getState: () => ({entries, metadata}),

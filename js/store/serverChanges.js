@@ -12,14 +12,14 @@ export function applyServerRecord(transaction, collection, record) {
   }
 }
 
-export function applyPulledPage(transaction, {changes, cursor}) {
+export function applyPulledPage(transaction, {changes, cursor, hasMore}) {
   // Children come first, so that a parent's tombstone also removes the children in the same page.
   for (const collection of [...COLLECTION_NAMES].reverse()) {
     for (const record of changes[collection] ?? []) {
       applyServerRecord(transaction, collection, record);
     }
   }
-  transaction.setCursor(cursor);
+  transaction.setCursor(cursor, hasMore);
 }
 
 /** Moves a stamp back by the device's clock offset, so that the edit keeps its order among other devices' edits. */

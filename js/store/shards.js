@@ -4,6 +4,8 @@
 // An entry is `{record, queued?}`. `record` may be a tombstone. `queued` is `{serverRecord?, baseUpdatedAt?, error?}`
 // while the server lacks the change: the last version known to be on the server, the `updatedAt` of the version that
 // the user edited, and the reason of a refusal.
+//
+// The metadata is `{schemaVersion, cursor, isPartial?}`. `isPartial` is true between the pages of the first pull.
 import {COLLECTION_NAMES, COLLECTIONS} from './collections';
 
 const KEY_PREFIX = 'store/';
