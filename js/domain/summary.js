@@ -9,8 +9,8 @@ function groupByType(history) {
 }
 
 /** Case, accents and repeated spaces do not make another product. */
-function createProductKey({type, productName, brand}) {
-  return normalizeSearchText([type, productName, brand].join('\0')).replace(/\s+/g, ' ');
+function createProductKey(spelling) {
+  return normalizeSearchText(spelling).replace(/\s+/g, ' ');
 }
 
 /** Returns each batch once, in its most recent spelling. */
@@ -26,8 +26,11 @@ function listBatches(applications) {
 /** Returns `[{key, applications, batches}]` for each product, the most recently applied first. */
 function groupByProduct(history) {
   const applicationsByKey = new Map();
+  const keysBySpelling = new Map();
   for (const application of history) {
-    const key = createProductKey(application);
+    const spelling = `${application.type}\0${application.productName ?? ''}\0${application.brand ?? ''}`;
+    const key = keysBySpelling.get(spelling) ?? createProductKey(spelling);
+    keysBySpelling.set(spelling, key);
     if (!applicationsByKey.has(key)) {
       applicationsByKey.set(key, []);
     }
