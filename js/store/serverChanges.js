@@ -2,10 +2,15 @@
 import {COLLECTION_NAMES, COLLECTIONS, listChildCollections} from './collections';
 import {createStamp, retryChange} from './localChanges';
 
-/** A queued change hides the server's version until it is pushed. Only a tombstone, which is final, replaces it. */
+/** An edit of a replaced record must still be pushed, because the server merges it into the successor. */
+function isChangeObsolete(queuedRecord, serverRecord) {
+  return Boolean(serverRecord.deletedAt && (queuedRecord.deletedAt || !serverRecord.successorId));
+}
+
+/** A queued change hides the server's version until it is pushed, unless a tombstone makes it obsolete. */
 export function applyServerRecord(transaction, collection, record) {
   const entry = transaction.getEntry(collection, record.id);
-  if (entry?.queued && !record.deletedAt) {
+  if (entry?.queued && !isChangeObsolete(entry.record, record)) {
     transaction.setEntry(collection, {record: entry.record, queued: {...entry.queued, serverRecord: record}});
   } else {
     transaction.setEntry(collection, {record});
@@ -40,7 +45,7 @@ function resolveEntry(entry, pushedRecord, result, time) {
       ? restampEntry(entry, result.error.serverTime, time)
       : {record: entry.record, queued: {...entry.queued, error: result.error}};
   }
-  if (isEditedDuringPush && !serverRecord.deletedAt) {
+  if (isEditedDuringPush && !isChangeObsolete(entry.record, serverRecord)) {
     return {record: entry.record, queued: {serverRecord, baseUpdatedAt: pushedRecord.updatedAt}};
   }
   return {record: serverRecord};

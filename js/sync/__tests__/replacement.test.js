@@ -72,6 +72,26 @@ test('a note that is pushed after the replacement joins the private note', async
   expect(device.store.listRecords('applications')).toMatchObject([{patientNote: 'First note\n\nSecond note'}]);
 });
 
+test('a queued note survives the tombstone that is pulled before its push', async () => {
+  await device.store.saveRecord('applications', {id: duplicate.id, notes: 'Second note'});
+
+  await replaceDuplicate(device.client, item, duplicate.id);
+  await pullPages(device.client, device.store);
+  await device.sync();
+
+  expect(device.store.listRecords('applications')).toMatchObject([{patientNote: 'First note\n\nSecond note'}]);
+});
+
+test('a late note that does not fit the private note stays on the device as a failed change', async () => {
+  const notes = 'x'.repeat(5000);
+  await device.store.saveRecord('applications', {id: duplicate.id, notes});
+
+  await replaceDuplicate(device.client, item, duplicate.id);
+  await device.sync();
+
+  expect(device.store.listQueue()).toMatchObject([{record: {notes}, error: {code: 'notes_too_long'}}]);
+});
+
 test('photos do not move to a successor that the patient has deleted', async () => {
   await addPhoto();
   await replaceDuplicate(device.client, item, duplicate.id);
