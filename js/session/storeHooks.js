@@ -43,12 +43,12 @@ export function useSyncStatus() {
   return {isSyncing, error: error ?? transferError};
 }
 
-/** Returns false until the first page has arrived. Before that, an empty store does not mean an empty account. */
+/** Returns false until the first pull is complete. Before that, the store may hold only a part of the account. */
 export function useHasPulled() {
-  return useStoreValue((store) => store.getCursor() !== '');
+  return useStoreValue((store) => store.hasPulled());
 }
 
-/** Returns true while the first page is expected: it has not arrived, the device is online and no sync has failed. */
+/** Returns true while the first pull is expected: it is not complete, the device is online and no sync has failed. */
 export function useIsFirstPullPending() {
   const hasPulled = useHasPulled();
   const isOffline = useIsOffline();
