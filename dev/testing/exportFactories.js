@@ -4,7 +4,7 @@ export function buildExportText(sections = {}) {
     format: 'semblante-export',
     version: 1,
     exportedAt: '2025-01-10T12:00:00Z',
-    account: {role: 'patient'},
+    account: {id: '5b1f0c52-7d3e-4a86-9c41-2e8f6a0d7b93', role: 'patient'},
     applications: [],
     homeProducts: [],
     routineChecks: [],

@@ -6,6 +6,7 @@ import {
   createOptionalReader,
   InvalidValueError,
   readTimestamp,
+  readUuid,
 } from './jsonReaders';
 
 export const MAX_IMPORT_BYTE_COUNT = 25 * 1024 * 1024;
@@ -16,6 +17,7 @@ const SUMMARY_FORMAT = 'semblante-codex';
 const readDataExport = createObjectReader({
   version: createEnumReader([EXPORT_VERSION]),
   exportedAt: readTimestamp,
+  account: createObjectReader({id: readUuid}),
   applications: createListReader(readApplication),
   homeProducts: createListReader(readHomeProduct),
   routineChecks: createListReader(readRoutineCheck),
@@ -81,13 +83,14 @@ function assertUniqueIds(records, path) {
 export function parseDataExport(text) {
   const content = parseJson(text);
   assertImportableFormat(content);
-  const {exportedAt, applications, homeProducts, routineChecks, photos} = readDataExport(content, '');
+  const {exportedAt, account, applications, homeProducts, routineChecks, photos} = readDataExport(content, '');
   assertUniqueIds(applications, 'applications');
   assertUniqueIds(homeProducts, 'homeProducts');
   assertValidReferences({homeProducts, routineChecks});
   const confirmedApplications = applications.filter(Boolean);
   return {
     exportedAt,
+    sourceUserId: account.id,
     applications: confirmedApplications,
     homeProducts,
     routineChecks: routineChecks.filter((check) => check.doneAt),

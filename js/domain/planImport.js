@@ -23,10 +23,13 @@ function getCheckKey({homeProductId, day, slot}) {
 export function planImport(dataExport, {userId, store}) {
   /** A record keeps the id under which the account has it. A deleted record's id counts, because deletion is final. */
   function remapIds(collection) {
-    return dataExport[collection].map((record) => ({
-      ...record,
-      id: store.hasId(collection, record.id) ? record.id : createNameBasedUuid(record.id, userId),
-    }));
+    // The exporting account may itself have imported this account's records.
+    const ownIdsBySourceId = new Map(
+      store.listRecords(collection).map(({id}) => [createNameBasedUuid(id, dataExport.sourceUserId), id]),
+    );
+    const resolveId = (id) =>
+      store.hasId(collection, id) ? id : (ownIdsBySourceId.get(id) ?? createNameBasedUuid(id, userId));
+    return dataExport[collection].map((record) => ({...record, id: resolveId(record.id)}));
   }
 
   const applications = remapIds('applications').filter(({id}) => !store.hasId('applications', id));

@@ -62,6 +62,21 @@ test("importing the account's own export adds nothing", async () => {
   expect((await importRecords(RECORDS)).addedCount).toBe(0);
 });
 
+test('records that return from an account which imported them add nothing', async () => {
+  await store.applyPulledPage({changes: RECORDS, cursor: 'cursor'});
+  const account = {id: randomUUID(), role: 'patient'};
+  const importedProduct = {...product, id: createNameBasedUuid(product.id, account.id)};
+
+  const plan = await importRecords({
+    account,
+    applications: [{...application, id: createNameBasedUuid(application.id, account.id)}],
+    homeProducts: [importedProduct],
+    routineChecks: buildDailyChecks(importedProduct, '2024-12-10', 3),
+  });
+
+  expect(plan).toMatchObject({addedCount: 0, skippedCounts: {existing: 5}});
+});
+
 test('a missing check joins the product that the account already has', async () => {
   await store.applyPulledPage({changes: {homeProducts: [product]}, cursor: 'cursor'});
 
