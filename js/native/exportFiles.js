@@ -1,9 +1,10 @@
+import {AxiosHeaders} from 'axios';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
 import {v4 as createUuid} from 'uuid';
-import {ApiError} from '../api/ApiError';
+import {convertToApiError} from '../api/ApiError';
 
-const DOWNLOAD_TIMEOUT_MS = 30000;
+export const DOWNLOAD_IDLE_TIMEOUT_MS = 30000;
 // On Android, `Share.open` resolves when the user selects an app, which is before that app has read the file.
 export const SHARED_FILE_RETENTION_MS = 10 * 60 * 1000;
 
@@ -11,6 +12,37 @@ async function removePath(path) {
   // On Android, `unlink` rejects for a missing path.
   if (await ReactNativeBlobUtil.fs.exists(path)) {
     await ReactNativeBlobUtil.fs.unlink(path);
+  }
+}
+
+/** On Android the library's `timeout` does not cover reading a file response, so a stalled one would never end. */
+function cancelWhenIdle(task) {
+  let timer;
+  function restartTimer() {
+    clearTimeout(timer);
+    timer = setTimeout(() => task.cancel(), DOWNLOAD_IDLE_TIMEOUT_MS);
+  }
+  restartTimer();
+  task.progress(restartTimer);
+  return task.finally(() => clearTimeout(timer));
+}
+
+async function downloadToPath(path, url, headers) {
+  const response = await cancelWhenIdle(ReactNativeBlobUtil.config({path}).fetch('GET', url, headers)).catch(
+    ({message}) => Promise.reject(convertToApiError({message})),
+  );
+  const {status, headers: responseHeaders} = response.info();
+  if (status !== 200) {
+    throw convertToApiError({
+      message: `The download returned the status ${status}.`,
+      response: {
+        status,
+        // The case of a header name depends on the HTTP version.
+        headers: {'retry-after': new AxiosHeaders(responseHeaders).get('retry-after')},
+        // The error page of a proxy is not JSON.
+        data: await response.json().catch(() => null),
+      },
+    });
   }
 }
 
@@ -44,15 +76,7 @@ export function createExportFiles() {
 
     /** Streams a GET response to disk. Rejects with an ApiError unless the status is 200. */
     downloadFile: ({url, headers, ...description}) =>
-      createFile(description, async (path) => {
-        const response = await ReactNativeBlobUtil.config({path, timeout: DOWNLOAD_TIMEOUT_MS})
-          .fetch('GET', url, headers)
-          .catch(({message}) => Promise.reject(new ApiError({code: 'network', message})));
-        const {status} = response.info();
-        if (status !== 200) {
-          throw new ApiError({code: 'unknown', status, message: `The download returned the status ${status}.`});
-        }
-      }),
+      createFile(description, (path) => downloadToPath(path, url, headers)),
 
     /** Opens the share sheet. It also resolves when the user cancels. */
     async shareFile(file) {

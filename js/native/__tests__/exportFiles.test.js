@@ -1,6 +1,6 @@
 import ReactNativeBlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
-import {createExportFiles, SHARED_FILE_RETENTION_MS} from '../exportFiles';
+import {createExportFiles, DOWNLOAD_IDLE_TIMEOUT_MS, SHARED_FILE_RETENTION_MS} from '../exportFiles';
 
 jest.mock('react-native-share', () => ({open: jest.fn()}));
 jest.mock('react-native-blob-util', () => ({
@@ -13,10 +13,22 @@ const PDF = {fileName: 'codex.pdf', mimeType: 'application/pdf', content: 'JVBER
 const ARCHIVE = {fileName: 'a.zip', mimeType: 'application/zip', url: 'https://api.test/a', headers: {Accept: '*/*'}};
 const exportFiles = createExportFiles();
 
-function mockFetch(implementation) {
-  const fetch = jest.fn(implementation);
+/** `settle(resolve, reject)` decides the outcome of the download. Without it, the download stays pending. */
+function mockFetch(settle) {
+  const task = {progress: jest.fn()};
+  const fetch = jest.fn(() => {
+    const promise = new Promise((resolve, reject) => {
+      task.cancel = jest.fn(() => reject(new Error('canceled')));
+      settle?.(resolve, reject);
+    });
+    return Object.assign(promise, task);
+  });
   ReactNativeBlobUtil.config.mockReturnValue({fetch});
-  return fetch;
+  return {fetch, task};
+}
+
+function mockResponse({status, headers = {}, body = ''}) {
+  return mockFetch((resolve) => resolve({info: () => ({status, headers}), json: async () => JSON.parse(body)}));
 }
 
 beforeEach(() => {
@@ -69,7 +81,7 @@ test('a shared file is removed only after the retention period', async () => {
 });
 
 test('a download streams to the path of the file, with the headers', async () => {
-  const fetch = mockFetch(async () => ({info: () => ({status: 200})}));
+  const {fetch} = mockResponse({status: 200});
 
   const file = await exportFiles.downloadFile(ARCHIVE);
 
@@ -78,7 +90,7 @@ test('a download streams to the path of the file, with the headers', async () =>
 });
 
 test('an error response rejects with its status and leaves no file', async () => {
-  mockFetch(async () => ({info: () => ({status: 404})}));
+  mockResponse({status: 404});
 
   await expect(exportFiles.downloadFile(ARCHIVE)).rejects.toMatchObject({status: 404});
 
@@ -86,9 +98,36 @@ test('an error response rejects with its status and leaves no file', async () =>
 });
 
 test('a download without a response rejects with the code network', async () => {
-  mockFetch(() => Promise.reject(new Error('Download interrupted.')));
+  mockFetch((resolve, reject) => reject(new Error('Download interrupted.')));
 
   await expect(exportFiles.downloadFile(ARCHIVE)).rejects.toMatchObject({code: 'network'});
+});
+
+test.each(['Retry-After', 'retry-after'])('a rate-limited download rejects with its code and %s', async (name) => {
+  mockResponse({status: 429, headers: {[name]: '120'}, body: '{"code": "rate_limited"}'});
+
+  await expect(exportFiles.downloadFile(ARCHIVE)).rejects.toMatchObject({code: 'rate_limited', retryAfterSeconds: 120});
+});
+
+test('a stalled download rejects with the code network', async () => {
+  mockFetch();
+
+  const result = exportFiles.downloadFile(ARCHIVE).catch((error) => error);
+  await jest.advanceTimersByTimeAsync(DOWNLOAD_IDLE_TIMEOUT_MS);
+
+  expect(await result).toMatchObject({code: 'network'});
+});
+
+test('a slow download continues while it makes progress', async () => {
+  const {task} = mockFetch();
+  exportFiles.downloadFile(ARCHIVE);
+  const [[reportProgress]] = task.progress.mock.calls;
+
+  await jest.advanceTimersByTimeAsync(DOWNLOAD_IDLE_TIMEOUT_MS - 1);
+  reportProgress();
+  await jest.advanceTimersByTimeAsync(DOWNLOAD_IDLE_TIMEOUT_MS - 1);
+
+  expect(task.cancel).not.toHaveBeenCalled();
 });
 
 test('removing all files succeeds when none was written', async () => {
