@@ -1,6 +1,7 @@
 """Converts an uploaded image to upright sRGB JPEG files that hold nothing but pixels."""
 
 import struct
+from contextlib import closing
 from dataclasses import dataclass
 from io import BytesIO
 
@@ -17,6 +18,7 @@ THUMBNAIL_SIDE = 480
 JPEG_QUALITY = 85
 # A fast reduction by a whole factor first brings a large PNG or WebP image to at least this multiple of its final size.
 REDUCING_GAP = 1.2
+BAND_HEIGHT = 128
 TRANSPOSITIONS_BY_ORIENTATION: dict[object, Image.Transpose] = {
     2: Image.Transpose.FLIP_LEFT_RIGHT,
     3: Image.Transpose.ROTATE_180,
@@ -48,18 +50,32 @@ def encode_photo(content: bytes) -> EncodedPhoto:
 
 
 def decode_image(content: bytes) -> Image.Image:
-    # `open` reads only the header.
-    with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as source:
+    # `open` reads only the header. `closing` frees the decoded pixels, which the image's own context manager keeps.
+    with closing(Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)) as source:
         validate_dimensions(*source.size)
         size = calculate_reduced_size(source, IMAGE_SIDE)
         # The JPEG decoder then halves a 12-megapixel image while it reads, which takes a quarter of the memory.
         source.draft(None, size)
-        image = convert_to_resizable_mode(source).resize(size, Image.Resampling.LANCZOS, reducing_gap=REDUCING_GAP)
+        image = reduce_width(source, size[0])
         transposition = TRANSPOSITIONS_BY_ORIENTATION.get(read_orientation(source))
-    # A new image inherits no EXIF, XMP, comment or profile. White shows through transparent pixels.
-    canvas = Image.new("RGB", size, "white")
-    canvas.paste(convert_to_srgb(image), mask=image.getchannel("A") if image.mode == "RGBA" else None)
-    return canvas if transposition is None else canvas.transpose(transposition)
+    image = convert_to_srgb(resize_image(image, size), source.info.get("icc_profile"))
+    # Pillow would write some of these entries, such as a comment, to the new file.
+    image.info.clear()
+    return image if transposition is None else image.transpose(transposition)
+
+
+def reduce_width(source: Image.Image, width: int) -> Image.Image:
+    """Return an opaque image of `width` and the same height. Working in bands avoids a second full-size copy."""
+    mode = convert_to_opaque_mode(source.crop((0, 0, 1, 1))).mode
+    narrowed = Image.new(mode, (width, source.height))
+    for top in range(0, source.height, BAND_HEIGHT):
+        band = convert_to_opaque_mode(source.crop((0, top, source.width, min(top + BAND_HEIGHT, source.height))))
+        narrowed.paste(resize_image(band, (width, band.height)), (0, top))
+    return narrowed
+
+
+def resize_image(image: Image.Image, size: tuple[int, int]) -> Image.Image:
+    return image.resize(size, Image.Resampling.LANCZOS, reducing_gap=REDUCING_GAP)
 
 
 def calculate_reduced_size(image: Image.Image, max_side: int) -> tuple[int, int]:
@@ -81,19 +97,22 @@ def validate_dimensions(width: int, height: int) -> None:
         raise ApiError(422, "image_too_large", f"The image has {width} x {height} pixels. The limits are {limits}.")
 
 
-def convert_to_resizable_mode(image: Image.Image) -> Image.Image:
-    """Return `image` in the mode L, RGB, RGBA or CMYK. Pillow resizes the other modes without interpolation."""
+def convert_to_opaque_mode(image: Image.Image) -> Image.Image:
+    """Return `image` over white, in the mode L, RGB or CMYK. Pillow resizes the other modes without interpolation."""
     if image.mode == "I;16":
         # `convert` alone would clip every value above 255 to white.
         return image.point(lambda value: value / 257).convert("L")
     if image.has_transparency_data:
-        return image if image.mode == "RGBA" else image.convert("RGBA")
+        foreground = image.convert("RGBA")
+        canvas = Image.new("RGB", image.size, "white")
+        canvas.paste(foreground, mask=foreground)
+        return canvas
     return image if image.mode in {"L", "RGB", "CMYK"} else image.convert("RGB")
 
 
-def convert_to_srgb(image: Image.Image) -> Image.Image:
-    """Apply the embedded color profile, such as an iPhone's Display P3. Ignore an unusable one, as viewers do."""
-    if profile := image.info.get("icc_profile"):
+def convert_to_srgb(image: Image.Image, profile: bytes | None) -> Image.Image:
+    """Apply the color `profile`, such as an iPhone's Display P3. Ignore an unusable one, as viewers do."""
+    if profile:
         try:
             transform = ImageCms.buildTransform(BytesIO(profile), ImageCms.createProfile("sRGB"), image.mode, "RGB")
         except ImageCms.PyCMSError:

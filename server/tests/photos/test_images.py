@@ -6,7 +6,7 @@ from io import BytesIO
 import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
-from PIL import ExifTags, Image, ImageCms, ImageOps
+from PIL import ExifTags, Image, ImageChops, ImageCms, ImageOps
 
 from semblante.errors import ApiError
 from semblante.photos.images import encode_photo
@@ -120,6 +120,16 @@ def test_an_image_is_reduced_and_never_enlarged(size, expected_sizes):
     photo = encode_photo(encode_image(Image.new("RGB", size)))
 
     assert [Image.open(BytesIO(content)).size for content in (photo.image, photo.thumbnail)] == expected_sizes
+
+
+@pytest.mark.parametrize("mode", ["RGB", "RGBA", "P"])
+def test_a_reduced_image_has_no_seams_between_its_bands(mode):
+    gradient = Image.linear_gradient("L")
+    content = encode_image(gradient.resize((100, 4001)).convert(mode), "PNG")
+
+    result = convert_image(content).convert("L")
+
+    assert ImageChops.difference(result, gradient.resize(result.size)).getextrema()[1] <= 4
 
 
 @pytest.mark.parametrize("size", [(10_000, 5001), (60_000, 60_000), (1, 40_000_000)])
