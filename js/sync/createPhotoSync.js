@@ -80,11 +80,14 @@ export function createPhotoSync({client, store, photoFiles, syncEngine, isOfflin
     ];
   }
 
-  /** A photo that fails does not hold back the others. */
+  /** A photo that fails does not hold back the others, unless the server would refuse them too with 429. */
   async function transferPhotos() {
     const errors = [];
     for (const {photoId, transfer} of listTransfers()) {
-      if (!isStopped && store.getRecord('photos', photoId)) {
+      if (isStopped || errors.at(-1)?.status === 429) {
+        break;
+      }
+      if (store.getRecord('photos', photoId)) {
         await transfer(photoId).catch((error) => errors.push(error));
       }
     }

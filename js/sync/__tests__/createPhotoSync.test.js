@@ -3,6 +3,7 @@ import {createDevice} from '../../../dev/testing/createDevice';
 import {buildApplication} from '../../../dev/testing/factories';
 import {buildPhoto, NOT_AN_IMAGE_DATA_URI, PIXEL_DATA_URI, waitUntil} from '../../../dev/testing/photos';
 import {startInMemoryServer} from '../../../dev/testing/startInMemoryServer';
+import {ApiError} from '../../api/ApiError';
 import {createPhotoFiles} from '../../store/createPhotoFiles';
 import {createPhotoSync} from '../createPhotoSync';
 import {createSyncEngine} from '../createSyncEngine';
@@ -120,6 +121,19 @@ test('a refused upload keeps its reason, and holds back no other', async () => {
   await device.photoSync.requestSync();
 
   expect(device.photoSync.uploads.getState()).toMatchObject([{record: refusedPhoto, error: {code: 'invalid_image'}}]);
+});
+
+test('after a rate-limited upload, the other photos wait for the retry', async () => {
+  const {store, photoFiles} = await createPhotoDevice();
+  await addPhoto(devices[0]);
+  await addPhoto(devices[0]);
+  const client = {request: jest.fn().mockRejectedValue(new ApiError({code: 'rate_limited', status: 429}))};
+  const photoSync = createPhotoSync({client, store, photoFiles});
+
+  await photoSync.requestSync();
+  photoSync.stop();
+
+  expect(client.request).toHaveBeenCalledTimes(1);
 });
 
 test('a photo that is deleted during its upload stays deleted', async () => {

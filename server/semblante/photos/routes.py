@@ -5,7 +5,9 @@ from uuid import UUID
 from flask import Response, request
 
 from semblante.accounts.authorization import get_current_user, require_role
+from semblante.accounts.rate_limits import count_request
 from semblante.blueprint import Blueprint
+from semblante.extensions import db
 from semblante.photos import service
 from semblante.photos.models import Photo
 from semblante.photos.schemas import PhotoSchema
@@ -22,8 +24,12 @@ blueprint = Blueprint("photos", __name__)
 @blueprint.response(200, PhotoSchema)
 def upload_image(photo_id: UUID) -> Photo:
     """Store a JPEG, PNG or WebP file of at most 15 MB and 50 megapixels as the image of a synced photo."""
+    user_id = get_current_user().id
+    count_request("PHOTO_UPLOAD_LIMIT_PER_ACCOUNT", str(user_id))
+    # A slow client must not hold a database connection while its body arrives.
+    db.session.close()
     request.max_content_length = MAX_UPLOAD_BYTES
-    return service.store_image(get_current_user().id, photo_id, request.get_data())
+    return service.store_image(user_id, photo_id, request.get_data())
 
 
 @blueprint.get("/photos/<uuid:photo_id>/image")

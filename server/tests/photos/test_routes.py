@@ -4,6 +4,7 @@ from io import BytesIO
 import pytest
 from PIL import Image
 
+from semblante.extensions import db
 from tests.photos.factories import add_photo, build_photo, encode_image, upload_image
 
 MEGABYTE = 1024 * 1024
@@ -83,6 +84,25 @@ def test_an_upload_does_not_raise_the_limit_of_other_bodies(patient, photo):
     upload_image(patient, photo, encode_image())
 
     assert patient.post("/sync", data=b" " * 6 * MEGABYTE, content_type="application/json").status_code == 413
+
+
+def test_an_upload_over_the_accounts_limit_is_rate_limited(app, monkeypatch, patient, photo):
+    monkeypatch.setitem(app.config, "PHOTO_UPLOAD_LIMIT_PER_ACCOUNT", "2 per hour")
+
+    assert [upload_image(patient, photo, b"not an image").status_code for _ in range(3)] == [422, 422, 429]
+
+
+def test_an_upload_holds_no_database_transaction_while_its_body_arrives(patient, photo):
+    transaction_states = set()
+
+    class ObservedBody(BytesIO):
+        def readinto(self, buffer):
+            transaction_states.add(db.session().in_transaction())
+            return super().readinto(buffer)
+
+    patient.put(f"/photos/{photo['id']}/image", input_stream=ObservedBody(encode_image()))
+
+    assert transaction_states == {False}
 
 
 @pytest.mark.parametrize(("method", "variant"), ROUTES)
