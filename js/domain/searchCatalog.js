@@ -20,11 +20,13 @@ export function isRegistrationCurrent({status, source, validUntil}, today) {
   return status === 'active' && (source === 'medicines' || !validUntil || validUntil >= today);
 }
 
-/** Normalizes and sorts `products` once, so that a keystroke only compares strings. */
+function compareNames({searchName: firstName}, {searchName: secondName}) {
+  return firstName === secondName ? 0 : firstName < secondName ? -1 : 1;
+}
+
+/** Sorts `products` once into the order of equally good results, so that a keystroke only scores them. */
 export function createCatalogIndex(products) {
-  return products
-    .map((product) => ({product, name: ` ${splitSearchWords(product.name).join(' ')}`}))
-    .sort((first, second) => (first.name === second.name ? 0 : first.name < second.name ? -1 : 1));
+  return [...products].sort((first, second) => first.brandRank - second.brandRank || compareNames(first, second));
 }
 
 function hasNumber({registrationNumber, gtins}, digits) {
@@ -44,7 +46,7 @@ export function searchCatalog(catalogIndex, query, {today, includeExpired = fals
   const digits = LABELED_NUMBER.exec(words.join(''))?.[1];
   const prefixes = words.map((word) => ` ${word}`);
   const matches = [];
-  for (const {product, name} of catalogIndex) {
+  for (const product of catalogIndex) {
     const isMatch = digits
       ? hasNumber(product, digits)
       : prefixes.every((prefix) => product.searchText.includes(prefix));
@@ -54,8 +56,8 @@ export function searchCatalog(catalogIndex, query, {today, includeExpired = fals
       const score =
         (product.applicationType ? 8 : 0) +
         (isCurrent ? 4 : 0) +
-        (prefixes.every((prefix) => name.includes(prefix)) ? 2 : 0) +
-        (prefixes.some((prefix) => name.startsWith(prefix)) ? 1 : 0);
+        (prefixes.every((prefix) => product.searchName.includes(prefix)) ? 2 : 0) +
+        (prefixes.some((prefix) => product.searchName.startsWith(prefix)) ? 1 : 0);
       matches.push({product, score});
     }
   }

@@ -45,6 +45,15 @@ test('aesthetic products lead, then current ones, then matches of the name', () 
   ]);
 });
 
+test('equally good results follow the rank of their brands', () => {
+  const products = [
+    buildRegistryProduct({name: 'Alfa', keywords: 'gel', brandRank: 2}),
+    buildRegistryProduct({name: 'Beta', keywords: 'gel', brandRank: 1}),
+  ];
+
+  expect(searchNames(products, 'gel')).toEqual(['Beta', 'Alfa']);
+});
+
 test('a product that is not current is hidden by default', () => {
   expect(searchNames([buildRegistryProduct({status: 'expired'})], 'example')).toEqual([]);
 });

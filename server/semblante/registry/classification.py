@@ -29,9 +29,10 @@ class Rule(NamedTuple):
 TOXIN_RULE = Rule("toxin", None)
 
 # The first match wins. The risk class keeps out a brand's cannulas, gels and other accessories.
+# Equally good search results are listed in the order in which their brands first appear here.
 DEVICE_RULES = (
-    Rule("skinbooster", "Restylane", "restylane skinboosters?", INJECTABLE, HYALURONIC_ACID),
     Rule("skinbooster", "Juvéderm", "skinvive|juvederm volite", INJECTABLE, HYALURONIC_ACID),
+    Rule("skinbooster", "Restylane", "restylane skinboosters?", INJECTABLE, HYALURONIC_ACID),
     Rule("skinbooster", "Belotero", "belotero revive", INJECTABLE, HYALURONIC_ACID),
     Rule("skinbooster", "Profhilo", "profhilo", INJECTABLE, HYALURONIC_ACID),
     Rule("biostimulator", "Sculptra", "sculptra", INJECTABLE, POLYLACTIC_ACID),
@@ -82,6 +83,14 @@ TYPE_KEYWORDS = {
     "biostimulator": "bioestimulador de colageno",
     "skinbooster": "skinbooster skin booster",
 }
+
+# These describe a whole class of products, so having them in its name does not make a product a better result.
+GENERIC_WORDS = frozenset(" ".join([HYALURONIC_ACID, *TYPE_KEYWORDS.values()]).split())
+
+BRAND_RANKS = {
+    brand: rank for rank, brand in enumerate(dict.fromkeys(rule.brand for rule in DEVICE_RULES if rule.brand))
+}
+UNKNOWN_BRAND_RANK = 1000
 
 COMPILED_DEVICE_RULES = [(re.compile(rf"\b({rule.pattern})\b"), rule) for rule in DEVICE_RULES]
 ANY_DEVICE_PATTERN = re.compile(rf"\b({'|'.join(rule.pattern for rule in DEVICE_RULES)})\b")

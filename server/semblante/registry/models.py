@@ -31,6 +31,7 @@ class RegistryProduct(Model):
     registration_number: Mapped[str] = mapped_column(index=True)
     name: Mapped[str]
     brand: Mapped[str]
+    brand_rank: Mapped[int]
     holder: Mapped[str]
     category: Mapped[str]
     # Null unless the product is classified as aesthetic.
@@ -38,6 +39,7 @@ class RegistryProduct(Model):
     valid_until: Mapped[date | None]
     # Whether the latest file has the device, or has the medicine as "Ativo".
     is_listed: Mapped[bool]
+    # The words of the name that rank the product. An aesthetic product's generic words are left out.
     search_name: Mapped[str]
     search_text: Mapped[str]
 

@@ -10,7 +10,15 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import ColumnElement, and_, or_
 
 from semblante.database import get_current_time
-from semblante.registry.classification import TYPE_KEYWORDS, Rule, classify_device, classify_medicine
+from semblante.registry.classification import (
+    BRAND_RANKS,
+    GENERIC_WORDS,
+    TYPE_KEYWORDS,
+    UNKNOWN_BRAND_RANK,
+    Rule,
+    classify_device,
+    classify_medicine,
+)
 from semblante.registry.models import Source
 from semblante.registry.text import normalize_search_text
 from semblante.schemas import MAX_NAME_LENGTH
@@ -38,6 +46,7 @@ class ProductRow(NamedTuple):
     registration_number: str
     name: str
     brand: str
+    brand_rank: int
     holder: str
     category: str
     application_type: str | None
@@ -79,12 +88,14 @@ def build_product(
     if rule:
         type_keywords = TYPE_KEYWORDS.get(rule.application_type, "")
         search_parts += [normalize_search_text(brand), normalize_search_text(holder), rule.keywords, type_keywords]
+        search_name = " ".join(word for word in search_name.split() if word not in GENERIC_WORDS)
     return ProductRow(
         id=compute_product_id(source, registration.number),
         source=source,
         registration_number=registration.number,
         name=shorten_name(registration.name),
         brand=shorten_name(brand),
+        brand_rank=BRAND_RANKS.get(brand, UNKNOWN_BRAND_RANK),
         holder=holder,
         category=registration.category,
         application_type=rule.application_type if rule else None,

@@ -28,6 +28,7 @@ class RegistryProductSchema(Schema):
     registration_number = fields.String(required=True)
     name = fields.String(required=True)
     brand = fields.String(required=True)
+    brand_rank = fields.Integer(required=True, metadata={"description": "Orders equally good results, lowest first."})
     holder = fields.String(required=True)
     category = fields.String(required=True, metadata={"description": "The technical name or therapeutic class."})
     application_type = fields.String(
@@ -36,6 +37,7 @@ class RegistryProductSchema(Schema):
     gtins = fields.List(fields.String(), required=True)
     valid_until = fields.Date(required=True, allow_none=True)
     status = fields.String(required=True, validate=validate.OneOf(("active", "expired", "cancelled")))
+    search_name = fields.String(required=True, metadata={"description": "The ranked words, each after a space."})
     search_text = fields.String(required=True, metadata={"description": "The searched words, each after a space."})
     fetched_at = fields.AwareDateTime(required=True, allow_none=True)
 

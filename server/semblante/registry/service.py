@@ -25,7 +25,7 @@ RESPONSE_COLUMNS = [
     *(
         column.label(convert_to_camel_case(column.name))
         for column in RegistryProduct.__table__.columns
-        if column.name not in ("is_listed", "search_name")
+        if column.name != "is_listed"
     ),
     select(RegistryImport.fetched_at)
     .where(RegistryImport.source == RegistryProduct.source)
@@ -78,7 +78,9 @@ def list_products(
     statement = (
         select(*RESPONSE_COLUMNS, build_active_condition(RegistryProduct).label("isActive"))
         .where(*conditions)
-        .order_by(*ordering, RegistryProduct.search_name, RegistryProduct.registration_number)
+        .order_by(
+            *ordering, RegistryProduct.brand_rank, RegistryProduct.search_name, RegistryProduct.registration_number
+        )
         .limit(limit)
     )
     products = [dict(row) for row in db.session.execute(statement).mappings()]

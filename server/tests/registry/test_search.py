@@ -49,6 +49,26 @@ def test_aesthetic_products_lead_and_then_matches_of_the_name(run_import, search
     assert names == ["Juvéderm Volume", "Gel by Juvéderm", "Skinvive", "Juvéderm Cânula"]
 
 
+def test_known_brands_lead_the_results_of_an_ingredient(run_import, search_products):
+    rows = [
+        build_device_row("Ácido Hialurônico Facial Exemplo", "80000000001"),
+        build_device_row("Belotero Exemplo", "80000000002"),
+        build_device_row("Juvéderm Exemplo", "80000000003"),
+    ]
+    run_import(devices=build_device_file(*rows))
+
+    names = [product["name"] for product in search_products("ácido hialurônico")]
+
+    assert names == ["Juvéderm Exemplo", "Belotero Exemplo", "Ácido Hialurônico Facial Exemplo"]
+
+
+def test_a_match_of_the_name_leads_a_known_brand(run_import, search_products):
+    rows = [build_device_row("Juvéderm Exemplo"), build_device_row("Profhilo Exemplo", "80000000002")]
+    run_import(devices=build_device_file(*rows))
+
+    assert [product["name"] for product in search_products("pr")] == ["Profhilo Exemplo", "Juvéderm Exemplo"]
+
+
 @pytest.mark.parametrize(
     ("name", "category", "risk_class", "application_type"),
     [
