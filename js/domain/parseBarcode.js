@@ -6,6 +6,8 @@ const BATCH_AI = '10';
 const EXPIRY_AI = '17';
 const GROUP_SEPARATOR = '\u001d';
 const GTIN_FORMATS = ['ean-13', 'ean-8', 'upc-a', 'upc-e', 'itf'];
+// A shorter number in a general-purpose symbol is more likely a batch, and one in ten has a valid check digit.
+const BARE_GTIN_PATTERNS = {manual: /^\d{8,14}$/, 'code-128': /^\d{12,14}$/, 'qr-code': /^\d{12,14}$/};
 const GTIN_LENGTHS = [8, 12, 13, 14];
 const GS1_SYMBOLOGY_IDENTIFIER = /^\](?:C1|d2|e0|Q3)/;
 const BATCH_PATTERN = /^[!-~]{1,20}$/;
@@ -87,7 +89,7 @@ function splitDigitalLink(url) {
 /** Returns the values by AI, or null when the code is not a product's. */
 function readElements({format, value}) {
   const text = format === 'manual' ? value.replace(/\s/g, '') : value.trim();
-  if (GTIN_FORMATS.includes(format) || (format !== 'data-matrix' && /^\d{8,14}$/.test(text))) {
+  if (GTIN_FORMATS.includes(format) || BARE_GTIN_PATTERNS[format]?.test(text)) {
     return {[GTIN_AI]: format === 'upc-e' && text.length === 8 ? expandUpcE(text) : text};
   }
   if (/^\(\d{2,4}\)/.test(text)) {
