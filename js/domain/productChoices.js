@@ -62,12 +62,20 @@ export function applyProductChoice(values, choice, {registryProduct, proposedTyp
   };
 }
 
-/** Returns the form `values` with the fields that `parseBarcode` has read. The others stay as typed. */
-export function applyBarcode(values, {gtin, batch, expiryDate}) {
-  return {
-    ...values,
-    gtin: gtin ?? values.gtin,
-    batch: batch ?? values.batch,
-    expiryDate: expiryDate ? formatNumericDate(expiryDate) : values.expiryDate,
-  };
+function formatPackageFields({batch, expiryDate}) {
+  return {batch, expiryDate: expiryDate && formatNumericDate(expiryDate)};
+}
+
+/**
+ * Returns the form `values` with the fields of `scan`, which `parseBarcode` has read. Typed fields stay. Those that
+ * `previousScan` has read from another product are cleared.
+ */
+export function applyBarcode(values, scan, previousScan) {
+  const isOtherProduct = scan.gtin && previousScan?.gtin && scan.gtin !== previousScan.gtin;
+  const outdatedFields = isOtherProduct ? formatPackageFields(previousScan) : {};
+  const packageEntries = Object.entries(formatPackageFields(scan)).map(([name, value]) => [
+    name,
+    value ?? (values[name] === outdatedFields[name] ? '' : values[name]),
+  ]);
+  return {...values, ...Object.fromEntries(packageEntries), gtin: scan.gtin ?? values.gtin};
 }

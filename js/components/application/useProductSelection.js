@@ -18,7 +18,7 @@ export function useProductSelection(products) {
   function applySelection({choice, scan}) {
     const proposedType = lastSelection.choice?.type ?? registryProduct?.applicationType;
     const newValues = choice ? applyProductChoice(values, choice, {registryProduct, proposedType}) : values;
-    setValues(scan ? applyBarcode(newValues, scan) : newValues);
+    setValues(scan ? applyBarcode(newValues, scan, lastSelection.scan) : newValues);
     setLastSelection({choice, scan: scan ?? lastSelection.scan});
   }
 

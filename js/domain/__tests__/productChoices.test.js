@@ -45,6 +45,24 @@ test('a code without a batch keeps the typed one', () => {
   expect(applyBarcode(buildValues({batch: 'L1'}), {gtin: GTIN, batch: null, expiryDate: null}).batch).toBe('L1');
 });
 
+describe('a scan after a code with batch and expiry', () => {
+  const previousScan = {gtin: GTIN, batch: 'L1', expiryDate: '2028-03-01'};
+  const scannedValues = applyBarcode(buildValues(), previousScan);
+  const otherScan = {gtin: '07890000000024', batch: null, expiryDate: null};
+
+  test('clears them when it is of another product', () => {
+    expect(applyBarcode(scannedValues, otherScan, previousScan)).toMatchObject({batch: '', expiryDate: ''});
+  });
+
+  test('keeps them when it is of the same product', () => {
+    expect(applyBarcode(scannedValues, {...otherScan, gtin: GTIN}, previousScan)).toEqual(scannedValues);
+  });
+
+  test('keeps a batch that the user has typed since', () => {
+    expect(applyBarcode({...scannedValues, batch: 'L2'}, otherScan, previousScan).batch).toBe('L2');
+  });
+});
+
 test('own products are distinct, named and newest first', () => {
   const applications = ['Beta', '', 'Alfa', 'BETA'].map((productName) => buildApplication({productName}));
 

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
@@ -14,12 +14,24 @@ export function ProductScanScreen({navigation, route}) {
   const {isReady, hasStarted, lookUpGtin} = useGtinLookup();
   // Some labels have one code for the product and another for the batch and expiry, so the readings add up.
   const [scan, setScan] = useState({gtin: null, batch: null, expiryDate: null, error: null});
+  // The camera can report another frame before the render that shows this one.
+  const latestScanRef = useRef(scan);
   const hasPackageFields = Boolean(scan.batch || scan.expiryDate);
   const isAwaitingProduct = scan.error === 'missing_gtin' && hasPackageFields;
 
   function handleScan(code) {
+    const previousScan = latestScanRef.current;
+    if (previousScan.gtin) {
+      return;
+    }
     const {gtin, batch, expiryDate, error} = parseBarcode(code);
-    const newScan = {gtin, batch: batch ?? scan.batch, expiryDate: expiryDate ?? scan.expiryDate, error};
+    const newScan = {
+      gtin,
+      batch: batch ?? previousScan.batch,
+      expiryDate: expiryDate ?? previousScan.expiryDate,
+      error,
+    };
+    latestScanRef.current = newScan;
     setScan(newScan);
     if (gtin) {
       lookUpGtin(gtin, ({choice, outcome}) => returnToForm(navigation, route, {choice, scan: {...newScan, outcome}}));

@@ -109,6 +109,18 @@ test('the two codes of a split label add up', async () => {
   expect(await readFields('Nome do produto', 'Lote')).toEqual(['Toxina Exemplo', 'L2291']);
 });
 
+test('an EAN in the frame after a DataMatrix does not discard its batch', async () => {
+  const app = await openForm();
+  await scanCodes(app);
+
+  await act(async () => {
+    app.services.scanner.emitCode({format: 'data-matrix', value: '01078900000000171727030110L2291'});
+    app.services.scanner.emitCode({format: 'ean-13', value: '7890000000017'});
+  });
+
+  expect(await readFields('Nome do produto', 'Lote')).toEqual(['Toxina Exemplo', 'L2291']);
+});
+
 test('a code of no product is explained, and the camera stays', async () => {
   const app = await openForm();
 
