@@ -4,9 +4,10 @@ import {useEffect, useMemo} from 'react';
 import {fetchSuggestions} from '../api/clinic';
 import {fetchCatalog} from '../api/registry';
 import {mergeProducts} from '../domain/searchCatalog';
+import {selectFinishedItems} from '../domain/visitDraft';
 import {EMPTY_REGISTRY, readRegistry, writeCatalog, writeLookups} from '../store/registryStorage';
 import {useIsOffline, useSession} from './SessionContext';
-import {useHistory} from './storeHooks';
+import {useDrafts, useHistory} from './storeHooks';
 
 const CATALOG_STALE_TIME_MS = 60 * 60 * 1000;
 const MAX_LOOKUP_COUNT = 200;
@@ -68,14 +69,18 @@ export function useStoredRegistry() {
   return {products, fetchedAt: stored.fetchedAt, isLoading: isPending, rememberProduct};
 }
 
-/** Returns the account's records that name a product, newest first: a patient's history, or a clinic's recent items. */
+/** Returns the account's records that name a product: a patient's history, or a clinic's unsent and recent items. */
 export function useOwnProductRecords() {
   const {client, user} = useSession();
   const history = useHistory();
+  const drafts = useDrafts();
   const {data: suggestions} = useQuery({
     queryKey: ['clinic', 'suggestions'],
     queryFn: () => fetchSuggestions(client),
     enabled: user.role === 'clinic',
   });
-  return suggestions?.products ?? history;
+  return useMemo(() => {
+    const draftItems = Object.values(drafts).flatMap(({items}) => selectFinishedItems(items).reverse());
+    return [...draftItems.map(({content}) => content), ...(suggestions?.products ?? []), ...history];
+  }, [drafts, suggestions, history]);
 }

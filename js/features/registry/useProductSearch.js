@@ -1,4 +1,4 @@
-import {useQuery} from '@tanstack/react-query';
+import {useQueries, useQuery} from '@tanstack/react-query';
 import {useEffect, useMemo, useState} from 'react';
 import {searchRegistry} from '../../api/registry';
 import {getToday} from '../../domain/calendarDates';
@@ -20,14 +20,20 @@ function useDebouncedValue(value) {
   return debouncedValue;
 }
 
+function defineSearchQuery(client, query, includeExpired) {
+  return {
+    queryKey: ['registry', 'search', query, includeExpired],
+    queryFn: () => searchRegistry(client, {query, includeExpired}),
+  };
+}
+
 function useServerSearch(query, includeExpired) {
   const {client} = useSession();
   const normalizedQuery = splitSearchWords(query).join(' ');
   const isServerQueried = !useIsOffline() && normalizedQuery.length >= MIN_SERVER_QUERY_LENGTH;
   const isTypingPaused = useDebouncedValue(normalizedQuery) === normalizedQuery;
   const {data, error, isPending, refetch} = useQuery({
-    queryKey: ['registry', 'search', normalizedQuery, includeExpired],
-    queryFn: () => searchRegistry(client, {query: normalizedQuery, includeExpired}),
+    ...defineSearchQuery(client, normalizedQuery, includeExpired),
     enabled: isServerQueried && isTypingPaused,
   });
   return {
@@ -36,6 +42,21 @@ function useServerSearch(query, includeExpired) {
     error: isServerQueried ? error : null,
     retry: refetch,
   };
+}
+
+function findByRegistrationNumber(products, registrationNumber) {
+  return products.find((product) => product.registrationNumber === registrationNumber);
+}
+
+/** Returns the server's copies of the registered `choices` that the catalog lacks, and so does not keep up to date. */
+function useUncatalogedProducts(choices, products) {
+  const {client} = useSession();
+  const isOffline = useIsOffline();
+  const queries = choices
+    .map(({registrationNumber}) => registrationNumber)
+    .filter((number) => number && !findByRegistrationNumber(products, number)?.applicationType)
+    .map((number) => ({...defineSearchQuery(client, number, true), enabled: !isOffline}));
+  return useQueries({queries}).flatMap(({data}) => data ?? []);
 }
 
 function createRegistryRow(product) {
@@ -56,14 +77,13 @@ export function useProductSearch(products, query, includeExpired) {
 
   const localProducts = searchCatalog(catalogIndex, query, {today: getToday(), includeExpired});
   const registryRows = mergeProducts(localProducts, serverProducts).map(createRegistryRow);
-  const knownProducts = [...serverProducts, ...products];
-  const ownRows = searchOwnProducts(ownProductIndex, query)
-    .slice(0, MAX_OWN_PRODUCT_COUNT)
-    .map((choice, index) => ({
-      key: `own-${index}`,
-      choice,
-      registryProduct: knownProducts.find((product) => product.registrationNumber === choice.registrationNumber),
-    }));
+  const ownChoices = searchOwnProducts(ownProductIndex, query).slice(0, MAX_OWN_PRODUCT_COUNT);
+  const knownProducts = [...useUncatalogedProducts(ownChoices, products), ...serverProducts, ...products];
+  const ownRows = ownChoices.map((choice, index) => ({
+    key: `own-${index}`,
+    choice,
+    registryProduct: findByRegistrationNumber(knownProducts, choice.registrationNumber),
+  }));
   const rows = [
     ...createSection('own', ownRows),
     ...createSection(
