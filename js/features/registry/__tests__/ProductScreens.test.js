@@ -33,7 +33,7 @@ async function scanCodes({actor, services}, ...codes) {
   await actor.press(screen.getByRole('button', {name: 'Ler código de barras'}));
   await screen.findByLabelText('Área de leitura da câmera');
   for (const code of codes) {
-    await act(async () => services.scanner.emitCode(code));
+    act(() => services.scanner.emitCode(code));
   }
 }
 
@@ -113,7 +113,7 @@ test('an EAN in the frame after a DataMatrix does not discard its batch', async 
   const app = await openForm();
   await scanCodes(app);
 
-  await act(async () => {
+  act(() => {
     app.services.scanner.emitCode({format: 'data-matrix', value: '01078900000000171727030110L2291'});
     app.services.scanner.emitCode({format: 'ean-13', value: '7890000000017'});
   });

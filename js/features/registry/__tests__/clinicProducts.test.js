@@ -63,7 +63,7 @@ test.each(['recentProducts', 'unsentProducts'])("a scan finds a GTIN in the clin
   await pressButton('Ler código de barras');
   await screen.findByLabelText('Área de leitura da câmera');
 
-  await act(async () => services.scanner.emitCode({format: 'ean-13', value: GTIN.slice(1)}));
+  act(() => services.scanner.emitCode({format: 'ean-13', value: GTIN.slice(1)}));
 
   expect(await screen.findByLabelText('Nome do produto')).toHaveDisplayValue('Gel da Casa');
 });
