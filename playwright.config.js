@@ -1,5 +1,5 @@
 const {defineConfig} = require('@playwright/test');
-const {API_PORT, API_URL, findChromium, PREVIEW_PORT, PREVIEW_URL} = require('./e2e/support/environment');
+const {API_PORT, API_URL, createLaunchOptions, PREVIEW_PORT, PREVIEW_URL} = require('./e2e/support/environment');
 
 const serverOptions = {
   env: {API_PORT, PREVIEW_PORT},
@@ -25,8 +25,7 @@ module.exports = defineConfig({
     timezoneId: 'America/Sao_Paulo',
     actionTimeout: 15000,
     screenshot: 'only-on-failure',
-    // Phones do not hint fonts, and hinting changes where lines wrap.
-    launchOptions: {executablePath: findChromium(), args: ['--font-render-hinting=none']},
+    launchOptions: createLaunchOptions(),
   },
   webServer: [
     {command: 'exec dev/scripts/python -m dev.server --temporary', url: `${API_URL}/health`, ...serverOptions},

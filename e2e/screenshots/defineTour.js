@@ -3,7 +3,9 @@ import {createI18n} from '../../js/locales/createI18n';
 import {expect, test} from '../support/fixtures';
 
 const VIEWPORTS = {large: {width: 390, height: 844}, small: {width: 320, height: 568}};
-const ALL_VARIANTS = ['light', 'dark'].flatMap((colorScheme) => Object.keys(VIEWPORTS).map((size) => `${colorScheme}-${size}`));
+const ALL_VARIANTS = ['light', 'dark'].flatMap((colorScheme) =>
+  Object.keys(VIEWPORTS).map((size) => `${colorScheme}-${size}`),
+);
 const LANGUAGES = (process.env.SCREENSHOT_LANGUAGES ?? 'pt-BR,en').split(',');
 const VARIANTS = process.env.SCREENSHOT_VARIANTS?.split(',') ?? ALL_VARIANTS;
 

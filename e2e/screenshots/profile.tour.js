@@ -54,7 +54,8 @@ defineTour('launch', async ({server, openDevice, t, capture}) => {
   const account = await server.createAccount();
   const page = await openDevice(account);
   const metadataKey = `storage:account/${account.user.id}/store/metadata`;
-  const replaceMetadata = (value) => page.evaluate(([key, text]) => localStorage.setItem(key, text), [metadataKey, value]);
+  const replaceMetadata = (value) =>
+    page.evaluate(([key, text]) => localStorage.setItem(key, text), [metadataKey, value]);
   await getVisibleText(page, t('timeline.emptyTitle')).waitFor();
 
   await page.route('**/sync?*', () => {});

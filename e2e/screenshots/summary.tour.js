@@ -1,7 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {buildApplication} from '../../dev/testing/factories';
 import {getVisibleText, openTab, pressButton} from '../support/actions';
-import {expect} from '../support/fixtures';
+import {createLaunchOptions} from '../support/environment';
+import {expect, test} from '../support/fixtures';
 import {defineTour} from './defineTour';
 
 const LONG_NAME = 'Preenchedor de ácido hialurônico reticulado com lidocaína Exemplo Volume Intenso 2 × 1 mL';
@@ -26,6 +27,8 @@ function holdNextWrite(page) {
     };
   });
 }
+
+test.use({launchOptions: createLaunchOptions({needsPdfViewer: true})});
 
 defineTour('summary', async ({server, openDevice, t, capture}) => {
   const page = await openDevice(await server.signIn('marina@semblante.test', 'semblante-dev'));

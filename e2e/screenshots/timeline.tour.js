@@ -21,7 +21,9 @@ defineTour('timeline', async ({server, openDevice, t, capture}) => {
   await capture(page, 'detail');
   await pressButton(page, t('common.edit'));
   await capture(page, 'edit');
-  await getVisibleText(page, t('application.splitByRegion')).evaluate((element) => element.scrollIntoView({block: 'center'}));
+  await getVisibleText(page, t('application.splitByRegion')).evaluate((element) =>
+    element.scrollIntoView({block: 'center'}),
+  );
   await capture(page, 'edit-regions');
   await pressButton(page, t('common.close'));
   await pressButton(page, t('application.delete'));
@@ -50,9 +52,26 @@ defineTour('form', async ({server, openDevice, t, capture}) => {
   const longName = 'Ácido hialurônico reticulado com lidocaína para volumização profunda do terço médio';
   await server.pushRecords(account, {
     applications: [
-      buildApplication({productName: longName, batch: 'AB12'.repeat(10), expiryDate: '2024-01-31', notes: `${longName}. `.repeat(4)}),
-      buildApplication({date: '2021-03-01', datePrecision: 'month', type: 'toxin', regionIds: ['masseter', 'underarms']}),
-      buildApplication({date: '2019-01-01', datePrecision: 'year', productName: '', isProductUnknown: true, batch: null, regionIds: ['unknown']}),
+      buildApplication({
+        productName: longName,
+        batch: 'AB12'.repeat(10),
+        expiryDate: '2024-01-31',
+        notes: `${longName}. `.repeat(4),
+      }),
+      buildApplication({
+        date: '2021-03-01',
+        datePrecision: 'month',
+        type: 'toxin',
+        regionIds: ['masseter', 'underarms'],
+      }),
+      buildApplication({
+        date: '2019-01-01',
+        datePrecision: 'year',
+        productName: '',
+        isProductUnknown: true,
+        batch: null,
+        regionIds: ['unknown'],
+      }),
     ],
   });
   await getVisibleText(page, longName).waitFor();

@@ -3,15 +3,16 @@ const path = require('node:path');
 
 const API_PORT = process.env.E2E_API_PORT ?? '8100';
 const PREVIEW_PORT = process.env.E2E_PREVIEW_PORT ?? '8180';
-// The headless shell comes first, because it opens a context about twice as fast.
-const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const MACOS_BROWSERS = [
   '/Applications/Chromium.app/Contents/MacOS/Chromium',
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
 ];
 
-function findChromium() {
-  const pathCandidates = EXECUTABLE_NAMES.flatMap((name) =>
+/** Prefers the headless shell, which opens a context about twice as fast but cannot show a PDF. */
+function findChromium(needsPdfViewer) {
+  const names = needsPdfViewer ? BROWSER_NAMES : ['chromium-headless-shell', ...BROWSER_NAMES];
+  const pathCandidates = names.flatMap((name) =>
     process.env.PATH.split(path.delimiter).map((directory) => path.join(directory, name)),
   );
   const executablePath = process.env.CHROMIUM_PATH ?? [...pathCandidates, ...MACOS_BROWSERS].find(fs.existsSync);
@@ -21,10 +22,15 @@ function findChromium() {
   return executablePath;
 }
 
+function createLaunchOptions({needsPdfViewer = false} = {}) {
+  // Phones do not hint fonts, and hinting changes where lines wrap.
+  return {executablePath: findChromium(needsPdfViewer), args: ['--font-render-hinting=none']};
+}
+
 module.exports = {
   API_PORT,
   API_URL: `http://127.0.0.1:${API_PORT}`,
   PREVIEW_PORT,
   PREVIEW_URL: `http://127.0.0.1:${PREVIEW_PORT}`,
-  findChromium,
+  createLaunchOptions,
 };
