@@ -33,9 +33,13 @@ export function deleteRecord(transaction, collection, id, time) {
 
 /** Replaces a queued change with the server's version, or removes the record when the server has none. */
 export function discardChange(transaction, collection, id) {
-  const queued = transaction.getEntry(collection, id)?.queued;
+  const {record, queued} = transaction.getEntry(collection, id) ?? {};
   if (queued?.serverRecord) {
     transaction.setEntry(collection, {record: queued.serverRecord});
+    if (record.deletedAt) {
+      // The deletion removed the record's children from this device. A pull from the start brings them back.
+      transaction.setCursor('');
+    }
   } else if (queued) {
     transaction.removeEntry(collection, id);
   }

@@ -86,6 +86,15 @@ test('discarding an edit restores the version pulled meanwhile', async () => {
   expect(store.getRecord('applications', 'a').batch).toBe('REMOTE');
 });
 
+test("discarding a deletion resets the cursor, so that the record's children are pulled again", async () => {
+  const {store} = await createPulledStore([buildApplication({id: 'a'})]);
+  await store.deleteRecord('applications', 'a');
+
+  await store.discardChange('applications', 'a');
+
+  expect(store.getCursor()).toBe('');
+});
+
 test('a collection that this app does not know is ignored', async () => {
   const {store} = await createPulledStore([]);
 
