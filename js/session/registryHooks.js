@@ -1,13 +1,13 @@
 // Hooks for the products that an account can choose from: the offline catalog, its lookups and its own records.
 import {useQuery} from '@tanstack/react-query';
 import {useEffect, useMemo} from 'react';
-import {fetchSuggestions} from '../api/clinic';
 import {fetchCatalog} from '../api/registry';
 import {mergeProducts} from '../domain/searchCatalog';
 import {selectFinishedItems} from '../domain/visitDraft';
 import {EMPTY_REGISTRY, readRegistry, writeCatalog, writeLookups} from '../store/registryStorage';
 import {useIsOffline, useSession} from './SessionContext';
 import {useDrafts, useHistory} from './storeHooks';
+import {useSuggestions} from './useSuggestions';
 
 const CATALOG_STALE_TIME_MS = 60 * 60 * 1000;
 const MAX_LOOKUP_COUNT = 200;
@@ -71,16 +71,11 @@ export function useStoredRegistry() {
 
 /** Returns the account's records that name a product: a patient's history, or a clinic's unsent and recent items. */
 export function useOwnProductRecords() {
-  const {client, user} = useSession();
   const history = useHistory();
   const drafts = useDrafts();
-  const {data: suggestions} = useQuery({
-    queryKey: ['clinic', 'suggestions'],
-    queryFn: () => fetchSuggestions(client),
-    enabled: user.role === 'clinic',
-  });
+  const suggestions = useSuggestions();
   return useMemo(() => {
     const draftItems = Object.values(drafts).flatMap(({items}) => selectFinishedItems(items).reverse());
-    return [...draftItems.map(({content}) => content), ...(suggestions?.products ?? []), ...history];
+    return [...draftItems.map(({content}) => content), ...suggestions.products, ...history];
   }, [drafts, suggestions, history]);
 }

@@ -1,5 +1,5 @@
-import openapi from '../../../server/openapi.json';
 import {buildApplication} from '../../../dev/testing/factories';
+import openapi from '../../../server/openapi.json';
 import {APPLICATION_TYPES, isAppliedAfterExpiry, selectHistory, UNITS} from '../applications';
 import {listMissingSides, REGION_IDS} from '../regions';
 

@@ -14,9 +14,10 @@ import {Text} from '../../components/Text';
 import {useToast} from '../../components/Toast';
 import {Touchable} from '../../components/Touchable';
 import {cleanText, MAX_NOTE_LENGTH, omitEmptyErrors, validateText} from '../../domain/text';
+import {useSuggestions} from '../../session/useSuggestions';
 import {sizes, spacing} from '../../theme/tokens';
 import {sendGuidelines} from './guidelineActions';
-import {useClinicAction, useSuggestions} from './queries';
+import {useClinicAction} from './queries';
 import {VisitHeading} from './VisitHeading';
 
 function validateGuideline({body}) {

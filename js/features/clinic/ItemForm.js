@@ -12,7 +12,7 @@ import {
   listProductOptions,
   listUnexpiredBatches,
 } from '../../domain/clinicSuggestions';
-import {useSuggestions} from './queries';
+import {useSuggestions} from '../../session/useSuggestions';
 import {SuggestionRow} from './SuggestionRow';
 
 /** A Form with the rules of a clinic's item. `onSubmit` receives the item's content. */

@@ -1,10 +1,9 @@
 import {useInfiniteQuery, useQuery} from '@tanstack/react-query';
-import {fetchSuggestions, fetchVisit, fetchVisitPage} from '../../api/clinic';
+import {fetchVisit, fetchVisitPage} from '../../api/clinic';
 import {useSession} from '../../session/SessionContext';
 import {useDrafts} from '../../session/storeHooks';
 
 const ROOT_KEY = 'clinic';
-const NO_SUGGESTIONS = {products: [], professionals: [], guidelines: []};
 
 function listPagedVisits({pages}) {
   return pages.flatMap((page) => page.visits);
@@ -37,13 +36,6 @@ export function useVisit(visitId) {
   const openVisitPages = queryClient.getQueryData([ROOT_KEY, 'visits', {isOpen: true}]) ?? {pages: []};
   const visit = data ?? listPagedVisits(openVisitPages).find(({id}) => id === visitId) ?? draft?.visit;
   return {visit, error, refetch};
-}
-
-/** Returns empty lists until they have loaded, because every form also works without them. */
-export function useSuggestions() {
-  const {client} = useSession();
-  const {data} = useQuery({queryKey: [ROOT_KEY, 'suggestions'], queryFn: () => fetchSuggestions(client)});
-  return data ?? NO_SUGGESTIONS;
 }
 
 /**
