@@ -10,8 +10,9 @@ from sqlalchemy import delete, select
 
 from semblante.accounts.challenges import CHALLENGE_LIFETIME
 from semblante.accounts.models import AuthSession, EmailChallenge, OutgoingEmail
+from semblante.accounts.smtp import VerifiedConnection
 from semblante.database import get_current_time
-from semblante.extensions import db, mail
+from semblante.extensions import db
 
 MAX_DELIVERY_DELAY = timedelta(days=1)
 
@@ -33,7 +34,8 @@ def deliver_emails() -> None:
 def send_email(email: OutgoingEmail) -> bool:
     """Return False when another attempt may succeed."""
     try:
-        mail.send(Message(subject=email.subject, recipients=[email.recipient], body=email.body))
+        with VerifiedConnection(current_app.extensions["mail"]) as connection:
+            connection.send(Message(subject=email.subject, recipients=[email.recipient], body=email.body))
     except OSError as error:  # smtplib.SMTPException is a subclass.
         # The error's message can quote the recipient.
         current_app.logger.warning("Delivery of the email %s failed with %s", email.id, type(error).__name__)
