@@ -1,6 +1,6 @@
 // The empty, loading and error states of a screen.
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, View} from 'react-native';
+import {ActivityIndicator, useWindowDimensions, View} from 'react-native';
 import {radius, spacing} from '../theme/tokens';
 import {createStylesHook, useTheme} from '../theme/useTheme';
 import {Button} from './Button';
@@ -9,14 +9,18 @@ import {Column} from './layout';
 import {Text} from './Text';
 import {useFormatter} from './useFormatter';
 
+// Below this window height, the full-size layout pushes the actions under the tab bar or a floating button.
+const MIN_FULL_SIZE_WINDOW_HEIGHT = 640;
+
 /** Shows `illustration`, or `icon` in a circle. The children are the actions. */
 export function EmptyState({icon, illustration, title, message, children}) {
   const styles = useStyles();
+  const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_WINDOW_HEIGHT;
   return (
-    <View style={styles.state}>
+    <View style={[styles.state, isCompact && styles.compactState]}>
       {illustration ?? (
-        <View style={styles.circle}>
-          <Icon name={icon} size={44} />
+        <View style={[styles.circle, isCompact && styles.compactCircle]}>
+          <Icon name={icon} size={isCompact ? 32 : 44} />
         </View>
       )}
       <Text role="heading" aria-level={2} variant="headline" isCentered style={styles.title}>
@@ -78,6 +82,8 @@ const useStyles = createStylesHook((colors) => ({
     justifyContent: 'center',
     backgroundColor: colors.primaryContainer,
   },
+  compactState: {paddingHorizontal: 0, paddingVertical: spacing.gap, gap: spacing.small},
+  compactCircle: {width: 72, height: 72},
   title: {marginTop: spacing.small},
   actions: {alignSelf: 'stretch', marginTop: spacing.small},
 }));

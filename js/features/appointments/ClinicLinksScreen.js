@@ -46,6 +46,7 @@ function ClinicLinkCard({link}) {
           label={t(`clinicLinks.${action}.button`)}
           variant={revokedAt ? 'text' : 'dangerText'}
           isCompact
+          style={styles.actionButton}
           onPress={() => setAskedAction(action)}
         />
       </Row>
@@ -95,4 +96,5 @@ export function ClinicLinksScreen({navigation}) {
 
 const styles = StyleSheet.create({
   status: {justifyContent: 'space-between'},
+  actionButton: {paddingHorizontal: 0},
 });

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {FACE_VIEWS} from '../../domain/regions';
-import {radius, sizes, spacing} from '../../theme/tokens';
+import {radius, sizes} from '../../theme/tokens';
 import {createStylesHook} from '../../theme/useTheme';
 
 /** A segmented control that selects one of FACE_VIEWS. */
@@ -34,6 +34,17 @@ export function ViewSwitch({value, onChange}) {
 const useStyles = createStylesHook((colors) => ({
   track: {flexDirection: 'row', borderRadius: radius.pill, backgroundColor: colors.surfaceMuted},
   touchArea: {flexGrow: 1, flexShrink: 1, minWidth: '25%', minHeight: sizes.touchTarget, padding: 3},
-  segment: {flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.tiny, borderRadius: radius.pill},
-  selectedSegment: {backgroundColor: colors.surface, boxShadow: `0 1px 3px ${colors.shadow}`},
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: 3,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  selectedSegment: {
+    backgroundColor: colors.surface,
+    borderColor: colors.accent,
+    boxShadow: `0 1px 3px ${colors.shadow}`,
+  },
 }));

@@ -26,9 +26,7 @@ function VisitCard({guidelines, onPress}) {
       <Text numberOfLines={2}>{guidelines[0].body.replace(/\s+/g, ' ')}</Text>
       <Row gap="small" isWrapping>
         <Tag label={t('guidelines.count', {count: guidelines.length})} />
-        {unreadCount > 0 ? (
-          <Tag tone="primary" icon="circle-medium" label={t('guidelines.unreadCount', {count: unreadCount})} />
-        ) : null}
+        {unreadCount > 0 ? <Tag tone="strong" label={t('guidelines.unreadCount', {count: unreadCount})} /> : null}
       </Row>
     </Card>
   );

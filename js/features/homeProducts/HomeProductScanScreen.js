@@ -24,7 +24,12 @@ export function HomeProductScanScreen({navigation}) {
     <Screen title={t('homeProducts.scan')}>
       <ScannerView hint={t('homeProducts.scanHint')} onScan={handleScan}>
         <Notice tone="error" message={errorCode && t(`barcodeErrors.${errorCode}`)} />
-        <Button label={t('homeProducts.typeInstead')} variant="outlined" onPress={navigation.goBack} />
+        <Button
+          label={t('homeProducts.typeInstead')}
+          icon="keyboard-outline"
+          variant="outlined"
+          onPress={navigation.goBack}
+        />
       </ScannerView>
     </Screen>
   );

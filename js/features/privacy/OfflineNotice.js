@@ -6,5 +6,5 @@ import {useIsOffline} from '../../session/SessionContext';
 export function OfflineNotice() {
   const {t} = useTranslation();
   const message = useIsOffline() && `${t('common.offline')}. ${t('common.needsConnection')}`;
-  return <Notice tone="warning" icon="cloud-off-outline" message={message} />;
+  return <Notice icon="cloud-off-outline" message={message} />;
 }
