@@ -92,7 +92,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surface,
   },
   header: {paddingTop: spacing.gap, paddingLeft: spacing.screen, paddingRight: spacing.small},
-  title: {flex: 1},
+  title: {flex: 1, paddingVertical: spacing.small},
   content: {paddingHorizontal: spacing.screen, paddingVertical: spacing.small, gap: spacing.gap},
   footer: {paddingHorizontal: spacing.screen, paddingTop: spacing.gap, gap: spacing.small},
 }));

@@ -29,7 +29,11 @@ export function VisitsScreen({navigation}) {
     />
   );
   const emptyState = status ? (
-    <EmptyState icon="filter-outline" title={t(`clinic.filter.empty.${status}`)}>
+    <EmptyState
+      icon="filter-outline"
+      title={t(`clinic.filter.empty.${status}`)}
+      message={t('clinic.filter.emptyMessage')}
+    >
       <Button label={t('clinic.filter.showAll')} variant="text" onPress={() => setStatus(undefined)} />
     </EmptyState>
   ) : (
