@@ -9,7 +9,7 @@ import {buildUser} from './factories';
 const UNREACHABLE_API_URL = 'http://127.0.0.1:9';
 
 /** Stores `account`, which is a sign-in response, as the signed-in one. */
-export async function storeSession(services, {user, accessToken = 'access', refreshToken = 'refresh'}) {
+async function storeSession(services, {user, accessToken = 'access', refreshToken = 'refresh'}) {
   await services.storage.setMany({signedInUser: JSON.stringify(user)});
   await services.keychain.writeTokens({userId: user.id, accessToken, refreshToken});
 }

@@ -57,7 +57,7 @@ function createActions({server, account, clinic, visitId, lastNotes, clinicItemI
     lastNotes.get(device).set(application.id, patientNote);
   }
 
-  async function edit(device, choice) {
+  async function editApplication(device, choice) {
     const application = selectRecord(device, 'applications', choice);
     // A pull that runs beside this edit can delete the record first.
     const ignoreDeletion = (error) => (error.code === 'not_found' ? undefined : Promise.reject(error));
@@ -70,7 +70,7 @@ function createActions({server, account, clinic, visitId, lastNotes, clinicItemI
 
   return {
     create: (device) => saveWithNote(device, buildApplication()),
-    edit,
+    edit: editApplication,
     async delete(device, choice) {
       const application = selectRecord(device, 'applications', choice);
       await (application?.status === 'confirmed' && device.store.deleteRecord('applications', application.id));
@@ -88,7 +88,7 @@ function createActions({server, account, clinic, visitId, lastNotes, clinicItemI
     },
     sync: syncWithFault(null),
     syncWhileEditing: (device, choice) =>
-      Promise.all([device.sync(), edit(device, choice).then(() => edit(device, choice))]),
+      Promise.all([device.sync(), editApplication(device, choice).then(() => editApplication(device, choice))]),
     loseRequest: syncWithFault('request'),
     loseResponse: syncWithFault('response'),
     toggleOffline: (device) => (device.isOffline = !device.isOffline),

@@ -25,7 +25,7 @@ export function createApiClient({publicClient, tokens: initialTokens, onTokensCh
   let tokens = initialTokens;
   let pendingRefresh = null;
 
-  async function send(config, token) {
+  async function sendWithToken(config, token) {
     try {
       return await publicClient.request(addBearerToken(config, token));
     } catch (error) {
@@ -43,7 +43,7 @@ export function createApiClient({publicClient, tokens: initialTokens, onTokensCh
 
   async function exchangeRefreshToken() {
     try {
-      const response = await send({method: 'post', url: '/auth/refresh'}, tokens.refreshToken);
+      const response = await sendWithToken({method: 'post', url: '/auth/refresh'}, tokens.refreshToken);
       await replaceTokens(response.data);
     } catch (error) {
       if (error.code === 'invalid_token') {
@@ -58,7 +58,7 @@ export function createApiClient({publicClient, tokens: initialTokens, onTokensCh
   async function request(config) {
     const {accessToken} = tokens;
     try {
-      return await send(config, accessToken);
+      return await sendWithToken(config, accessToken);
     } catch (error) {
       if (error.status !== 401) {
         throw error;
@@ -67,7 +67,7 @@ export function createApiClient({publicClient, tokens: initialTokens, onTokensCh
         pendingRefresh ??= exchangeRefreshToken();
         await pendingRefresh;
       }
-      return send(config, tokens.accessToken);
+      return sendWithToken(config, tokens.accessToken);
     }
   }
 

@@ -50,7 +50,7 @@ export function calculateShadingLevels(regions) {
 
 /** Returns the time from the calendar date `date` to `today` as `{unit, count}`, rounded down. */
 export function calculateElapsedTime(date, today) {
-  const count = (unit) => Math.max(dayjs(today).diff(date, unit), 0);
-  const unit = ['year', 'month', 'week'].find((candidate) => count(candidate) >= 2) ?? 'day';
-  return {unit, count: count(unit)};
+  const countElapsed = (unit) => Math.max(dayjs(today).diff(date, unit), 0);
+  const unit = ['year', 'month', 'week'].find((candidate) => countElapsed(candidate) >= 2) ?? 'day';
+  return {unit, count: countElapsed(unit)};
 }

@@ -5,7 +5,7 @@ import {selectHistory} from '../domain/applications';
 import {useIsOffline, useSession} from './SessionContext';
 
 /** `readValue` receives the store. It must return an identical value while the store is unchanged. */
-export function useStoreValue(readValue) {
+function useStoreValue(readValue) {
   const {store} = useSession();
   return useSyncExternalStore(store.subscribe, () => readValue(store));
 }

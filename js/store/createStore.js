@@ -30,7 +30,7 @@ export async function createStore({accountStorage, getTime = Date.now}) {
     return state.getState().entries[collection];
   }
 
-  function commit(applyChanges) {
+  function commitChanges(applyChanges) {
     const result = lastCommit.then(async () => {
       const transaction = createTransaction(state.getState(), indexes);
       applyChanges(transaction);
@@ -52,7 +52,7 @@ export async function createStore({accountStorage, getTime = Date.now}) {
 
   /** Saves `[{collection, record}]` in one write. Each `record` needs only `id` and the changed fields. */
   function saveRecords(changes) {
-    return commit((transaction) =>
+    return commitChanges((transaction) =>
       changes.forEach(({collection, record}) => saveRecord(transaction, collection, record, getTime())),
     );
   }
@@ -83,15 +83,16 @@ export async function createStore({accountStorage, getTime = Date.now}) {
 
     saveRecords,
     saveRecord: (collection, record) => saveRecords([{collection, record}]),
-    deleteRecord: (collection, id) => commit((transaction) => deleteRecord(transaction, collection, id, getTime())),
-    discardChange: (collection, id) => commit((transaction) => discardChange(transaction, collection, id)),
-    retryChange: (collection, id) => commit((transaction) => retryChange(transaction, collection, id)),
+    deleteRecord: (collection, id) =>
+      commitChanges((transaction) => deleteRecord(transaction, collection, id, getTime())),
+    discardChange: (collection, id) => commitChanges((transaction) => discardChange(transaction, collection, id)),
+    retryChange: (collection, id) => commitChanges((transaction) => retryChange(transaction, collection, id)),
 
     applyServerRecord: (collection, record) =>
-      commit((transaction) => applyServerRecord(transaction, collection, record)),
-    applyPulledPage: (page) => commit((transaction) => applyPulledPage(transaction, page)),
+      commitChanges((transaction) => applyServerRecord(transaction, collection, record)),
+    applyPulledPage: (page) => commitChanges((transaction) => applyPulledPage(transaction, page)),
     applyPushResults: (changes, results) =>
-      commit((transaction) => applyPushResults(transaction, changes, results, getTime())),
-    requeueOwnRecords: () => commit(requeueOwnRecords),
+      commitChanges((transaction) => applyPushResults(transaction, changes, results, getTime())),
+    requeueOwnRecords: () => commitChanges(requeueOwnRecords),
   };
 }

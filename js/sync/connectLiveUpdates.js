@@ -14,7 +14,7 @@ export function connectLiveUpdates({apiUrl, client, onChange}) {
   let isClosed = false;
   let timer;
 
-  async function reauthenticate() {
+  async function reauthenticateSocket() {
     // Any request refreshes an expired access token. If it fails, the next refusal schedules another attempt.
     await fetchProfile(client).catch(() => {});
     if (!isClosed) {
@@ -27,7 +27,7 @@ export function connectLiveUpdates({apiUrl, client, onChange}) {
   socket.on('connect_error', () => {
     // Socket.IO reconnects by itself after a network failure, but not after the server has refused the token.
     if (!socket.active) {
-      timer = setTimeout(reauthenticate, REAUTHENTICATION_DELAY_MS);
+      timer = setTimeout(reauthenticateSocket, REAUTHENTICATION_DELAY_MS);
     }
   });
 

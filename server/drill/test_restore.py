@@ -12,11 +12,11 @@ def backup_path(tmp_path):
     return tmp_path / "semblante.dump"
 
 
-def back_up(deployment, backup_path):
+def create_backup(deployment, backup_path):
     subprocess.run(["pg_dump", "--format=custom", f"--file={backup_path}", deployment.postgresql.url], check=True)
 
 
-def restore(deployment, backup_path):
+def restore_backup(deployment, backup_path):
     deployment.execute_sql("DROP SCHEMA public CASCADE")
     deployment.execute_sql("CREATE SCHEMA public")
     options = ["--no-owner", "--single-transaction", f"--dbname={deployment.postgresql.url}"]
@@ -30,11 +30,11 @@ def test_device_is_told_to_resend_what_a_restore_lost(deployment, backup_path):
     session = deployment.sign_up()
     applications = [build_application(), build_application()]
     deployment.push(session, applications[:1])
-    back_up(deployment, backup_path)
+    create_backup(deployment, backup_path)
     cursor = deployment.request("GET", "/sync", session).json()["cursor"]
     deployment.push(session, applications[1:])
 
-    restore(deployment, backup_path)
+    restore_backup(deployment, backup_path)
     refusal = deployment.request("GET", "/sync", session, params={"since": cursor})
     deployment.push(session, applications)
 
@@ -44,9 +44,9 @@ def test_device_is_told_to_resend_what_a_restore_lost(deployment, backup_path):
 
 def test_deletion_requested_after_the_backup_still_holds(deployment, backup_path):
     session = deployment.sign_up()
-    back_up(deployment, backup_path)
+    create_backup(deployment, backup_path)
     deployment.request("POST", "/me/deletion", session)
 
-    restore(deployment, backup_path)
+    restore_backup(deployment, backup_path)
 
     assert deployment.request("GET", "/sync", session).json()["code"] == "account_deleted"
