@@ -55,8 +55,8 @@ const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
     alignItems: 'flex-end',
-    paddingLeft: spacing.screen,
-    paddingRight: spacing.card,
+    paddingLeft: spacing.card,
+    paddingRight: spacing.gap,
     overflow: 'hidden',
     borderRadius: radius.card,
   },
