@@ -21,7 +21,7 @@ export function ConfirmSheet({
   const {formatError} = useFormatter();
   const [{isRunning, error}, setState] = useState({isRunning: false, error: null});
 
-  async function confirm() {
+  async function confirmAction() {
     setState({isRunning: true, error: null});
     try {
       await onConfirm();
@@ -38,7 +38,7 @@ export function ConfirmSheet({
         label={confirmLabel}
         variant={isDestructive ? 'danger' : 'filled'}
         isLoading={isRunning}
-        onPress={confirm}
+        onPress={confirmAction}
       />
       <Button label={cancelLabel ?? t('common.cancel')} variant="text" onPress={onDismiss} />
     </>

@@ -18,9 +18,9 @@ export function CorrectionCard({item}) {
   const send = useSyncedRequest();
   // The sheet covers the correction, so it closes when the clinic sends another version.
   const [askedVersion, setAskedVersion] = useState(null);
-  const answer = (correctionStatus) =>
+  const answerCorrection = (correctionStatus) =>
     send((client) => reviewItem(client, item, {correctionStatus}), t(`review.correction.${correctionStatus}`));
-  const acceptance = useMutation({mutationFn: () => answer('accepted')});
+  const acceptance = useMutation({mutationFn: () => answerCorrection('accepted')});
 
   const actions = (
     <>
@@ -52,7 +52,7 @@ export function CorrectionCard({item}) {
           title={t('review.correction.declineTitle')}
           message={t('review.correction.declineMessage')}
           confirmLabel={t('review.correction.decline')}
-          onConfirm={() => answer('declined')}
+          onConfirm={() => answerCorrection('declined')}
           onDismiss={() => setAskedVersion(null)}
         />
       ) : null}

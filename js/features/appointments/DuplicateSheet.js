@@ -18,13 +18,15 @@ export function DuplicateSheet({item, duplicates, onKeepBoth, onDismiss}) {
   const {formatError} = useFormatter();
   const send = useSyncedRequest();
 
-  async function replace(duplicateId) {
+  async function replaceOwnRecord(duplicateId) {
     // The duplicate itself may still be queued.
     await syncEngine.requestSync();
     await send((client) => replaceDuplicate(client, item, duplicateId), t('review.duplicate.replaced'));
   }
 
-  const choice = useMutation({mutationFn: (duplicateId) => (duplicateId ? replace(duplicateId) : onKeepBoth())});
+  const choice = useMutation({
+    mutationFn: (duplicateId) => (duplicateId ? replaceOwnRecord(duplicateId) : onKeepBoth()),
+  });
   const renderChoice = (duplicateId, props) => (
     <Button
       disabled={choice.isPending}

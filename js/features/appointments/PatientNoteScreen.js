@@ -21,14 +21,14 @@ export function PatientNoteScreen({navigation, route}) {
   const {id} = route.params;
   const [initialValues] = useState(() => ({patientNote: store.getRecord('applications', id)?.patientNote ?? ''}));
 
-  async function submit({patientNote}) {
+  async function saveNote({patientNote}) {
     await store.saveRecord('applications', {id, patientNote: cleanText(patientNote) || null});
     showToast(t('patientNote.saved'));
     navigation.goBack();
   }
 
   return (
-    <Form initialValues={initialValues} validate={validateNote} onSubmit={submit}>
+    <Form initialValues={initialValues} validate={validateNote} onSubmit={saveNote}>
       <Screen variant="form" title={t('patientNote.title')} footer={<SubmitButton label={t('common.save')} />}>
         <FormTextField name="patientNote" label={t('patientNote.label')} multiline autoFocus />
         <Footnote icon="lock-outline" message={t('patientNote.hint')} />

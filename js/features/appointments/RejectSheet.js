@@ -33,7 +33,7 @@ export function RejectSheet({item, onDismiss}) {
   const send = useSyncedRequest();
   const reasonRef = useRef('');
 
-  function reject() {
+  function submitRejection() {
     const answer = {status: 'rejected', rejectReason: cleanText(reasonRef.current)};
     return send((client) => reviewItem(client, item, answer), t('review.rejectedToast'));
   }
@@ -43,7 +43,7 @@ export function RejectSheet({item, onDismiss}) {
       title={t('review.rejectTitle')}
       message={t('review.rejectMessage', {productName: item.productName})}
       confirmLabel={t('review.rejectItem')}
-      onConfirm={reject}
+      onConfirm={submitRejection}
       onDismiss={onDismiss}
     >
       <ReasonField reasonRef={reasonRef} />

@@ -86,7 +86,7 @@ export function BatchSearchScreen({navigation}) {
   const [text, setText] = useState('');
   const [batch, setBatch] = useState('');
 
-  function search() {
+  function searchBatch() {
     Keyboard.dismiss();
     setBatch(cleanText(text));
   }
@@ -104,14 +104,14 @@ export function BatchSearchScreen({navigation}) {
           label={t('application.batch')}
           value={text}
           onChangeText={changeText}
-          onSubmitEditing={search}
+          onSubmitEditing={searchBatch}
           maxLength={MAX_NAME_LENGTH}
           isMono
           autoFocus
           autoCapitalize="characters"
           autoCorrect={false}
           enterKeyHint="search"
-          trailing={<IconButton icon="magnify" label={t('clinic.search.submit')} onPress={search} />}
+          trailing={<IconButton icon="magnify" label={t('clinic.search.submit')} onPress={searchBatch} />}
         />
       </Column>
       {normalizeBatch(batch) ? (

@@ -23,7 +23,7 @@ export function CorrectionScreen({navigation, route}) {
   const [hasConflict, setHasConflict] = useState(false);
   const openedContent = getLatestContent(openedItem);
 
-  async function submit(content) {
+  async function submitCorrection(content) {
     if (isSameContent(content, getLatestContent(item))) {
       showToast(t('clinic.correction.unchanged'));
       navigation.goBack();
@@ -49,7 +49,7 @@ export function CorrectionScreen({navigation, route}) {
     </>
   );
   return (
-    <ItemForm initialValues={createFormValues(openedContent, i18n.language)} onSubmit={submit}>
+    <ItemForm initialValues={createFormValues(openedContent, i18n.language)} onSubmit={submitCorrection}>
       <Screen variant="form" title={t('clinic.correction.title')} footer={footer}>
         <Notice message={t(`clinic.correction.explanation.${item.status}`)} />
         <RejectReason item={item} />

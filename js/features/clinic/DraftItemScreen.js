@@ -93,7 +93,7 @@ export function DraftItemScreen({navigation, route}) {
   }
 
   function renderFooter({status: error, dirty, isSubmitting, submitForm}) {
-    function submit(isAddingAnother) {
+    function submitItem(isAddingAnother) {
       isAddingAnotherRef.current = isAddingAnother;
       // After one "add another" too many, the untouched form must not stand between the user and the summary.
       const items = draftStore.listItems(visit.id);
@@ -116,10 +116,10 @@ export function DraftItemScreen({navigation, route}) {
             icon="plus"
             variant="outlined"
             disabled={isSubmitting}
-            onPress={() => submit(true)}
+            onPress={() => submitItem(true)}
           />
           <Fill>
-            <Button label={t('clinic.form.review')} isLoading={isSubmitting} onPress={() => submit(false)} />
+            <Button label={t('clinic.form.review')} isLoading={isSubmitting} onPress={() => submitItem(false)} />
           </Fill>
         </Row>
       </>

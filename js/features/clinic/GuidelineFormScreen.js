@@ -71,14 +71,14 @@ export function GuidelineFormScreen({navigation, route}) {
   const [formId] = useState(() => createUuid());
   const {visits} = route.params;
 
-  async function submit({body}) {
+  async function submitGuideline({body}) {
     const sentCount = await send({formId, visitIds: visits.map(({id}) => id), body: cleanText(body)});
     showToast(t('clinic.guideline.sent', {count: visits.length, sentCount}));
     navigation.goBack();
   }
 
   return (
-    <Form initialValues={{body: ''}} validate={validateGuideline} onSubmit={submit}>
+    <Form initialValues={{body: ''}} validate={validateGuideline} onSubmit={submitGuideline}>
       <Screen
         variant="form"
         title={t('clinic.guideline.title')}

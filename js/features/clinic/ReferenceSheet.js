@@ -11,7 +11,7 @@ export function ReferenceSheet({visit, onDismiss}) {
   const {t} = useTranslation();
   const saveReference = useClinicAction(updateVisitReference);
 
-  async function submit({reference}) {
+  async function submitReference({reference}) {
     await saveReference(visit.id, cleanText(reference) || null);
     onDismiss();
   }
@@ -21,7 +21,7 @@ export function ReferenceSheet({visit, onDismiss}) {
       <Form
         initialValues={{reference: visit.reference ?? ''}}
         validate={({reference}) => omitEmptyErrors({reference: validateText(reference)})}
-        onSubmit={submit}
+        onSubmit={submitReference}
       >
         {({submitForm}) => (
           <>

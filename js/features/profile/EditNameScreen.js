@@ -18,14 +18,14 @@ export function EditNameScreen({navigation}) {
   const {updateUser} = useSessionManager();
   const showToast = useToast();
 
-  async function submit({displayName}) {
+  async function saveName({displayName}) {
     await updateUser(await updateProfile(client, {displayName: cleanText(displayName)}));
     showToast(t('profile.nameSaved'));
     navigation.goBack();
   }
 
   return (
-    <Form initialValues={{displayName: user.displayName}} validate={validateName} onSubmit={submit}>
+    <Form initialValues={{displayName: user.displayName}} validate={validateName} onSubmit={saveName}>
       <Screen variant="form" title={t('profile.name')} footer={<SubmitButton label={t('common.save')} />}>
         <FormTextField name="displayName" label={t('auth.name')} autoComplete="name" autoCapitalize="words" />
         <DiscardGuard />
