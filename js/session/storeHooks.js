@@ -1,7 +1,6 @@
 // Hooks that read the signed-in account's store, and render again when the result changes.
 import {useMemo, useSyncExternalStore} from 'react';
 import {useStore} from 'zustand';
-import {selectHistory} from '../domain/applications';
 import {useIsOffline, useSession} from './SessionContext';
 
 /** `readValue` receives the store. It must return an identical value while the store is unchanged. */
@@ -20,8 +19,7 @@ export function useRecord(collection, id) {
 
 /** Returns the confirmed applications, newest first. */
 export function useHistory() {
-  const applications = useRecords('applications');
-  return useMemo(() => selectHistory(applications), [applications]);
+  return useStoreValue((store) => store.listHistory());
 }
 
 /** Returns the store's queue, followed by the photos whose file has yet to be uploaded. These have `isUpload`. */

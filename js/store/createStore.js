@@ -1,4 +1,5 @@
 import {createStore as createObservableState} from 'zustand/vanilla';
+import {selectHistory} from '../domain/applications';
 import {COLLECTION_NAMES} from './collections';
 import {createCollectionLists} from './createCollectionLists';
 import {createTransaction, findEntry} from './createTransaction';
@@ -23,6 +24,7 @@ export async function createStore({accountStorage, getTime = Date.now}) {
   const lists = Object.fromEntries(
     COLLECTION_NAMES.map((name) => [name, createCollectionLists(name, () => getEntries(name))]),
   );
+  let history;
   let queue;
   let lastCommit = Promise.resolve();
 
@@ -57,6 +59,14 @@ export async function createStore({accountStorage, getTime = Date.now}) {
     );
   }
 
+  function listHistory() {
+    const applications = lists.applications.listRecords();
+    if (history?.applications !== applications) {
+      history = {applications, records: selectHistory(applications)};
+    }
+    return history.records;
+  }
+
   function listQueue() {
     const {entries} = state.getState();
     if (queue?.entries !== entries) {
@@ -72,6 +82,8 @@ export async function createStore({accountStorage, getTime = Date.now}) {
     hasId: (collection, id) => Boolean(findEntry(getEntries(collection), indexes[collection], id)),
     /** Returns the same array until the collection changes. Do not mutate it. */
     listRecords: (collection) => lists[collection].listRecords(),
+    /** Returns the result of `selectHistory`: the same array until an application changes. Do not mutate it. */
+    listHistory,
     /** Returns `[{collection, record, serverRecord?, error?}]`, parents first. */
     listQueue,
     getCursor: () => state.getState().metadata.cursor,

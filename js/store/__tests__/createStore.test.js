@@ -95,6 +95,15 @@ test("discarding a deletion resets the cursor, so that the record's children are
   expect(store.getCursor()).toBe('');
 });
 
+test('the history is the same array while no application changes', async () => {
+  const {store} = await createPulledStore([buildApplication()]);
+  const history = store.listHistory();
+
+  await store.applyPulledPage({changes: {}, cursor: 'page-2'});
+
+  expect(store.listHistory()).toBe(history);
+});
+
 test('a collection that this app does not know is ignored', async () => {
   const {store} = await createPulledStore([]);
 
