@@ -1,6 +1,6 @@
 """The declarative base and the column types that all models share."""
 
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 from typing import ClassVar
 
 from sqlalchemy import ARRAY, JSON, DateTime, Dialect, MetaData, Text, TypeDecorator
@@ -17,6 +17,11 @@ CONSTRAINT_NAMING_CONVENTION = {
 
 def get_current_time() -> datetime:
     return datetime.now(UTC)
+
+
+def get_time_after(previous_time: datetime) -> datetime:
+    """Return the current time, or 1 ms after `previous_time`, which a device's clock may have set ahead."""
+    return max(get_current_time(), previous_time + timedelta(milliseconds=1))
 
 
 class UtcDateTime(TypeDecorator[datetime]):

@@ -1,6 +1,5 @@
 """A patient reviews a clinic's items and corrections."""
 
-from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
@@ -10,10 +9,9 @@ from semblante.accounts.revisions import increment_revision, lock_user
 from semblante.applications.models import Application
 from semblante.clinics.changes import commit_and_notify
 from semblante.clinics.items import assign_content, content_schema, validate_version
-from semblante.database import get_current_time
+from semblante.database import get_time_after
 from semblante.errors import ApiError, NotFoundError
 from semblante.extensions import db
-from semblante.schemas import MAX_NOTE_LENGTH
 
 
 class InvalidTransitionError(ApiError):
@@ -73,15 +71,4 @@ def set_patient_note(item: Application, patient_note: str | None) -> None:
     """Devices can also write the note, so a change must be later than every version that they hold."""
     if patient_note != item.patient_note:
         item.patient_note = patient_note
-        item.updated_at = max(get_current_time(), item.updated_at + timedelta(milliseconds=1))
-
-
-def append_patient_notes(item: Application, notes: list[str | None]) -> None:
-    """Add each of `notes` that the private note does not contain yet."""
-    patient_note = item.patient_note or ""
-    for note in notes:
-        if note and note not in patient_note:
-            patient_note = f"{patient_note}\n\n{note}".strip()
-    if len(patient_note) > MAX_NOTE_LENGTH:
-        raise ApiError(409, "notes_too_long", f"The combined notes have more than {MAX_NOTE_LENGTH} characters.")
-    set_patient_note(item, patient_note or None)
+        item.updated_at = get_time_after(item.updated_at)

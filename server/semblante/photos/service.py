@@ -1,6 +1,5 @@
 """Stores, reads, moves and deletes photos."""
 
-from datetime import timedelta
 from typing import Literal
 from uuid import UUID
 
@@ -9,7 +8,7 @@ from sqlalchemy import delete, func, select
 from semblante.accounts.events import emit_change_event
 from semblante.accounts.revisions import increment_revision, lock_user
 from semblante.applications.models import Application
-from semblante.database import get_current_time
+from semblante.database import get_current_time, get_time_after
 from semblante.errors import ApiError, NotFoundError
 from semblante.extensions import db
 from semblante.photos.images import encode_photo
@@ -74,7 +73,7 @@ def move_photos(user_id: UUID, source_application_id: UUID, target_application_i
     for photo in photos:
         photo.revision = increment_revision(user_id)
         photo.application_id = target_application_id
-        photo.updated_at = max(get_current_time(), photo.updated_at + timedelta(milliseconds=1))
+        photo.updated_at = get_time_after(photo.updated_at)
     db.session.flush()
 
 

@@ -20,6 +20,7 @@ from semblante.extensions import db
 from semblante.photos.service import move_photos
 from semblante.schemas import Schema
 from semblante.sync.collections.applications import applications
+from semblante.sync.notes import append_notes
 
 blueprint = Blueprint("duplicates", __name__)
 
@@ -50,7 +51,7 @@ def replace_duplicate(patient_id: UUID, item_id: UUID, duplicate_id: UUID, expec
 
     item.revision = increment_revision(patient_id)
     review.set_status(item, "confirmed")
-    review.append_patient_notes(item, [duplicate.notes, duplicate.patient_note])
+    review.set_patient_note(item, append_notes(item.patient_note, [duplicate.notes, duplicate.patient_note]))
     move_photos(patient_id, duplicate.id, item.id)
     # The tombstone has the last revision, so no device receives it before the moved photos.
     revision = increment_revision(patient_id)

@@ -7,12 +7,13 @@ from sqlalchemy import ColumnElement, select
 
 from semblante.applications.models import Application
 from semblante.applications.schemas import ApplicationChangeSchema, ApplicationSchema, PatientNoteChangeSchema
-from semblante.clinics.review import append_patient_notes
+from semblante.clinics.review import set_patient_note
 from semblante.database import get_current_time
 from semblante.extensions import db
 from semblante.photos.service import delete_photos
 from semblante.schemas import Schema
 from semblante.sync.collection import Collection, ReadOnlyError
+from semblante.sync.notes import append_notes
 
 
 class ApplicationCollection(Collection[Application]):
@@ -44,7 +45,7 @@ class ApplicationCollection(Collection[Application]):
         successor = db.session.scalar(select(Application).filter_by(id=successor_id, removed_at=None))
         if successor is not None:
             values = self.change_schema.load(change)
-            append_patient_notes(successor, [values["notes"], values["patient_note"]])
+            set_patient_note(successor, append_notes(successor.patient_note, [values["notes"], values["patient_note"]]))
         return successor
 
 
