@@ -13,7 +13,8 @@ from werkzeug.serving import make_server
 from dev.server import backing_services
 from dev.server.config import create_dev_config
 from dev.server.in_memory import create_in_memory_app
-from dev.server.mailbox import find_free_port, run_mailbox
+from dev.server.mailbox import run_mailbox
+from dev.server.ports import find_free_port
 from dev.server.routes import register_dev_routes
 from dev.server.seed import seed_database
 from dev.server.seed.accounts import describe_test_logins

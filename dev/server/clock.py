@@ -9,13 +9,13 @@ class AdvanceableClock:
     def __init__(self) -> None:
         self.travel: time_machine.travel | None = None
 
-    def advance(self, seconds: float) -> None:
+    def advance_time(self, seconds: float) -> None:
         destination = datetime.now(UTC) + timedelta(seconds=seconds)
-        self.reset()
+        self.reset_time()
         self.travel = time_machine.travel(destination.timestamp(), tick=True)
         self.travel.start()
 
-    def reset(self) -> None:
+    def reset_time(self) -> None:
         if self.travel is not None:
             self.travel.stop()
             self.travel = None

@@ -3,23 +3,15 @@
 import os
 import subprocess
 import sys
-import time
-from collections.abc import Callable, Iterator, Mapping
+from collections.abc import Iterator, Mapping
 from contextlib import contextmanager
 from pathlib import Path
 
 import requests
 
+from dev.server.polling import wait_until
+
 SERVER_DIRECTORY = Path(__file__).parents[2] / "server"
-POLL_INTERVAL_SECONDS = 0.1
-
-
-def wait_until(is_ready: Callable[[], object], description: str, timeout_seconds: float = 60) -> None:
-    deadline = time.monotonic() + timeout_seconds
-    while not is_ready():
-        if time.monotonic() > deadline:
-            raise TimeoutError(f"Waited {timeout_seconds} seconds for: {description}")
-        time.sleep(POLL_INTERVAL_SECONDS)
 
 
 def is_healthy(api_url: str) -> bool:

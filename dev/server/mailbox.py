@@ -1,7 +1,6 @@
 """An SMTP server on loopback that keeps the messages it receives."""
 
 import re
-import socket
 from collections.abc import Iterator
 from contextlib import contextmanager
 from email import message_from_bytes, policy
@@ -9,6 +8,8 @@ from typing import Any
 
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import SMTP, Envelope, Session
+
+from dev.server.ports import find_free_port
 
 
 class FakeMailbox:
@@ -40,11 +41,6 @@ class FakeMailbox:
 def find_line(pattern: str, body: str) -> str | None:
     match = re.search(f"^{pattern}$", body, re.MULTILINE)
     return match[0] if match else None
-
-
-def find_free_port() -> int:
-    with socket.create_server(("127.0.0.1", 0)) as server:
-        return server.getsockname()[1]
 
 
 @contextmanager

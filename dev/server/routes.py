@@ -29,14 +29,14 @@ def register_dev_routes(app: Flask, mailbox: FakeMailbox) -> None:
 
     @app.post("/dev/clock/advance")
     def advance_clock() -> dict[str, Any]:
-        clock.advance(request.get_json()["seconds"])
+        clock.advance_time(request.get_json()["seconds"])
         for job in OFFLINE_JOBS:
             job()
         return {}
 
     @app.post("/dev/clock/reset")
     def reset_clock() -> dict[str, Any]:
-        clock.reset()
+        clock.reset_time()
         return {}
 
     @app.after_request

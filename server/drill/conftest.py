@@ -6,7 +6,7 @@ import pytest
 
 from dev.server.config import create_dev_environment
 from dev.server.gunicorn_process import run_gunicorn
-from dev.server.mailbox import find_free_port
+from dev.server.ports import find_free_port
 from drill.deployment import Deployment
 from drill.services import PostgresqlService, RedisService, SmtpService
 
@@ -19,8 +19,8 @@ def deployment(tmp_path_factory):
         postgresql = PostgresqlService(Path(stack.enter_context(TemporaryDirectory())))
         redis, smtp = RedisService(), SmtpService()
         for service in (postgresql, redis, smtp):
-            service.start()
-            stack.callback(service.stop)
+            service.start_server()
+            stack.callback(service.stop_server)
 
         port = find_free_port()
         environment = create_dev_environment(postgresql.url, redis.url, smtp.port, port)

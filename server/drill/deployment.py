@@ -10,7 +10,8 @@ from uuid import uuid4
 import psycopg
 import requests
 
-from dev.server.gunicorn_process import SERVER_DIRECTORY, wait_until
+from dev.server.gunicorn_process import SERVER_DIRECTORY
+from dev.server.polling import wait_until
 from drill.services import PostgresqlService, RedisService, SmtpService
 
 # Celery beat starts the mail job once a minute.
@@ -27,7 +28,7 @@ class Deployment:
     smtp: SmtpService
     gunicorn_pid: int = 0
 
-    def request(self, method, path, session=None, **options):
+    def send_request(self, method, path, session=None, **options):
         headers = {"Authorization": f"Bearer {session['accessToken']}"} if session else {}
         return requests.request(method, self.api_url + path, headers=headers, timeout=30, **options)
 
@@ -38,19 +39,19 @@ class Deployment:
 
     def sign_up(self, **overrides):
         email = f"{uuid4().hex}@example.com"
-        self.request("POST", "/auth/magic", json={"email": email}).raise_for_status()
+        self.send_request("POST", "/auth/magic", json={"email": email}).raise_for_status()
         credentials = {"email": email, "code": self.wait_for_mail(email, 1)["code"]}
-        token = self.request("POST", "/auth/magic/verify", json=credentials).json()["signupToken"]
+        token = self.send_request("POST", "/auth/magic/verify", json=credentials).json()["signupToken"]
         body = {"signupToken": token, "displayName": "Exemplo", "role": "patient", "consentVersion": 1, **overrides}
-        return self.request("POST", "/auth/signup", json=body).json()
+        return self.send_request("POST", "/auth/signup", json=body).json()
 
-    def push(self, session, applications):
-        return self.request("POST", "/sync", session, json={"changes": {"applications": applications}})
+    def push_applications(self, session, applications):
+        return self.send_request("POST", "/sync", session, json={"changes": {"applications": applications}})
 
     def pull_ids(self, session):
         ids, page = [], {"cursor": "", "hasMore": True}
         while page["hasMore"]:
-            page = self.request("GET", "/sync", session, params={"since": page["cursor"]}).json()
+            page = self.send_request("GET", "/sync", session, params={"since": page["cursor"]}).json()
             ids += [record["id"] for record in page["changes"]["applications"]]
         return ids
 

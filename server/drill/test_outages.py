@@ -6,7 +6,7 @@ from contextlib import contextmanager
 
 import requests
 
-from dev.server.gunicorn_process import wait_until
+from dev.server.polling import wait_until
 from tests.factories import build_application
 
 DEVICE_COUNT = 4
@@ -15,11 +15,11 @@ PUSH_COUNT = 40
 
 @contextmanager
 def stop_service(service):
-    service.stop()
+    service.stop_server()
     try:
         yield
     finally:
-        service.start()
+        service.start_server()
 
 
 def push_during_fault(deployment, session, cause_fault):
@@ -28,7 +28,7 @@ def push_during_fault(deployment, session, cause_fault):
 
     def try_push(applications):
         try:
-            response = deployment.push(session, applications)
+            response = deployment.push_applications(session, applications)
             response.raise_for_status()
         except requests.RequestException as error:
             failures.append(error)
@@ -65,8 +65,8 @@ def test_killed_gunicorn_workers_lose_no_acknowledged_write(deployment):
 
 def test_postgresql_crash_loses_no_acknowledged_write(deployment):
     def restart_postgresql():
-        deployment.postgresql.stop()
-        deployment.postgresql.start()
+        deployment.postgresql.stop_server()
+        deployment.postgresql.start_server()
 
     session = deployment.sign_up()
 
@@ -81,7 +81,7 @@ def test_sync_works_without_redis(deployment):
     application = build_application()
 
     with stop_service(deployment.redis):
-        deployment.push(session, [application]).raise_for_status()
+        deployment.push_applications(session, [application]).raise_for_status()
 
         assert deployment.pull_ids(session) == [application["id"]]
 
@@ -89,18 +89,18 @@ def test_sync_works_without_redis(deployment):
 def test_redemption_fails_closed_without_redis(deployment):
     patient = deployment.sign_up()
     clinic = deployment.sign_up(role="clinic", clinic={"name": "Clínica Exemplo", "registryNumber": "1"})
-    body = {"code": deployment.request("POST", "/codes", patient).json()["code"]}
+    body = {"code": deployment.send_request("POST", "/codes", patient).json()["code"]}
 
     with stop_service(deployment.redis):
-        refusal = deployment.request("POST", "/clinic/codes/redeem", clinic, json=body)
-    redemption = deployment.request("POST", "/clinic/codes/redeem", clinic, json=body)
+        refusal = deployment.send_request("POST", "/clinic/codes/redeem", clinic, json=body)
+    redemption = deployment.send_request("POST", "/clinic/codes/redeem", clinic, json=body)
 
     assert (refusal.status_code, redemption.status_code) == (503, 201)
 
 
 def test_mail_is_delivered_once_the_smtp_server_is_back(deployment):
     with stop_service(deployment.smtp):
-        deployment.request("POST", "/auth/magic", json={"email": "outage@example.com"}).raise_for_status()
+        deployment.send_request("POST", "/auth/magic", json={"email": "outage@example.com"}).raise_for_status()
         wait_until(lambda: "ConnectionRefusedError" in deployment.log_path.read_text(), "a failed delivery", 150)
 
     assert deployment.wait_for_mail("outage@example.com", 1)["code"]
@@ -111,7 +111,7 @@ def test_deletion_requested_without_redis_is_confirmed_and_erased_later(deployme
     user = session["user"]
 
     with stop_service(deployment.redis):
-        deployment.request("POST", "/me/deletion", session).raise_for_status()
+        deployment.send_request("POST", "/me/deletion", session).raise_for_status()
     deployment.wait_for_mail(user["email"], 2)
     deployment.execute_sql("UPDATE users SET deletion_requested_at = '2020-01-01' WHERE id = %s", user["id"])
     deployment.run_module("celery", "--app=wsgi:celery", "call", "semblante.privacy.tasks.erase_due_accounts")
@@ -120,7 +120,7 @@ def test_deletion_requested_without_redis_is_confirmed_and_erased_later(deployme
 
 
 def test_logs_of_all_processes_hold_no_email_or_health_data(deployment):
-    deployment.push(deployment.sign_up(), [build_application(), build_application(amount=-1)])
+    deployment.push_applications(deployment.sign_up(), [build_application(), build_application(amount=-1)])
 
     log_text = deployment.log_path.read_text()
 

@@ -29,14 +29,14 @@ def restore_backup(deployment, backup_path):
 def test_device_is_told_to_resend_what_a_restore_lost(deployment, backup_path):
     session = deployment.sign_up()
     applications = [build_application(), build_application()]
-    deployment.push(session, applications[:1])
+    deployment.push_applications(session, applications[:1])
     create_backup(deployment, backup_path)
-    cursor = deployment.request("GET", "/sync", session).json()["cursor"]
-    deployment.push(session, applications[1:])
+    cursor = deployment.send_request("GET", "/sync", session).json()["cursor"]
+    deployment.push_applications(session, applications[1:])
 
     restore_backup(deployment, backup_path)
-    refusal = deployment.request("GET", "/sync", session, params={"since": cursor})
-    deployment.push(session, applications)
+    refusal = deployment.send_request("GET", "/sync", session, params={"since": cursor})
+    deployment.push_applications(session, applications)
 
     assert refusal.json()["code"] == "epoch_changed"
     assert sorted(deployment.pull_ids(session)) == sorted(application["id"] for application in applications)
@@ -45,8 +45,8 @@ def test_device_is_told_to_resend_what_a_restore_lost(deployment, backup_path):
 def test_deletion_requested_after_the_backup_still_holds(deployment, backup_path):
     session = deployment.sign_up()
     create_backup(deployment, backup_path)
-    deployment.request("POST", "/me/deletion", session)
+    deployment.send_request("POST", "/me/deletion", session)
 
     restore_backup(deployment, backup_path)
 
-    assert deployment.request("GET", "/sync", session).json()["code"] == "account_deleted"
+    assert deployment.send_request("GET", "/sync", session).json()["code"] == "account_deleted"

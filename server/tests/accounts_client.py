@@ -14,30 +14,30 @@ class Device:
         self.access_token = session["accessToken"]
         self.refresh_token = session["refreshToken"]
 
-    def request(self, method, path, *, headers=None, **options):
+    def send_request(self, method, path, *, headers=None, **options):
         headers = {**create_bearer_header(self.access_token), **(headers or {})}
         return self.app.test_client().open(path, method=method, headers=headers, **options)
 
-    get = partialmethod(request, "GET")
-    post = partialmethod(request, "POST")
-    put = partialmethod(request, "PUT")
-    patch = partialmethod(request, "PATCH")
-    delete = partialmethod(request, "DELETE")
+    get = partialmethod(send_request, "GET")
+    post = partialmethod(send_request, "POST")
+    put = partialmethod(send_request, "PUT")
+    patch = partialmethod(send_request, "PATCH")
+    delete = partialmethod(send_request, "DELETE")
 
-    def refresh(self):
+    def refresh_tokens(self):
         """Rotate the tokens, as the app does after the access token expires."""
         response = self.post("/auth/refresh", headers=create_bearer_header(self.refresh_token))
         if response.status_code == 200:
             self.access_token, self.refresh_token = response.json["accessToken"], response.json["refreshToken"]
         return response
 
-    def push(self, **changes):
+    def push_changes(self, **changes):
         """Push records by collection name, and return the results."""
         response = self.post("/sync", json={"changes": changes})
         assert response.status_code == 200, response.json
         return response.json["results"]
 
-    def pull(self, collection_name, since=""):
+    def pull_records(self, collection_name, since=""):
         """Return the first page of one collection."""
         response = self.get("/sync", query_string={"since": since})
         assert response.status_code == 200, response.json

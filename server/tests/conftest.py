@@ -58,7 +58,7 @@ def client(app):
 def clock():
     clock = AdvanceableClock()
     yield clock
-    clock.reset()
+    clock.reset_time()
 
 
 @pytest.fixture

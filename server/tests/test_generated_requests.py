@@ -19,7 +19,7 @@ schema = schemathesis.openapi.from_path(Path(__file__).parent.parent / "openapi.
 @pytest.fixture
 def devices(patient, clinic):
     """A patient and a clinic with a visit, so that lists have content to check against the schema."""
-    patient.push(applications=[build_application()])
+    patient.push_changes(applications=[build_application()])
     visit_id = clinic.post("/clinic/codes/redeem", json={"code": patient.post("/codes").json["code"]}).json["visitId"]
     clinic.post("/clinic/items", json={"visitId": visit_id, "items": [build_application()]})
     return {"patient": patient, "clinic": clinic}

@@ -12,7 +12,7 @@ def test_request_through_the_tls_proxy_gets_hsts(client):
 
 
 def test_large_response_is_compressed(patient):
-    patient.push(applications=[build_application() for _ in range(5)])
+    patient.push_changes(applications=[build_application() for _ in range(5)])
 
     assert patient.get("/sync", headers={"Accept-Encoding": "gzip"}).headers["Content-Encoding"] == "gzip"
 

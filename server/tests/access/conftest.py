@@ -12,7 +12,7 @@ from tests.routine.factories import build_home_product, build_reminder_setting, 
 def records(patient, clinic):
     """One record of every kind that `patient` and `clinic` own. Each name and free text contains "private"."""
     application, product = build_application(notes="private note"), build_home_product(name="private cream")
-    patient.push(
+    patient.push_changes(
         applications=[application],
         homeProducts=[product],
         routineChecks=[build_routine_check(product)],

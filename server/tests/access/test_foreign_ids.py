@@ -24,9 +24,9 @@ def list_error_codes(results):
 
 @pytest.mark.parametrize("collection_name", [collection.name for collection in COLLECTIONS])
 def test_push_can_neither_edit_nor_delete_a_foreign_record(patient, other_patient, collection_name):
-    record = patient.pull(collection_name)[0]
+    record = patient.pull_records(collection_name)[0]
 
-    results = other_patient.push(**{collection_name: [build_edit(record), build_tombstone(record)]})
+    results = other_patient.push_changes(**{collection_name: [build_edit(record), build_tombstone(record)]})
 
     assert list_error_codes(results) == ["not_found", "not_found"]
 
@@ -34,7 +34,7 @@ def test_push_can_neither_edit_nor_delete_a_foreign_record(patient, other_patien
 def test_push_cannot_add_a_child_to_a_foreign_parent(other_patient, records):
     check = build_routine_check(records.product, day="2024-12-13")
 
-    results = other_patient.push(photos=[build_photo(records.application)], routineChecks=[check])
+    results = other_patient.push_changes(photos=[build_photo(records.application)], routineChecks=[check])
 
     assert list_error_codes(results) == ["parent_not_found", "parent_not_found"]
 
@@ -42,9 +42,11 @@ def test_push_cannot_add_a_child_to_a_foreign_parent(other_patient, records):
 def test_push_cannot_add_an_item_to_a_visit(patient, other_patient, records):
     foreign_ids = {"visitId": records.visit_id, "clinicId": records.clinic_id, "userId": patient.user["id"]}
 
-    other_patient.push(applications=[build_application(source="clinic", **foreign_ids)])
+    other_patient.push_changes(applications=[build_application(source="clinic", **foreign_ids)])
 
-    assert [(record["source"], record["visitId"]) for record in other_patient.pull("applications")] == [("self", None)]
+    assert [(record["source"], record["visitId"]) for record in other_patient.pull_records("applications")] == [
+        ("self", None)
+    ]
 
 
 @pytest.mark.parametrize("record_name", ["application", "pending_item", "corrected_item"])

@@ -65,7 +65,7 @@ def test_link_page_escapes_the_token(client):
 
 def test_code_expires_after_15_minutes(client, mailbox, clock):
     code = request_email(client, mailbox, EMAIL)["code"]
-    clock.advance(15 * 60)
+    clock.advance_time(15 * 60)
 
     assert verify_code(client, code).json["code"] == "invalid_email_code"
 

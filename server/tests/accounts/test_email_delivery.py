@@ -7,7 +7,8 @@ import pytest
 from aiosmtpd.controller import Controller
 from kombu.exceptions import OperationalError as BrokerError
 
-from dev.server.mailbox import FakeMailbox, find_free_port
+from dev.server.mailbox import FakeMailbox
+from dev.server.ports import find_free_port
 from semblante.accounts.smtp import VerifiedConnection
 from semblante.accounts.tasks import deliver_emails
 
@@ -54,7 +55,7 @@ def test_delivered_email_is_not_sent_again(client, mailbox):
 
 def test_email_is_dropped_after_a_day(client, mailbox, clock):
     request_email_during_failure(client, VerifiedConnection, "send", ConnectionRefusedError())
-    clock.advance(24 * 60 * 60)
+    clock.advance_time(24 * 60 * 60)
 
     deliver_emails()
 

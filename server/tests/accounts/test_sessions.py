@@ -21,7 +21,7 @@ def test_refresh_token_is_not_an_access_token(client, patient):
 
 
 def test_access_token_expires_after_15_minutes(patient, clock):
-    clock.advance(15 * 60 + 1)
+    clock.advance_time(15 * 60 + 1)
 
     assert patient.get("/me").status_code == 401
 
@@ -74,22 +74,22 @@ def test_new_password_notifies_the_ended_sessions(app, patient):
 
 
 def test_emailed_sign_in_replaces_the_current_password_for_15_minutes_only(patient, clock):
-    clock.advance(15 * 60)
-    patient.refresh()
+    clock.advance_time(15 * 60)
+    patient.refresh_tokens()
 
     assert patient.put("/me/password", json={"password": NEW_PASSWORD}).json["code"] == "verification_required"
 
 
 def test_socket_receives_a_change_event_after_a_push(app, patient):
     socket = socketio.test_client(app, auth={"token": patient.access_token})
-    patient.push(applications=[build_application()])
+    patient.push_changes(applications=[build_application()])
 
     assert [event["name"] for event in socket.get_received()] == ["changed"]
 
 
 def test_socket_receives_no_event_of_another_user(app, patient, other_patient):
     socket = socketio.test_client(app, auth={"token": other_patient.access_token})
-    patient.push(applications=[build_application()])
+    patient.push_changes(applications=[build_application()])
 
     assert socket.get_received() == []
 

@@ -6,7 +6,7 @@ import pytest
 from limits.storage import RedisStorage
 from sqlalchemy import select
 
-from dev.server.mailbox import find_free_port
+from dev.server.ports import find_free_port
 from semblante.clinics.codes import abbreviate_name
 from semblante.clinics.models import AppointmentCode
 from semblante.clinics.tasks import expire_codes
@@ -22,9 +22,9 @@ def enter_unknown_codes(clinic, count):
 
 
 def advance_clock(clock, seconds, *devices):
-    clock.advance(seconds)
+    clock.advance_time(seconds)
     for device in devices:
-        device.refresh()
+        device.refresh_tokens()
 
 
 def test_new_code_has_six_unambiguous_characters_and_lasts_15_minutes(patient):
@@ -89,7 +89,7 @@ def test_code_expires_after_15_minutes(patient, clinic, clock):
 @pytest.mark.parametrize(("seconds", "expected_states"), [(60, ["active"]), (900, ["expired"]), (31 * 86400, [])])
 def test_job_expires_and_later_deletes_an_unread_code(app, patient, clock, seconds, expected_states):
     create_code(patient)
-    clock.advance(seconds)
+    clock.advance_time(seconds)
 
     expire_codes()
 

@@ -32,7 +32,7 @@ def test_two_clinics_that_redeem_one_code_get_one_visit(patient, clinic, other_c
 
     statuses = send_in_parallel(*(partial(actions.redeem_code, device, code) for device in (clinic, other_clinic)))
 
-    assert (sorted(statuses), len(patient.pull("visits"))) == ([201, 410], 1)
+    assert (sorted(statuses), len(patient.pull_records("visits"))) == ([201, 410], 1)
 
 
 def test_parallel_code_requests_leave_one_active_code(patient):
@@ -49,7 +49,7 @@ def test_submission_sent_twice_makes_its_items_once(patient, clinic):
         *[partial(actions.submit_items, clinic, visit_id, build_application(), build_application())] * 2
     )
 
-    assert (statuses, len(patient.pull("applications"))) == ([201, 201], 2)
+    assert (statuses, len(patient.pull_records("applications"))) == ([201, 201], 2)
 
 
 def test_change_that_races_a_confirmation_is_never_confirmed_unseen(patient, clinic):
@@ -60,7 +60,7 @@ def test_change_that_races_a_confirmation_is_never_confirmed_unseen(patient, cli
         partial(actions.review_item, patient, item, status="confirmed"),
     )
 
-    (stored_item,) = patient.pull("applications")
+    (stored_item,) = patient.pull_records("applications")
     assert (stored_item["status"], stored_item["batch"]) in {("pending", "B2"), ("confirmed", "L2291")}
 
 

@@ -12,7 +12,7 @@ from tests.photos.factories import add_photo, build_photo
 @pytest.fixture
 def duplicate(patient):
     application = build_application(notes="My observation")
-    patient.push(applications=[application])
+    patient.push_changes(applications=[application])
     return application
 
 
@@ -22,7 +22,7 @@ def item(patient, clinic):
 
 
 def read_statuses(patient):
-    return {record["id"]: record.get("status") for record in patient.pull("applications")}
+    return {record["id"]: record.get("status") for record in patient.pull_records("applications")}
 
 
 def test_replacement_confirms_the_item_and_deletes_the_duplicate(patient, item, duplicate):
@@ -45,7 +45,7 @@ def test_photo_keeps_its_image(patient, item, duplicate):
 
     actions.replace_duplicate(patient, item, duplicate)
 
-    assert [photo["applicationId"] for photo in patient.pull("photos")] == [item["id"]]
+    assert [photo["applicationId"] for photo in patient.pull_records("photos")] == [item["id"]]
     assert patient.get(f"/photos/{photo['id']}/image").status_code == 200
 
 
@@ -65,19 +65,19 @@ def test_tombstone_is_in_the_last_page(patient, item, duplicate, monkeypatch):
 
 def test_late_photo_of_a_removed_successor_is_dropped(patient, item, duplicate):
     actions.replace_duplicate(patient, item, duplicate)
-    patient.push(applications=[build_tombstone(item)])
+    patient.push_changes(applications=[build_tombstone(item)])
 
-    (result,) = patient.push(photos=[build_photo(duplicate)])
+    (result,) = patient.push_changes(photos=[build_photo(duplicate)])
 
-    assert (result["status"], patient.pull("photos")) == ("superseded", [])
+    assert (result["status"], patient.pull_records("photos")) == ("superseded", [])
 
 
 def test_late_edit_does_not_repeat_the_note(patient, item, duplicate):
     actions.replace_duplicate(patient, item, duplicate)
 
-    patient.push(applications=[build_edit(duplicate, batch="B2")])
+    patient.push_changes(applications=[build_edit(duplicate, batch="B2")])
 
-    assert patient.pull("applications")[0]["patientNote"] == "My observation"
+    assert patient.pull_records("applications")[0]["patientNote"] == "My observation"
 
 
 def test_repeated_replacement_succeeds(patient, item, duplicate):

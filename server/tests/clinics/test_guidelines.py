@@ -11,11 +11,11 @@ from tests.factories import build_edit, build_tombstone, create_timestamp
 @pytest.fixture
 def guideline(patient, clinic):
     actions.send_guideline(clinic, actions.start_visit(patient, clinic))
-    return patient.pull("guidelines")[0]
+    return patient.pull_records("guidelines")[0]
 
 
 def test_device_changes_only_the_read_time(patient, clinic, guideline):
-    patient.push(guidelines=[build_edit(guideline, readAt=create_timestamp(), body="Changed")])
+    patient.push_changes(guidelines=[build_edit(guideline, readAt=create_timestamp(), body="Changed")])
 
     (sent_guideline,) = actions.list_visits(clinic)[0]["guidelines"]
     assert (sent_guideline["body"], sent_guideline["readAt"] is None) == ("Example guideline", False)
@@ -23,18 +23,18 @@ def test_device_changes_only_the_read_time(patient, clinic, guideline):
 
 @pytest.mark.parametrize("collection_name", ["guidelines", "visits", "clinicLinks"])
 def test_device_can_neither_create_nor_delete(patient, guideline, collection_name):
-    (record,) = patient.pull(collection_name)
+    (record,) = patient.pull_records(collection_name)
 
-    results = patient.push(**{collection_name: [{**record, "id": str(uuid4())}, build_tombstone(record)]})
+    results = patient.push_changes(**{collection_name: [{**record, "id": str(uuid4())}, build_tombstone(record)]})
 
     assert [result["error"]["code"] for result in results] == ["read_only", "read_only"]
-    assert patient.pull(collection_name) == [record]
+    assert patient.pull_records(collection_name) == [record]
 
 
 def test_repeated_request_adds_one_guideline(patient, clinic, guideline):
     response = actions.send_guideline(clinic, guideline["visitId"], id=guideline["id"])
 
-    assert (response.status_code, patient.pull("guidelines")) == (201, [guideline])
+    assert (response.status_code, patient.pull_records("guidelines")) == (201, [guideline])
 
 
 def test_sent_guideline_cannot_be_changed(clinic, guideline):
@@ -44,7 +44,7 @@ def test_sent_guideline_cannot_be_changed(clinic, guideline):
 
 
 def test_closed_visit_accepts_a_guideline(clinic, guideline, clock):
-    clock.advance(48 * 3600)
-    clinic.refresh()
+    clock.advance_time(48 * 3600)
+    clinic.refresh_tokens()
 
     assert actions.send_guideline(clinic, guideline["visitId"]).status_code == 201

@@ -15,7 +15,7 @@ def visit_id(patient, clinic):
 def test_submitted_item_is_pending_whatever_the_clinic_sends(patient, clinic):
     actions.add_pending_item(patient, clinic, status="confirmed", source="self", patientNote="forged")
 
-    (item,) = patient.pull("applications")
+    (item,) = patient.pull_records("applications")
 
     assert (item["status"], item["source"], item["patientNote"]) == ("pending", "clinic", None)
 
@@ -25,7 +25,7 @@ def test_each_submitted_item_follows_the_previous_cursor(patient, clinic, visit_
 
     actions.submit_items(clinic, visit_id, build_application(), build_application())
 
-    assert len(patient.pull("applications", cursor)) == 2
+    assert len(patient.pull_records("applications", cursor)) == 2
 
 
 @pytest.mark.parametrize(
@@ -50,8 +50,8 @@ def test_visit_accepts_no_new_item_after_24_hours(clinic, visit_id, clock):
     item = build_application()
     actions.submit_items(clinic, visit_id, item)
 
-    clock.advance(24 * 3600)
-    clinic.refresh()
+    clock.advance_time(24 * 3600)
+    clinic.refresh_tokens()
 
     assert get_error(actions.submit_items(clinic, visit_id, build_application())) == (409, "visit_closed")
     assert actions.submit_items(clinic, visit_id, item).status_code == 201
@@ -86,7 +86,7 @@ def test_withdrawn_item_reaches_the_patient_as_a_tombstone(patient, clinic):
 
     clinic.delete(f"/clinic/items/{item['id']}")
 
-    assert [set(record) for record in patient.pull("applications")] == [{"id", "updatedAt", "deletedAt"}]
+    assert [set(record) for record in patient.pull_records("applications")] == [{"id", "updatedAt", "deletedAt"}]
 
 
 def test_reviewed_item_cannot_be_withdrawn(patient, clinic):
@@ -111,13 +111,15 @@ def test_repeated_change_keeps_the_version(patient, clinic):
 
 def test_note_written_offline_survives_a_later_change_by_the_clinic(patient, clinic, clock):
     item = actions.add_pending_item(patient, clinic)
-    offline_edit = build_edit(patient.pull("applications")[0], patientNote="My note")
-    clock.advance(60)
+    offline_edit = build_edit(patient.pull_records("applications")[0], patientNote="My note")
+    clock.advance_time(60)
     actions.correct_item(clinic, item, batch="B2")
 
-    patient.push(applications=[offline_edit])
+    patient.push_changes(applications=[offline_edit])
 
-    assert [(item["batch"], item["patientNote"]) for item in patient.pull("applications")] == [("B2", "My note")]
+    assert [(item["batch"], item["patientNote"]) for item in patient.pull_records("applications")] == [
+        ("B2", "My note")
+    ]
 
 
 @pytest.mark.parametrize(

@@ -17,7 +17,7 @@ TIMEOUT_SECONDS = 120
 
 
 def read_guideline(patient, clinic, item):
-    patient.push(guidelines=[build_edit(patient.pull("guidelines")[0], readAt=create_timestamp())])
+    patient.push_changes(guidelines=[build_edit(patient.pull_records("guidelines")[0], readAt=create_timestamp())])
 
 
 SHARED_CHANGES = {
@@ -31,7 +31,7 @@ SHARED_CHANGES = {
 }
 PRIVATE_CHANGES = {
     "note": lambda patient, clinic, item: actions.review_item(patient, item, patientNote="My note"),
-    "removal": lambda patient, clinic, item: patient.push(applications=[build_tombstone(item)]),
+    "removal": lambda patient, clinic, item: patient.push_changes(applications=[build_tombstone(item)]),
 }
 
 

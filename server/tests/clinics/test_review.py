@@ -68,27 +68,27 @@ def test_undoing_a_rejection_erases_its_reason(patient, clinic):
 
 def test_sync_changes_only_the_note_of_an_item(patient, clinic):
     actions.add_pending_item(patient, clinic)
-    (item,) = patient.pull("applications")
+    (item,) = patient.pull_records("applications")
 
-    patient.push(applications=[build_edit(item, status="confirmed", batch="B2", correction={"batch": "B2"})])
+    patient.push_changes(applications=[build_edit(item, status="confirmed", batch="B2", correction={"batch": "B2"})])
 
     assert read_item(clinic, "status", "batch", "correction") == ("pending", "L2291", None)
 
 
 def test_note_sent_with_an_answer_wins_over_an_earlier_offline_note(patient, clinic, clock):
     item = actions.add_pending_item(patient, clinic)
-    offline_edit = build_edit(patient.pull("applications")[0], patientNote="Earlier")
-    clock.advance(60)
+    offline_edit = build_edit(patient.pull_records("applications")[0], patientNote="Earlier")
+    clock.advance_time(60)
 
     actions.review_item(patient, item, status="confirmed", patientNote="Later")
 
-    assert patient.push(applications=[offline_edit])[0]["record"]["patientNote"] == "Later"
+    assert patient.push_changes(applications=[offline_edit])[0]["record"]["patientNote"] == "Later"
 
 
 def test_correction_changes_nothing_until_it_is_accepted(patient, clinic):
     add_correction(patient, clinic)
 
-    (item,) = patient.pull("applications")
+    (item,) = patient.pull_records("applications")
 
     assert (item["status"], item["batch"], item["correction"]["batch"]) == ("confirmed", "L2291", "B2")
 
@@ -124,14 +124,16 @@ def test_clinic_withdraws_a_pending_correction(patient, clinic):
 
     clinic.delete(f"/clinic/items/{item['id']}/correction")
 
-    assert [(item["correction"], item["correctionStatus"]) for item in patient.pull("applications")] == [(None, None)]
+    assert [(item["correction"], item["correctionStatus"]) for item in patient.pull_records("applications")] == [
+        (None, None)
+    ]
 
 
 def test_correction_neither_reveals_nor_undoes_a_removal(patient, clinic):
     item = actions.add_reviewed_item(patient, clinic)
-    patient.push(applications=[build_tombstone(item)])
+    patient.push_changes(applications=[build_tombstone(item)])
 
     response = actions.correct_item(clinic, item, batch="B2")
 
     assert response.json["correctionStatus"] == "pending"
-    assert ["deletedAt" in record for record in patient.pull("applications")] == [True]
+    assert ["deletedAt" in record for record in patient.pull_records("applications")] == [True]

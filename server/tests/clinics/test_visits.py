@@ -23,7 +23,7 @@ def count_queries(clinic):
 
 
 def test_clinic_lists_only_its_own_items(patient, clinic, other_clinic):
-    patient.push(applications=[build_application()])
+    patient.push_changes(applications=[build_application()])
     own_item = actions.add_pending_item(patient, clinic)
     actions.add_pending_item(patient, other_clinic)
 
@@ -44,7 +44,7 @@ def test_removal_by_the_patient_leaves_the_list_unchanged(patient, clinic):
     item = actions.add_reviewed_item(patient, clinic)
     expected_visits = actions.list_visits(clinic)
 
-    (result,) = patient.push(applications=[build_tombstone(item)])
+    (result,) = patient.push_changes(applications=[build_tombstone(item)])
 
     assert result["status"] == "applied"
     assert actions.list_visits(clinic) == expected_visits
@@ -102,9 +102,9 @@ def test_batch_filter_finds_the_batch_of_a_correction(patient, clinic):
 
 def test_open_filter_omits_closed_and_revoked_visits(patient, other_patient, clinic, clock):
     actions.start_visit(patient, clinic)
-    clock.advance(24 * 3600)
+    clock.advance_time(24 * 3600)
     for device in (patient, other_patient, clinic):
-        device.refresh()
+        device.refresh_tokens()
     open_visit_id = actions.start_visit(patient, clinic)
     actions.start_visit(other_patient, clinic)
     actions.set_link_revoked(other_patient, clinic, True)
@@ -138,7 +138,7 @@ def test_clinic_changes_the_reference(patient, clinic):
 def test_patient_pulls_the_visit_without_the_reference(patient, clinic):
     actions.start_visit(patient, clinic, reference="100")
 
-    (visit,) = patient.pull("visits")
+    (visit,) = patient.pull_records("visits")
 
     assert (visit["clinicName"], visit["clinicRegistryNumber"]) == ("Clínica Aurora", "CNES 1234567")
     assert "reference" not in visit

@@ -6,5 +6,5 @@ from tests.factories import build_application
 @pytest.fixture
 def application(patient):
     application = build_application()
-    patient.push(applications=[application])
+    patient.push_changes(applications=[application])
     return application

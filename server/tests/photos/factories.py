@@ -26,7 +26,7 @@ def upload_image(device, photo, content):
 def add_photo(device, application):
     """Push a photo of `application`, upload its image, and return the record."""
     photo = build_photo(application)
-    device.push(photos=[photo])
+    device.push_changes(photos=[photo])
     response = upload_image(device, photo, encode_image())
     assert response.status_code == 200, response.json
     return photo

@@ -15,12 +15,12 @@ def count_files(app):
 
 def push_photos(patient, application, photo_count):
     photos = [build_photo(application) for _ in range(photo_count)]
-    patient.push(photos=photos)
+    patient.push_changes(photos=photos)
     return photos
 
 
 def test_the_seventh_photo_of_a_push_fails_alone(patient, application):
-    results = patient.push(photos=[build_photo(application) for _ in range(7)])
+    results = patient.push_changes(photos=[build_photo(application) for _ in range(7)])
 
     assert [result["status"] for result in results] == ["applied"] * 6 + ["failed"]
     assert results[-1]["error"]["code"] == "photo_limit_reached"
@@ -29,7 +29,7 @@ def test_the_seventh_photo_of_a_push_fails_alone(patient, application):
 def test_a_deletion_makes_room_in_the_same_push(patient, application):
     photos = push_photos(patient, application, 6)
 
-    results = patient.push(photos=[build_tombstone(photos[0]), build_photo(application)])
+    results = patient.push_changes(photos=[build_tombstone(photos[0]), build_photo(application)])
 
     assert [result["status"] for result in results] == ["applied", "applied"]
 
@@ -37,31 +37,33 @@ def test_a_deletion_makes_room_in_the_same_push(patient, application):
 def test_a_photo_of_a_full_application_can_be_edited(patient, application):
     photos = push_photos(patient, application, 6)
 
-    assert patient.push(photos=[build_edit(photos[0], kind="after")])[0]["status"] == "applied"
+    assert patient.push_changes(photos=[build_edit(photos[0], kind="after")])[0]["status"] == "applied"
 
 
 def test_an_unknown_kind_fails(patient, application):
-    assert list(patient.push(photos=[build_photo(application, kind="selfie")])[0]["error"]["fields"]) == ["kind"]
+    assert list(patient.push_changes(photos=[build_photo(application, kind="selfie")])[0]["error"]["fields"]) == [
+        "kind"
+    ]
 
 
 def test_a_device_cannot_set_the_upload_time(patient, application):
-    patient.push(photos=[build_photo(application, uploadedAt=create_timestamp())])
+    patient.push_changes(photos=[build_photo(application, uploadedAt=create_timestamp())])
 
-    assert patient.pull("photos")[0]["uploadedAt"] is None
+    assert patient.pull_records("photos")[0]["uploadedAt"] is None
 
 
 def test_another_patients_application_takes_no_photo(other_patient, application):
-    assert other_patient.push(photos=[build_photo(application)])[0]["error"]["code"] == "parent_not_found"
+    assert other_patient.push_changes(photos=[build_photo(application)])[0]["error"]["code"] == "parent_not_found"
 
 
 def test_a_pending_item_takes_no_photo(patient, clinic):
     item = add_pending_item(patient, clinic)
 
-    assert patient.push(photos=[build_photo(item)])[0]["error"]["code"] == "application_not_in_history"
+    assert patient.push_changes(photos=[build_photo(item)])[0]["error"]["code"] == "application_not_in_history"
 
 
 def test_deleting_a_photo_deletes_its_file(app, patient, application):
-    patient.push(photos=[build_tombstone(add_photo(patient, application))])
+    patient.push_changes(photos=[build_tombstone(add_photo(patient, application))])
 
     assert count_files(app) == 0
 
@@ -71,18 +73,18 @@ def test_deleting_an_application_deletes_its_photos(app, patient, clinic, applic
     parent = application if source == "self" else add_reviewed_item(patient, clinic)
     add_photo(patient, parent)
 
-    patient.push(applications=[build_tombstone(parent)])
+    patient.push_changes(applications=[build_tombstone(parent)])
 
-    assert (patient.pull("photos"), count_files(app)) == ([], 0)
+    assert (patient.pull_records("photos"), count_files(app)) == ([], 0)
 
 
 def test_a_removed_clinic_item_takes_no_photo(patient, clinic):
     item = add_reviewed_item(patient, clinic)
-    patient.push(applications=[build_tombstone(item)])
+    patient.push_changes(applications=[build_tombstone(item)])
 
-    patient.push(photos=[build_photo(item)])
+    patient.push_changes(photos=[build_photo(item)])
 
-    assert patient.pull("photos") == []
+    assert patient.pull_records("photos") == []
 
 
 def test_a_moved_photo_keeps_its_file(app, patient, clinic, application):
@@ -91,4 +93,4 @@ def test_a_moved_photo_keeps_its_file(app, patient, clinic, application):
 
     replace_duplicate(patient, item, application)
 
-    assert ([photo["applicationId"] for photo in patient.pull("photos")], count_files(app)) == ([item["id"]], 1)
+    assert ([photo["applicationId"] for photo in patient.pull_records("photos")], count_files(app)) == ([item["id"]], 1)

@@ -14,12 +14,12 @@ ROUTES = [("PUT", "image"), ("GET", "image"), ("GET", "thumbnail")]
 @pytest.fixture
 def photo(patient, application):
     photo = build_photo(application)
-    patient.push(photos=[photo])
+    patient.push_changes(photos=[photo])
     return photo
 
 
 def get_upload_time(patient, since=""):
-    (record,) = patient.pull("photos", since)
+    (record,) = patient.pull_records("photos", since)
     return record["uploadedAt"]
 
 
@@ -109,6 +109,10 @@ def test_an_upload_holds_no_database_transaction_while_its_body_arrives(patient,
 def test_only_the_patient_reaches_a_photo(client, patient, other_patient, clinic, application, method, variant):
     path = f"/photos/{add_photo(patient, application)['id']}/{variant}"
 
-    responses = [client.open(path, method=method), clinic.request(method, path), other_patient.request(method, path)]
+    responses = [
+        client.open(path, method=method),
+        clinic.send_request(method, path),
+        other_patient.send_request(method, path),
+    ]
 
     assert [response.status_code for response in responses] == [401, 403, 404]

@@ -25,7 +25,7 @@ TABLES_WITHOUT_USER_DATA = {
 def create_full_history(patient, clinic, mailbox):
     own_application = build_application(productName=f"{MARKER} product", notes=f"{MARKER} own note")
     deleted_application, product = build_application(), build_home_product(name=f"{MARKER} cream")
-    patient.push(
+    patient.push_changes(
         applications=[own_application, build_tombstone(deleted_application)],
         homeProducts=[product],
         routineChecks=[build_routine_check(product)],
@@ -42,7 +42,7 @@ def create_full_history(patient, clinic, mailbox):
     actions.review_item(patient, confirmed_item, status="confirmed", patientNote=f"{MARKER} patient note")
     actions.review_item(patient, submitted_items["REJECTED"], status="rejected", rejectReason=f"{MARKER} reason")
     actions.review_item(patient, removed_item, status="confirmed")
-    patient.push(applications=[build_tombstone(removed_item)])
+    patient.push_changes(applications=[build_tombstone(removed_item)])
     actions.correct_item(clinic, confirmed_item, notes=f"{MARKER} correction")
     actions.send_guideline(clinic, visit_id, body=f"{MARKER} guideline")
 
@@ -67,5 +67,5 @@ def find_tables_containing(app, text):
 
 def erase_account(device, clock):
     device.post("/me/deletion")
-    clock.advance(7 * DAY_SECONDS + 1)
+    clock.advance_time(7 * DAY_SECONDS + 1)
     erase_due_accounts()

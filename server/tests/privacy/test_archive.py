@@ -37,7 +37,7 @@ def fill_archive(app, archive_id):
 
 def test_the_archive_has_each_photo(patient):
     application = build_application(date="2024-12-12")
-    patient.push(applications=[application])
+    patient.push_changes(applications=[application])
     photo = add_photo(patient, application)
 
     patient.post(ARCHIVE_PATH)
@@ -70,8 +70,8 @@ def test_a_pending_archive_cannot_be_downloaded(patient):
 
 @pytest.mark.usefixtures("pending_archive_id")
 def test_an_archive_that_no_job_fills_is_reported_as_failed(clock, patient):
-    clock.advance(16 * 60)
-    patient.refresh()
+    clock.advance_time(16 * 60)
+    patient.refresh_tokens()
 
     assert patient.get(ARCHIVE_PATH).json["archive"]["status"] == "failed"
 
@@ -107,8 +107,8 @@ def test_another_patient_cannot_download_it(patient, other_patient):
 
 def test_it_cannot_be_downloaded_after_a_day(clock, patient):
     patient.post(ARCHIVE_PATH)
-    clock.advance(DAY_SECONDS + 1)
-    patient.refresh()
+    clock.advance_time(DAY_SECONDS + 1)
+    patient.refresh_tokens()
 
     assert patient.get(FILE_PATH).status_code == 404
 
@@ -116,7 +116,7 @@ def test_it_cannot_be_downloaded_after_a_day(clock, patient):
 @pytest.mark.parametrize(("age_seconds", "expected_chunk_count"), [(DAY_SECONDS - 60, 1), (DAY_SECONDS + 1, 0)])
 def test_the_job_removes_it_after_a_day(app, clock, patient, age_seconds, expected_chunk_count):
     patient.post(ARCHIVE_PATH)
-    clock.advance(age_seconds)
+    clock.advance_time(age_seconds)
 
     delete_expired_archives()
 

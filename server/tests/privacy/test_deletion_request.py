@@ -26,7 +26,7 @@ def test_an_access_token_stops_working_at_once(request, role):
 def test_a_refresh_token_stops_working_at_once(patient):
     patient.post("/me/deletion")
 
-    assert patient.refresh().json["code"] == "account_deleted"
+    assert patient.refresh_tokens().json["code"] == "account_deleted"
 
 
 def test_sign_in_with_the_password_is_refused(client, patient):

@@ -59,7 +59,7 @@ def test_the_clinic_still_lists_its_items(clock, patient, clinic):
 
     erase_account(patient, clock)
 
-    clinic.refresh()
+    clinic.refresh_tokens()
     assert [{key: item[key] for key in RETAINED_KEYS} for item in list_items(clinic)] == expected_items
     assert list_visits(clinic)[0]["patientName"] is None
 
@@ -70,13 +70,13 @@ def test_another_patients_rows_are_unchanged(app, clock, mailbox, patient, other
 
     erase_account(patient, clock)
 
-    other_patient.refresh()
+    other_patient.refresh_tokens()
     assert other_patient.get("/sync").json == expected_changes
 
 
 def test_nothing_is_erased_before_seven_days(app, clock, patient):
     patient.post("/me/deletion")
-    clock.advance(7 * DAY_SECONDS - 60)
+    clock.advance_time(7 * DAY_SECONDS - 60)
 
     erase_due_accounts()
 
@@ -86,7 +86,7 @@ def test_nothing_is_erased_before_seven_days(app, clock, patient):
 def test_a_device_learns_of_the_deletion_after_the_erasure(clock, patient):
     erase_account(patient, clock)
 
-    assert patient.refresh().json["code"] == "account_deleted"
+    assert patient.refresh_tokens().json["code"] == "account_deleted"
 
 
 def test_the_email_can_sign_up_again(app, clock, mailbox, patient):
@@ -107,7 +107,7 @@ def test_a_second_run_sends_no_second_email(clock, mailbox, patient):
 def test_concurrent_runs_erase_each_account_once(app, clock, mailbox, patient, other_patient):
     patient.post("/me/deletion")
     other_patient.post("/me/deletion")
-    clock.advance(8 * DAY_SECONDS)
+    clock.advance_time(8 * DAY_SECONDS)
 
     def run_job(_):
         with app.app_context():
@@ -137,9 +137,9 @@ def test_patients_keep_the_records_and_name_of_an_erased_clinic(clock, patient, 
 
     erase_account(clinic, clock)
 
-    patient.refresh()
+    patient.refresh_tokens()
     for collection_name in ("applications", "guidelines"):
-        assert [record["clinicName"] for record in patient.pull(collection_name)] == ["Clínica Aurora"]
+        assert [record["clinicName"] for record in patient.pull_records(collection_name)] == ["Clínica Aurora"]
 
 
 @pytest.mark.usefixtures("full_history")

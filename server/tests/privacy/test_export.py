@@ -66,7 +66,7 @@ def test_the_export_has_nothing_of_another_patient(other_patient):
 
 
 def test_a_replacement_character_is_escaped(patient):
-    patient.push(applications=[build_application(notes="caf\ufffd")])
+    patient.push_changes(applications=[build_application(notes="caf\ufffd")])
 
     assert r'"caf\ufffd"' in patient.get("/me/export").text
 

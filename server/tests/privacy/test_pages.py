@@ -101,7 +101,7 @@ def test_a_deletion_token_does_not_sign_in(client, deletion_email):
 
 
 def test_the_link_expires_after_15_minutes(client, clock, deletion_email):
-    clock.advance(15 * 60 + 2)
+    clock.advance_time(15 * 60 + 2)
 
     response = client.post(CONFIRMATION_PATH, data={"token": get_token(deletion_email)})
 

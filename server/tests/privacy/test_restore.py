@@ -40,7 +40,7 @@ def test_a_restored_account_is_blocked_again(app, client, patient, deletion_log)
 
 
 def test_a_restored_account_is_erased_when_its_original_request_is_due(app, clock, deletion_log):
-    clock.advance(8 * DAY_SECONDS)
+    clock.advance_time(8 * DAY_SECONDS)
 
     assert reapply_deletions(app, deletion_log) == "Requests read: 1. Accounts blocked: 1. Erased: 1."
 
@@ -64,4 +64,4 @@ def test_the_devices_of_an_account_newer_than_the_backup_learn_of_its_deletion(a
 
     reapply_deletions(app, deletion_log)
 
-    assert patient.refresh().json["code"] == "account_deleted"
+    assert patient.refresh_tokens().json["code"] == "account_deleted"

@@ -117,8 +117,8 @@ def test_a_device_expires_without_another_import(run_import, search_products, pa
     run_import(devices=build_device_file(build_device_row(validity=f"{get_registry_date():%d/%m/%Y}")))
     assert len(search_products("exemplo")) == 1
 
-    clock.advance(timedelta(days=1).total_seconds())
-    patient.refresh()
+    clock.advance_time(timedelta(days=1).total_seconds())
+    patient.refresh_tokens()
 
     assert search_products("exemplo") == []
 

@@ -11,7 +11,7 @@ from tests.routine.factories import build_home_product, build_routine_check
 @pytest.fixture
 def product(patient):
     product = build_home_product()
-    patient.push(homeProducts=[product])
+    patient.push_changes(homeProducts=[product])
     return product
 
 
@@ -24,15 +24,15 @@ def test_the_check_id_equals_the_one_that_the_app_derives():
 def test_a_product_and_its_check_are_applied_in_one_push(patient):
     product = build_home_product()
 
-    results = patient.push(routineChecks=[build_routine_check(product)], homeProducts=[product])
+    results = patient.push_changes(routineChecks=[build_routine_check(product)], homeProducts=[product])
 
     assert [result["status"] for result in results] == ["applied", "applied"]
 
 
 def test_a_pulled_check_has_only_its_six_keys(patient, product):
-    patient.push(routineChecks=[build_routine_check(product)])
+    patient.push_changes(routineChecks=[build_routine_check(product)])
 
-    [check] = patient.pull("routineChecks")
+    [check] = patient.pull_records("routineChecks")
 
     assert set(check) == {"id", "homeProductId", "day", "slot", "doneAt", "updatedAt"}
 
@@ -40,13 +40,13 @@ def test_a_pulled_check_has_only_its_six_keys(patient, product):
 def test_an_uncheck_clears_done_at(patient, product):
     check = build_routine_check(product)
 
-    patient.push(routineChecks=[check, build_edit(check, doneAt=None)])
+    patient.push_changes(routineChecks=[check, build_edit(check, doneAt=None)])
 
-    assert [pulled["doneAt"] for pulled in patient.pull("routineChecks")] == [None]
+    assert [pulled["doneAt"] for pulled in patient.pull_records("routineChecks")] == [None]
 
 
 def test_a_check_whose_id_is_not_derived_fails(patient, product):
-    [result] = patient.push(routineChecks=[build_routine_check(product, id=str(uuid4()))])
+    [result] = patient.push_changes(routineChecks=[build_routine_check(product, id=str(uuid4()))])
 
     assert list(result["error"]["fields"]) == ["id"]
 
@@ -54,19 +54,19 @@ def test_a_check_whose_id_is_not_derived_fails(patient, product):
 def test_a_check_cannot_move_to_another_day(patient, product):
     check = build_routine_check(product)
 
-    [_, result] = patient.push(routineChecks=[check, build_edit(check, day="2024-12-13")])
+    [_, result] = patient.push_changes(routineChecks=[check, build_edit(check, day="2024-12-13")])
 
     assert list(result["error"]["fields"]) == ["id"]
 
 
 def test_a_check_on_a_future_day_fails(patient, product):
-    [result] = patient.push(routineChecks=[build_routine_check(product, day="2199-01-01")])
+    [result] = patient.push_changes(routineChecks=[build_routine_check(product, day="2199-01-01")])
 
     assert list(result["error"]["fields"]) == ["day"]
 
 
 def test_a_check_cannot_be_deleted(patient, product):
-    [result] = patient.push(routineChecks=[build_tombstone(build_routine_check(product))])
+    [result] = patient.push_changes(routineChecks=[build_tombstone(build_routine_check(product))])
 
     assert result["error"]["code"] == "read_only"
 
@@ -74,24 +74,26 @@ def test_a_check_cannot_be_deleted(patient, product):
 def test_deleting_a_product_deletes_only_its_checks(patient, product):
     other_product = build_home_product()
     other_check = build_routine_check(other_product)
-    patient.push(homeProducts=[other_product], routineChecks=[build_routine_check(product), other_check])
+    patient.push_changes(homeProducts=[other_product], routineChecks=[build_routine_check(product), other_check])
 
-    patient.push(homeProducts=[build_tombstone(product)])
+    patient.push_changes(homeProducts=[build_tombstone(product)])
 
-    assert [check["id"] for check in patient.pull("routineChecks")] == [other_check["id"]]
+    assert [check["id"] for check in patient.pull_records("routineChecks")] == [other_check["id"]]
 
 
 def test_a_check_of_a_deleted_product_is_superseded_by_a_tombstone(patient, product):
-    [_, result] = patient.push(homeProducts=[build_tombstone(product)], routineChecks=[build_routine_check(product)])
+    [_, result] = patient.push_changes(
+        homeProducts=[build_tombstone(product)], routineChecks=[build_routine_check(product)]
+    )
 
     assert (result["status"], "deletedAt" in result["record"]) == ("superseded", True)
-    assert patient.pull("routineChecks") == []
+    assert patient.pull_records("routineChecks") == []
 
 
 def test_a_check_of_another_patients_product_fails_like_one_of_an_unknown_product(other_patient, product):
     checks = [build_routine_check(product), build_routine_check(build_home_product())]
 
-    foreign_result, unknown_result = other_patient.push(routineChecks=checks)
+    foreign_result, unknown_result = other_patient.push_changes(routineChecks=checks)
 
     assert foreign_result["error"] == unknown_result["error"]
     assert foreign_result["error"]["code"] == "parent_not_found"
@@ -99,9 +101,9 @@ def test_a_check_of_another_patients_product_fails_like_one_of_an_unknown_produc
 
 def test_another_patient_cannot_uncheck(patient, other_patient, product):
     check = build_routine_check(product)
-    patient.push(routineChecks=[check])
+    patient.push_changes(routineChecks=[check])
 
-    [result] = other_patient.push(routineChecks=[build_edit(check, doneAt=None)])
+    [result] = other_patient.push_changes(routineChecks=[build_edit(check, doneAt=None)])
 
     assert result["error"]["code"] == "not_found"
-    assert patient.pull("routineChecks")[0]["doneAt"] is not None
+    assert patient.pull_records("routineChecks")[0]["doneAt"] is not None

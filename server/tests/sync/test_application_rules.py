@@ -35,7 +35,7 @@ TWO_REGIONS = {"regionIds": ["forehead", "glabella"], "amount": 0.3}
     ],
 )
 def test_invalid_application_fails_on_its_field(patient, overrides, field_name):
-    (result,) = patient.push(applications=[build_application(**overrides)])
+    (result,) = patient.push_changes(applications=[build_application(**overrides)])
 
     assert list(result["error"]["fields"]) == [field_name]
 
@@ -56,9 +56,9 @@ def test_invalid_application_fails_on_its_field(patient, overrides, field_name):
     ],
 )
 def test_valid_application_is_stored_as_sent(patient, overrides):
-    patient.push(applications=[build_application(**overrides)])
+    patient.push_changes(applications=[build_application(**overrides)])
 
-    (record,) = patient.pull("applications")
+    (record,) = patient.pull_records("applications")
 
     assert {key: record[key] for key in overrides} == overrides
 
@@ -68,4 +68,4 @@ def test_date_may_be_today_in_any_time_zone(patient, date, expected_status):
     with time_machine.travel("2025-06-10T12:00:00Z"):
         device = sign_in_second_device(patient)
 
-        assert device.push(applications=[build_application(date=date)])[0]["status"] == expected_status
+        assert device.push_changes(applications=[build_application(date=date)])[0]["status"] == expected_status

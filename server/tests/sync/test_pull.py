@@ -12,31 +12,31 @@ from tests.factories import build_application
 
 def test_pull_returns_the_pushed_values(patient):
     application = build_application()
-    patient.push(applications=[application])
+    patient.push_changes(applications=[application])
 
-    (record,) = patient.pull("applications")
+    (record,) = patient.pull_records("applications")
 
     assert record == {**record, **application, "updatedAt": record["updatedAt"]}
 
 
 def test_pull_returns_only_changes_after_the_cursor(patient):
-    patient.push(applications=[build_application(batch="OLD")])
+    patient.push_changes(applications=[build_application(batch="OLD")])
     cursor = patient.get("/sync").json["cursor"]
-    patient.push(applications=[build_application(batch="NEW")])
+    patient.push_changes(applications=[build_application(batch="NEW")])
 
-    assert [record["batch"] for record in patient.pull("applications", cursor)] == ["NEW"]
+    assert [record["batch"] for record in patient.pull_records("applications", cursor)] == ["NEW"]
 
 
 def test_pull_returns_nothing_of_another_patient(patient, other_patient):
-    patient.push(applications=[build_application(batch="FIRST")])
-    other_patient.push(applications=[build_application(batch="SECOND")])
+    patient.push_changes(applications=[build_application(batch="FIRST")])
+    other_patient.push_changes(applications=[build_application(batch="SECOND")])
 
-    assert [record["batch"] for record in other_patient.pull("applications")] == ["SECOND"]
+    assert [record["batch"] for record in other_patient.pull_records("applications")] == ["SECOND"]
 
 
 def test_pull_is_paged(patient, monkeypatch):
     monkeypatch.setattr(pull, "PAGE_REVISION_COUNT", 2)
-    patient.push(applications=[build_application() for _ in range(3)])
+    patient.push_changes(applications=[build_application() for _ in range(3)])
 
     first_page = patient.get("/sync").json
     second_page = patient.get("/sync", query_string={"since": first_page["cursor"]}).json
@@ -47,17 +47,17 @@ def test_pull_is_paged(patient, monkeypatch):
 
 def test_write_that_commits_after_a_pull_is_in_the_next_pull(app, patient):
     application = build_application()
-    patient.push(applications=[application])
+    patient.push_changes(applications=[application])
 
     with ThreadPoolExecutor() as executor, app.app_context():
         revision = increment_revision(UUID(patient.user["id"]))
         db.session.execute(update(Application).values(batch="SLOW", revision=revision))
-        later_push = executor.submit(patient.push, applications=[build_application(batch="LATER")])
+        later_push = executor.submit(patient.push_changes, applications=[build_application(batch="LATER")])
         cursor = executor.submit(patient.get, "/sync").result().json["cursor"]
         db.session.commit()
         later_push.result()
 
-    assert {record["batch"] for record in patient.pull("applications", cursor)} == {"SLOW", "LATER"}
+    assert {record["batch"] for record in patient.pull_records("applications", cursor)} == {"SLOW", "LATER"}
 
 
 def test_cursor_of_another_epoch_is_refused(patient):

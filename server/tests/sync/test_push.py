@@ -7,65 +7,67 @@ def list_statuses(results):
 
 def test_repeated_push_is_applied_once(patient):
     application = build_application()
-    patient.push(applications=[application])
+    patient.push_changes(applications=[application])
     cursor = patient.get("/sync").json["cursor"]
 
-    assert list_statuses(patient.push(applications=[application])) == ["applied"]
-    assert patient.pull("applications", cursor) == []
+    assert list_statuses(patient.push_changes(applications=[application])) == ["applied"]
+    assert patient.pull_records("applications", cursor) == []
 
 
 def test_later_edit_wins(patient):
     application = build_application()
-    patient.push(applications=[application])
-    patient.push(applications=[build_edit(application, batch="LATER")])
+    patient.push_changes(applications=[application])
+    patient.push_changes(applications=[build_edit(application, batch="LATER")])
 
-    assert patient.pull("applications")[0]["batch"] == "LATER"
+    assert patient.pull_records("applications")[0]["batch"] == "LATER"
 
 
 def test_earlier_edit_is_superseded_by_the_stored_record(patient):
     application = build_application()
-    patient.push(applications=[build_edit(application, batch="LATER")])
+    patient.push_changes(applications=[build_edit(application, batch="LATER")])
 
-    (result,) = patient.push(applications=[application])
+    (result,) = patient.push_changes(applications=[application])
 
     assert (result["status"], result["record"]["batch"]) == ("superseded", "LATER")
 
 
 def test_different_edit_with_an_equal_timestamp_is_superseded(patient):
     application = build_application()
-    patient.push(applications=[application])
+    patient.push_changes(applications=[application])
 
-    assert list_statuses(patient.push(applications=[{**application, "batch": "OTHER"}])) == ["superseded"]
+    assert list_statuses(patient.push_changes(applications=[{**application, "batch": "OTHER"}])) == ["superseded"]
 
 
 def test_invalid_change_blocks_no_other(patient):
-    results = patient.push(applications=[build_application(amount=0), {"id": 7}, build_application()])
+    results = patient.push_changes(applications=[build_application(amount=0), {"id": 7}, build_application()])
 
     assert list_statuses(results) == ["failed", "failed", "applied"]
 
 
 def test_omitted_key_keeps_its_value(patient):
     application = build_application(professional="Dra. Exemplo")
-    patient.push(applications=[application])
-    patient.push(applications=[{"id": application["id"], "updatedAt": create_timestamp(seconds=1), "batch": "NEW"}])
+    patient.push_changes(applications=[application])
+    patient.push_changes(
+        applications=[{"id": application["id"], "updatedAt": create_timestamp(seconds=1), "batch": "NEW"}]
+    )
 
-    (record,) = patient.pull("applications")
+    (record,) = patient.pull_records("applications")
 
     assert (record["batch"], record["professional"]) == ("NEW", "Dra. Exemplo")
 
 
 def test_server_owned_fields_are_not_writable(patient, clinic):
-    patient.push(
+    patient.push_changes(
         applications=[build_application(status="pending", source="clinic", clinicId=clinic.user["clinic"]["id"])]
     )
 
-    (record,) = patient.pull("applications")
+    (record,) = patient.pull_records("applications")
 
     assert (record["status"], record["source"], record["clinicId"]) == ("confirmed", "self", None)
 
 
 def test_timestamp_over_5_minutes_ahead_fails_with_the_server_time(patient):
-    (result,) = patient.push(applications=[build_application(updatedAt=create_timestamp(minutes=6))])
+    (result,) = patient.push_changes(applications=[build_application(updatedAt=create_timestamp(minutes=6))])
 
     assert result["error"]["code"] == "clock_ahead"
     assert "serverTime" in result["error"]
@@ -73,32 +75,32 @@ def test_timestamp_over_5_minutes_ahead_fails_with_the_server_time(patient):
 
 def test_deletion_leaves_a_tombstone_without_content(patient):
     application = build_application()
-    patient.push(applications=[application])
-    patient.push(applications=[build_tombstone(application)])
+    patient.push_changes(applications=[application])
+    patient.push_changes(applications=[build_tombstone(application)])
 
-    assert [set(record) for record in patient.pull("applications")] == [{"id", "updatedAt", "deletedAt"}]
+    assert [set(record) for record in patient.pull_records("applications")] == [{"id", "updatedAt", "deletedAt"}]
 
 
 def test_deletion_is_final(patient):
     application = build_application()
-    patient.push(applications=[application, build_tombstone(application)])
+    patient.push_changes(applications=[application, build_tombstone(application)])
 
-    (result,) = patient.push(applications=[build_edit(application, batch="LATER")])
+    (result,) = patient.push_changes(applications=[build_edit(application, batch="LATER")])
 
     assert (result["status"], "deletedAt" in result["record"]) == ("superseded", True)
 
 
 def test_another_patients_record_cannot_be_changed_or_deleted(patient, other_patient):
     application = build_application()
-    patient.push(applications=[application])
+    patient.push_changes(applications=[application])
 
-    results = other_patient.push(applications=[build_edit(application), build_tombstone(application)])
+    results = other_patient.push_changes(applications=[build_edit(application), build_tombstone(application)])
 
     assert [result["error"]["code"] for result in results] == ["not_found", "not_found"]
 
 
 def test_unknown_collection_fails_each_change(patient):
-    assert list_statuses(patient.push(unknown=[build_application()])) == ["failed"]
+    assert list_statuses(patient.push_changes(unknown=[build_application()])) == ["failed"]
 
 
 def test_more_than_1000_changes_are_refused(patient):

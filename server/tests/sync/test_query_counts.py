@@ -38,7 +38,7 @@ def build_changes(row_count):
 
 
 def push_applied(patient, changes):
-    assert {result["status"] for result in patient.push(**changes)} == {"applied"}
+    assert {result["status"] for result in patient.push_changes(**changes)} == {"applied"}
 
 
 def test_query_count_of_a_push_of_new_records_does_not_grow_with_the_row_count(patient, count_queries):
@@ -50,7 +50,7 @@ def test_query_count_of_a_push_of_new_records_does_not_grow_with_the_row_count(p
 @pytest.mark.parametrize("build_change", [build_edit, build_tombstone])
 def test_query_count_of_a_push_to_stored_records_does_not_grow_with_the_row_count(patient, count_queries, build_change):
     applications = [build_application() for _ in range(52)]
-    patient.push(applications=applications)
+    patient.push_changes(applications=applications)
     changes = [build_change(application) for application in applications]
     expected_query_count = count_queries(lambda: push_applied(patient, {"applications": changes[:2]}))
 
@@ -59,7 +59,7 @@ def test_query_count_of_a_push_to_stored_records_does_not_grow_with_the_row_coun
 
 def test_query_count_of_a_pull_does_not_grow_with_the_row_count(patient, count_queries):
     push_applied(patient, build_changes(2))
-    expected_query_count = count_queries(lambda: patient.pull("applications"))
+    expected_query_count = count_queries(lambda: patient.pull_records("applications"))
     push_applied(patient, build_changes(50))
 
-    assert count_queries(lambda: patient.pull("applications")) == expected_query_count
+    assert count_queries(lambda: patient.pull_records("applications")) == expected_query_count
