@@ -13,7 +13,7 @@ async function addConfirmedItem(parties) {
 }
 
 function redeemCode(server, clinic, code) {
-  return server.request('POST', '/clinic/codes/redeem', {account: clinic, body: {code}});
+  return server.sendRequest('POST', '/clinic/codes/redeem', {account: clinic, body: {code}});
 }
 
 function openReview(page) {

@@ -25,7 +25,7 @@ test('acceptance check 5: a code expires after 15 minutes', async ({server, open
 
   await expect(clinicPage.getByRole('alert')).toContainText('Código expirado');
   const account = await server.signIn(patient.email);
-  expect(await server.request('GET', '/codes/current', {account})).toMatchObject({code, state: 'expired'});
+  expect(await server.sendRequest('GET', '/codes/current', {account})).toMatchObject({code, state: 'expired'});
 });
 
 test('acceptance check 6: two submitted items wait for the review', async ({server, openDevice}) => {

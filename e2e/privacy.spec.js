@@ -85,7 +85,7 @@ test('a device that was offline until after the erasure erases its data', async 
   const page = await openDevice(await server.signIn(account.email));
   await getVisibleText(page, 'Fios Exemplo').waitFor();
   await page.context().setOffline(true);
-  await server.request('POST', '/me/deletion', {account});
+  await server.sendRequest('POST', '/me/deletion', {account});
   await server.advanceClock(8 * 24 * 60 * 60);
   expect((await server.waitForMail(account.email, 3)).subject).toContain('foi apagada');
 
@@ -128,7 +128,9 @@ test.describe('an imported application', () => {
     ["a replaced duplicate's note", 'Preenchedor Exemplo', ['Inchaço por dois dias', 'Clínica Exemplo · Dra. Ana']],
   ]) {
     test(`keeps ${description}`, async ({server, openDevice}) => {
-      const dataExport = await server.request('GET', '/me/export', {account: await createPatientWithHistory(server)});
+      const dataExport = await server.sendRequest('GET', '/me/export', {
+        account: await createPatientWithHistory(server),
+      });
       const page = await openDevice(await server.createAccount());
       await importData(page, JSON.stringify(dataExport));
 
@@ -145,7 +147,7 @@ test("an account's own export has nothing to import", async ({server, openDevice
   const account = await createPatientWithHistory(server);
   const page = await openDevice(account);
 
-  await previewImport(page, JSON.stringify(await server.request('GET', '/me/export', {account})));
+  await previewImport(page, JSON.stringify(await server.sendRequest('GET', '/me/export', {account})));
 
   await expect(getVisibleText(page, 'não tem nada de novo')).toBeVisible();
   await expect(getButton(page, 'Importar')).toBeHidden();
@@ -156,7 +158,7 @@ test('the import waits for a completed sync', async ({server, openDevice}) => {
   const page = await openDevice(account);
   await page.route('**/sync?*', (route) => route.abort());
 
-  await previewImport(page, JSON.stringify(await server.request('GET', '/me/export', {account})));
+  await previewImport(page, JSON.stringify(await server.sendRequest('GET', '/me/export', {account})));
 
   await expect(page.getByRole('heading', {name: 'Nada foi importado'})).toBeVisible();
 });

@@ -88,7 +88,7 @@ test('a product chosen from the server is found offline afterwards', async ({ser
 });
 
 test('a clinic fills an item from a DataMatrix', async ({server, openDevice}) => {
-  const {code} = await server.request('POST', '/codes', {account: await server.createAccount()});
+  const {code} = await server.sendRequest('POST', '/codes', {account: await server.createAccount()});
   const page = await openDevice(await server.createClinic());
   await fillFields(page, {[t('clinic.code.label')]: code});
   await pressButton(page, t('clinic.code.submit'));

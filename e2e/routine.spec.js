@@ -75,7 +75,7 @@ test('a pulled setting schedules a reminder, and an expired session cancels it',
     reminderSettings: [buildReminderSetting(account.user)],
   });
   await expect.poll(() => listReminders(page)).toMatchObject([{id: 'morning', time: '07:30'}]);
-  await server.request('POST', '/auth/logout', {account: {accessToken: account.refreshToken}});
+  await server.sendRequest('POST', '/auth/logout', {account: {accessToken: account.refreshToken}});
   await page.reload();
 
   await expect.poll(() => listReminders(page)).toEqual([]);

@@ -21,10 +21,10 @@ async function createPatient(server) {
 
 async function submitClinicItem(server, account, batch) {
   const clinic = await server.createClinic();
-  const {code} = await server.request('POST', '/codes', {account});
-  const {visitId} = await server.request('POST', '/clinic/codes/redeem', {account: clinic, body: {code}});
+  const {code} = await server.sendRequest('POST', '/codes', {account});
+  const {visitId} = await server.sendRequest('POST', '/clinic/codes/redeem', {account: clinic, body: {code}});
   const item = {id: randomUUID(), date: '2024-12-12', type: 'technology', productName: 'Laser', batch};
-  await server.request('POST', '/clinic/items', {account: clinic, body: {visitId, items: [item]}});
+  await server.sendRequest('POST', '/clinic/items', {account: clinic, body: {visitId, items: [item]}});
 }
 
 test('acceptance check 11: the PDF lists the confirmed batches and the disclaimer', async ({server, openDevice}) => {

@@ -33,7 +33,7 @@ export function App({services, apiUrl}) {
   const isDark = useColorScheme() === 'dark';
   const i18n = useI18n(services);
   const [sessionManager] = useState(() => createSessionManager({services, apiUrl}));
-  useEffect(() => sessionManager.start(), [sessionManager]);
+  useEffect(() => sessionManager.startManager(), [sessionManager]);
 
   if (!i18n) {
     return null;
@@ -46,7 +46,7 @@ export function App({services, apiUrl}) {
             <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
             <ServicesContext value={services}>
               <SessionManagerContext value={sessionManager}>
-                <RootErrorBoundary onError={services.splash.hide}>
+                <RootErrorBoundary onError={services.splash.hideSplash}>
                   <DeepLinkProvider>
                     <AppLockGate>
                       <ToastProvider>

@@ -7,8 +7,8 @@ export function createFakeBiometrics(values = new Map()) {
 
   const biometrics = {
     promptCount: 0,
-    enroll: showPrompt,
-    authenticate: showPrompt,
+    enrollUser: showPrompt,
+    authenticateUser: showPrompt,
     setResult: (result) => values.set('result', result),
   };
   return biometrics;

@@ -14,7 +14,7 @@ import {createFakeSelectPhoto} from './selectPhoto';
 import {createFakeStorage} from './storage';
 
 function createFakeSystemSettings() {
-  const systemSettings = {openCount: 0, open: async () => (systemSettings.openCount += 1)};
+  const systemSettings = {openCount: 0, openSettings: async () => (systemSettings.openCount += 1)};
   return systemSettings;
 }
 
@@ -39,7 +39,7 @@ export function createFakeServices({createMap = () => new Map(), languageTags = 
     PdfPreview: FakePdfPreview,
     scanner: createFakeScanner(),
     selectPhoto: createFakeSelectPhoto(),
-    splash: {hide: async () => {}},
+    splash: {hideSplash: async () => {}},
     storage: createFakeStorage(createMap('storage')),
     systemSettings: createFakeSystemSettings(),
   };

@@ -22,7 +22,7 @@ export function createFakeOpenPhotoDirectory(values = new Map()) {
       removeFile: async (name) => values.delete(prefix + name),
       moveFile: async (sourcePath, name) => values.set(prefix + name, sourcePath),
       writeBlob: async (name, blob) => values.set(prefix + name, await convertToDataUri(blob)),
-      erase: async () => listKeys().forEach((key) => values.delete(key)),
+      eraseFiles: async () => listKeys().forEach((key) => values.delete(key)),
     };
   };
 }

@@ -6,13 +6,13 @@ import {createSyncEngine} from '../../js/sync/createSyncEngine';
 import {createFakeStorage} from '../fakes/storage';
 
 /**
- * Assembles the app's real client, store and sync engine without any screen. It syncs only when `sync` is called.
- * `intercept(config, send)` wraps every request, so that a test can delay it, lose it or lose its response.
+ * Assembles the app's real client, store and sync engine without any screen. It syncs only when `runSync` is called.
+ * `interceptRequest(config, send)` wraps every request, so that a test can delay it, lose it or lose its response.
  * Pass the `storage` of an earlier device to restart that device.
  */
-export async function createDevice({apiUrl, account, storage = createFakeStorage(), getTime, intercept}) {
+export async function createDevice({apiUrl, account, storage = createFakeStorage(), getTime, interceptRequest}) {
   const send = axios.getAdapter(['http', 'fetch']);
-  const adapter = (config) => (intercept ? intercept(config, () => send(config)) : send(config));
+  const adapter = (config) => (interceptRequest ? interceptRequest(config, () => send(config)) : send(config));
   const sessionEndReasons = [];
   const client = createApiClient({
     publicClient: createPublicClient({apiUrl, adapter}),
@@ -23,12 +23,12 @@ export async function createDevice({apiUrl, account, storage = createFakeStorage
   const store = await createStore({accountStorage: createAccountStorage(storage, account.user.id), getTime});
 
   /** Runs one sync, and resolves with its error or null. */
-  async function sync() {
+  async function runSync() {
     const engine = createSyncEngine({client, store});
     await engine.requestSync();
     engine.stop();
     return engine.status.getState().error;
   }
 
-  return {client, storage, store, sync, sessionEndReasons};
+  return {client, storage, store, runSync, sessionEndReasons};
 }

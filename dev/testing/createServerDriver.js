@@ -10,7 +10,7 @@ export function createEmail() {
 
 /** Arranges test state through the development server's HTTP API. An `account` is a session with `email`. */
 export function createServerDriver(apiUrl) {
-  async function request(method, path, {body, account} = {}) {
+  async function sendRequest(method, path, {body, account} = {}) {
     const response = await fetch(apiUrl + path, {
       method,
       headers: {'Content-Type': 'application/json', ...(account && {Authorization: `Bearer ${account.accessToken}`})},
@@ -25,7 +25,7 @@ export function createServerDriver(apiUrl) {
   /** Resolves with the newest message to `email`, once it has received `messageCount` messages. */
   async function waitForMail(email, messageCount = 1) {
     for (let pollCount = 0; pollCount < MAX_MAIL_POLL_COUNT; pollCount += 1) {
-      const {messages} = await request('GET', `/dev/mail?to=${encodeURIComponent(email)}`);
+      const {messages} = await sendRequest('GET', `/dev/mail?to=${encodeURIComponent(email)}`);
       if (messages.length >= messageCount) {
         return messages[0];
       }
@@ -36,16 +36,16 @@ export function createServerDriver(apiUrl) {
 
   async function createAccount(overrides = {}) {
     const email = createEmail();
-    await request('POST', '/auth/magic', {body: {email}});
+    await sendRequest('POST', '/auth/magic', {body: {email}});
     const {code} = await waitForMail(email);
-    const {signupToken} = await request('POST', '/auth/magic/verify', {body: {email, code}});
+    const {signupToken} = await sendRequest('POST', '/auth/magic/verify', {body: {email, code}});
     const defaults = {displayName: 'Marina Exemplo', password: PASSWORD, role: 'patient', consentVersion: 1};
-    return {email, ...(await request('POST', '/auth/signup', {body: {signupToken, ...defaults, ...overrides}}))};
+    return {email, ...(await sendRequest('POST', '/auth/signup', {body: {signupToken, ...defaults, ...overrides}}))};
   }
 
   /** Stores records by collection name, and rejects unless the server applies them all. */
   async function pushRecords(account, changes) {
-    const {results} = await request('POST', '/sync', {account, body: {changes}});
+    const {results} = await sendRequest('POST', '/sync', {account, body: {changes}});
     const failures = results.filter((result) => result.status !== 'applied');
     if (failures.length > 0) {
       throw new Error(`The server refused changes: ${JSON.stringify(failures)}`);
@@ -54,7 +54,7 @@ export function createServerDriver(apiUrl) {
 
   return {
     apiUrl,
-    request,
+    sendRequest,
     waitForMail,
     createAccount,
     pushRecords,
@@ -63,9 +63,9 @@ export function createServerDriver(apiUrl) {
     /** Starts another session of an existing account. */
     signIn: async (email, password = PASSWORD) => ({
       email,
-      ...(await request('POST', '/auth/login', {body: {email, password}})),
+      ...(await sendRequest('POST', '/auth/login', {body: {email, password}})),
     }),
-    advanceClock: (seconds) => request('POST', '/dev/clock/advance', {body: {seconds}}),
-    resetClock: () => request('POST', '/dev/clock/reset', {body: {}}),
+    advanceClock: (seconds) => sendRequest('POST', '/dev/clock/advance', {body: {seconds}}),
+    resetClock: () => sendRequest('POST', '/dev/clock/reset', {body: {}}),
   };
 }

@@ -18,12 +18,3 @@ export function buildPhoto(application, overrides = {}) {
     ...overrides,
   };
 }
-
-/** Resolves once `condition()` is true. It is checked now, and after each change that `subscribe` reports. */
-export function waitUntil({subscribe}, condition) {
-  return new Promise((resolve) => {
-    const checkCondition = () => condition() && resolve();
-    subscribe(checkCondition);
-    checkCondition();
-  });
-}

@@ -16,7 +16,7 @@ const ACTION_NAMES = ['create', 'edit', 'edit', 'edit', 'delete', 'addProduct', 
 async function createFaultyDevice({server, account, clockOffsetMs, answers}) {
   const device = {isOffline: false, fault: null};
 
-  async function intercept(config, send) {
+  async function interceptRequest(config, send) {
     const {fault} = device;
     device.fault = null;
     if (device.isOffline || fault === 'request') {
@@ -39,7 +39,7 @@ async function createFaultyDevice({server, account, clockOffsetMs, answers}) {
   device.restart = async () =>
     Object.assign(
       device,
-      await createDevice({apiUrl: server.apiUrl, account, storage: device.storage, getTime, intercept}),
+      await createDevice({apiUrl: server.apiUrl, account, storage: device.storage, getTime, interceptRequest}),
     );
   return device.restart();
 }
@@ -65,7 +65,7 @@ function createActions({server, account, clinic, visitId, lastNotes, clinicItemI
   }
 
   function syncWithFault(fault) {
-    return (device) => Object.assign(device, {fault}).sync();
+    return (device) => Object.assign(device, {fault}).runSync();
   }
 
   return {
@@ -88,20 +88,20 @@ function createActions({server, account, clinic, visitId, lastNotes, clinicItemI
     },
     sync: syncWithFault(null),
     syncWhileEditing: (device, choice) =>
-      Promise.all([device.sync(), editApplication(device, choice).then(() => editApplication(device, choice))]),
+      Promise.all([device.runSync(), editApplication(device, choice).then(() => editApplication(device, choice))]),
     loseRequest: syncWithFault('request'),
     loseResponse: syncWithFault('response'),
     toggleOffline: (device) => (device.isOffline = !device.isOffline),
     restart: (device) => device.restart(),
     async submitClinicItem() {
       const item = buildApplication();
-      await server.request('POST', '/clinic/items', {account: clinic, body: {visitId, items: [item]}});
+      await server.sendRequest('POST', '/clinic/items', {account: clinic, body: {visitId, items: [item]}});
       clinicItemIds.pending.push(item.id);
     },
     async confirmClinicItem() {
       const id = clinicItemIds.pending.shift();
       if (id) {
-        await server.request('PATCH', `/applications/${id}`, {
+        await server.sendRequest('PATCH', `/applications/${id}`, {
           account,
           body: {status: 'confirmed', expectedVersion: 1},
         });
@@ -117,8 +117,8 @@ function createActions({server, account, clinic, visitId, lastNotes, clinicItemI
  */
 export async function runSyncSimulation(server, seed) {
   const [account, clinic] = [await server.createAccount(), await server.createClinic()];
-  const {code} = await server.request('POST', '/codes', {account});
-  const {visitId} = await server.request('POST', '/clinic/codes/redeem', {account: clinic, body: {code}});
+  const {code} = await server.sendRequest('POST', '/codes', {account});
+  const {visitId} = await server.sendRequest('POST', '/clinic/codes/redeem', {account: clinic, body: {code}});
   const answers = [];
   const devices = await Promise.all(
     CLOCK_OFFSETS_MS.map((clockOffsetMs) => createFaultyDevice({server, account, clockOffsetMs, answers})),
@@ -134,7 +134,7 @@ export async function runSyncSimulation(server, seed) {
 
   const reference = await createDevice({apiUrl: server.apiUrl, account});
   for (const device of [...devices, ...devices, reference]) {
-    await Object.assign(device, {isOffline: false, fault: null}).sync();
+    await Object.assign(device, {isOffline: false, fault: null}).runSync();
   }
   return {devices, reference, answers, lastNotes, clinicItemIds};
 }

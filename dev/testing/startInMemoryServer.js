@@ -3,7 +3,7 @@ import {once} from 'node:events';
 import {createInterface} from 'node:readline';
 import {createServerDriver} from './createServerDriver';
 
-/** Starts the in-memory server on a free port. Resolves with a server driver that also has `stop`. */
+/** Starts the in-memory server on a free port. Resolves with a server driver that also has `stopServer`. */
 export async function startInMemoryServer({isSeeded = false} = {}) {
   const seedOptions = isSeeded ? [] : ['--no-seed'];
   const serverProcess = spawn('dev/scripts/python', ['-m', 'dev.server', '--in-memory', ...seedOptions], {
@@ -19,10 +19,10 @@ export async function startInMemoryServer({isSeeded = false} = {}) {
     serverProcess.once('exit', (exitCode) => reject(new Error(`The in-memory server exited with code ${exitCode}.`)));
   });
 
-  async function stop() {
+  async function stopServer() {
     serverProcess.kill();
     await once(serverProcess, 'exit');
   }
 
-  return {...createServerDriver(apiUrl), stop};
+  return {...createServerDriver(apiUrl), stopServer};
 }

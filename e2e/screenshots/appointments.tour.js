@@ -38,7 +38,7 @@ defineTour('appointmentCode', async ({server, openDevice, t, capture}) => {
   await capture(page, 'cancelled');
   await pressButton(page, t('appointmentCode.create'));
   const code = await page.getByTestId('appointment-code').textContent();
-  await server.request('POST', '/clinic/codes/redeem', {account: clinic, body: {code}});
+  await server.sendRequest('POST', '/clinic/codes/redeem', {account: clinic, body: {code}});
   await getVisibleText(page, LONG_CLINIC_NAME).waitFor();
   await capture(page, 'used');
   await pressButton(page, t('appointmentCode.create'));

@@ -141,7 +141,7 @@ defineTour('clinicSearch', async ({server, openDevice, t, capture}) => {
   await startVisit({items: [FILLER, TOXIN]});
   const deleted = await addPatient(server, clinic, 'Carla Exemplo');
   await deleted.sendGuideline((await deleted.startVisit({items: [FILLER], reference: '77'})).id, GUIDELINE);
-  await server.request('POST', '/me/deletion', {account: deleted.patient});
+  await server.sendRequest('POST', '/me/deletion', {account: deleted.patient});
   await server.advanceClock(8 * DAY_SECONDS);
   const page = await openDevice(await server.signIn(clinic.email));
   async function search(batch, expectedText) {

@@ -53,7 +53,7 @@ defineTour('dataExport', async ({server, openDevice, t, capture}) => {
 
 defineTour('dataImport', async ({server, openDevice, t, capture}) => {
   const account = await createPatientWithHistory(server);
-  const dataExport = await server.request('GET', '/me/export', {account});
+  const dataExport = await server.sendRequest('GET', '/me/export', {account});
   const page = await openDevice(await server.createAccount());
 
   async function selectFile(content, buttonKey) {

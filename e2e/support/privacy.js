@@ -48,8 +48,8 @@ const CLINIC_ITEMS = [
 /** Submits CLINIC_ITEMS. The first is then corrected, the second replaces `duplicateId`, and the third is rejected. */
 async function addClinicItems(server, account, duplicateId) {
   const clinic = await server.createClinic('Clínica Exemplo');
-  const callAsPatient = (method, path, body) => server.request(method, path, {account, body});
-  const callAsClinic = (method, path, body) => server.request(method, path, {account: clinic, body});
+  const callAsPatient = (method, path, body) => server.sendRequest(method, path, {account, body});
+  const callAsClinic = (method, path, body) => server.sendRequest(method, path, {account: clinic, body});
   const items = CLINIC_ITEMS.map((fields) => buildApplication(fields));
   const [toxin, filler, skinbooster] = items;
 

@@ -97,7 +97,7 @@ export function ScannerView({formats = PRODUCT_CODE_FORMATS, hint, isPaused = fa
   if (status === 'denied' || status === 'unavailable') {
     return (
       <EmptyState icon="camera-off-outline" title={t(`scanner.${status}Title`)} message={t(`scanner.${status}Message`)}>
-        {status === 'denied' ? <Button label={t('common.openSettings')} onPress={systemSettings.open} /> : null}
+        {status === 'denied' ? <Button label={t('common.openSettings')} onPress={systemSettings.openSettings} /> : null}
         {children}
       </EmptyState>
     );

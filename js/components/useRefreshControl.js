@@ -5,13 +5,13 @@ import {useTheme} from '../theme/useTheme';
 
 /** Returns the pull-to-refresh element for a Screen or a list. It syncs, and refetches the queries on screen. */
 export function useRefreshControl() {
-  const {refresh} = useSession();
+  const {refreshData} = useSession();
   const {colors} = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function handleRefresh() {
     setIsRefreshing(true);
-    await refresh();
+    await refreshData();
     setIsRefreshing(false);
   }
 

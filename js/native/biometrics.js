@@ -57,9 +57,9 @@ async function replaceEntry(options) {
 
 /**
  * Each function shows one system prompt with `title`, and resolves with `authenticated`, `canceled`, `noPasscode`,
- * `invalidated` (the passcode was removed after `enroll`) or `failed`.
+ * `invalidated` (the passcode was removed after `enrollUser`) or `failed`.
  */
 export const biometrics = {
-  enroll: (title) => runWithPrompt(title, replaceEntry),
-  authenticate: (title) => runWithPrompt(title, readEntry),
+  enrollUser: (title) => runWithPrompt(title, replaceEntry),
+  authenticateUser: (title) => runWithPrompt(title, readEntry),
 };

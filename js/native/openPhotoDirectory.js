@@ -53,7 +53,7 @@ export function openPhotoDirectory(userId) {
       await fs.mv(partialPath, getPath(name));
     },
 
-    async erase() {
+    async eraseFiles() {
       await removePickerCopies();
       if (await fs.exists(directory)) {
         await fs.unlink(directory);

@@ -1,5 +1,5 @@
 import BootSplash from 'react-native-bootsplash';
 
 export const splash = {
-  hide: () => BootSplash.hide({fade: true}),
+  hideSplash: () => BootSplash.hide({fade: true}),
 };

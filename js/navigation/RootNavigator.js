@@ -51,7 +51,7 @@ export function RootNavigator() {
 
   useEffect(() => {
     if (status !== 'loading') {
-      splash.hide();
+      splash.hideSplash();
     }
   }, [status, splash]);
 

@@ -27,7 +27,10 @@ export function SessionProvider({session, user, children}) {
   useCatalogPrefetch(session);
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => appState === 'active' && session.refresh());
+    const subscription = AppState.addEventListener(
+      'change',
+      (appState) => appState === 'active' && session.refreshData(),
+    );
     return () => subscription.remove();
   }, [session]);
 

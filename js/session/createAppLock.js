@@ -5,7 +5,7 @@ const SETTING_KEY = 'isAppLockEnabled';
 
 /**
  * The lock of one account on this device. `state.status` is `loading`, `unreadable`, `disabled`, `locked` or
- * `unlocked`. `unlock` and `setEnabled` resolve with the result of the biometrics service's prompt.
+ * `unlocked`. `unlockApp` and `setEnabled` resolve with the result of the biometrics service's prompt.
  */
 export function createAppLock({accountStorage, biometrics}) {
   const state = createObservableState(() => ({status: 'loading', backgroundedAt: null}));
@@ -23,8 +23,8 @@ export function createAppLock({accountStorage, biometrics}) {
     state.setState(({backgroundedAt}) => ({status, backgroundedAt: backgroundedAt === null ? null : Date.now()}));
   }
 
-  async function unlock(promptTitle) {
-    const result = await biometrics.authenticate(promptTitle);
+  async function unlockApp(promptTitle) {
+    const result = await biometrics.authenticateUser(promptTitle);
     if (result === 'authenticated') {
       markAuthenticated('unlocked');
     }
@@ -32,7 +32,7 @@ export function createAppLock({accountStorage, biometrics}) {
   }
 
   async function setEnabled(isEnabled, promptTitle) {
-    const result = await (isEnabled ? biometrics.enroll(promptTitle) : biometrics.authenticate(promptTitle));
+    const result = await (isEnabled ? biometrics.enrollUser(promptTitle) : biometrics.authenticateUser(promptTitle));
     if (result === 'authenticated') {
       await accountStorage.writeValues({[SETTING_KEY]: isEnabled});
       markAuthenticated(isEnabled ? 'unlocked' : 'disabled');
@@ -56,7 +56,7 @@ export function createAppLock({accountStorage, biometrics}) {
   return {
     state,
     loadSetting,
-    unlock,
+    unlockApp,
     setEnabled,
     handleAppStateChange,
     removeSetting: () => accountStorage.removeValues([SETTING_KEY]),

@@ -55,7 +55,7 @@ export function createSessionManager({services, apiUrl}) {
     if (!session) {
       return;
     }
-    session.close();
+    session.closeSession();
     state.setState({status: 'loading', session: null});
     try {
       // The credentials go last: after an interruption, the next launch still finds the account.
@@ -90,7 +90,7 @@ export function createSessionManager({services, apiUrl}) {
   }
 
   /** Returns a function that stops the manager. */
-  function start() {
+  function startManager() {
     const unsubscribeFromNetwork = network.subscribe((isOffline) => {
       if (isOffline !== connectivity.getState().isOffline) {
         connectivity.setState({isOffline});
@@ -106,9 +106,19 @@ export function createSessionManager({services, apiUrl}) {
     return () => {
       unsubscribeFromState();
       unsubscribeFromNetwork();
-      state.getState().session?.close();
+      state.getState().session?.closeSession();
     };
   }
 
-  return {state, connectivity, publicClient, start, restoreSession, startSession, endSession, signOut, updateUser};
+  return {
+    state,
+    connectivity,
+    publicClient,
+    startManager,
+    restoreSession,
+    startSession,
+    endSession,
+    signOut,
+    updateUser,
+  };
 }

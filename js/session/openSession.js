@@ -29,7 +29,7 @@ export async function openSession({services, apiUrl, publicClient, connectivity,
   const store = await createStore({accountStorage});
   const photoFiles = await createPhotoFiles({directory: services.openPhotoDirectory(user.id), store});
   const draftStore = await createDraftStore({accountStorage});
-  // A response that arrives after `close` must not touch the keychain or the session of the next account.
+  // A response that arrives after `closeSession` must not touch the keychain or the session of the next account.
   const client = createApiClient({
     publicClient,
     tokens,
@@ -41,15 +41,15 @@ export async function openSession({services, apiUrl, publicClient, connectivity,
   const photoSync = createPhotoSync({client, store, photoFiles, syncEngine, isOffline});
 
   /** Syncs, and refetches the queries that are on screen. */
-  function refresh() {
+  function refreshData() {
     return Promise.all([isPatient && syncEngine.requestSync(), queryClient.invalidateQueries()]);
   }
 
-  const liveUpdates = connectLiveUpdates({apiUrl, client, onChange: refresh});
+  const liveUpdates = connectLiveUpdates({apiUrl, client, onChange: refreshData});
   const unsubscribeFromConnectivity = connectivity.subscribe(() => {
     if (!isOffline()) {
       liveUpdates.reconnect();
-      refresh();
+      refreshData();
     }
   });
   if (isPatient) {
@@ -57,7 +57,7 @@ export async function openSession({services, apiUrl, publicClient, connectivity,
     photoSync.start();
   }
 
-  function close() {
+  function closeSession() {
     isClosed = true;
     unsubscribeFromConnectivity();
     liveUpdates.close();
@@ -78,14 +78,14 @@ export async function openSession({services, apiUrl, publicClient, connectivity,
     syncEngine,
     photoFiles,
     photoSync,
-    refresh,
-    close,
+    refreshData,
+    closeSession,
     /** Continues with the tokens of a newer sign-in of the same account. */
     async replaceTokens(newTokens) {
       await client.replaceTokens(newTokens);
       liveUpdates.reconnect();
     },
-    /** Removes everything of the account from this device. Call `close` first. */
+    /** Removes everything of the account from this device. Call `closeSession` first. */
     async eraseLocalData() {
       await services.notifications.cancelReminders();
       await services.exportFiles.removeAllFiles();

@@ -94,7 +94,7 @@ export async function createPhotoFiles({directory, store}) {
   async function erase() {
     close();
     await lastWrite;
-    await directory.erase();
+    await directory.eraseFiles();
   }
 
   return {

@@ -7,7 +7,7 @@ let account;
 let catalogIndex;
 
 async function requestProducts(path) {
-  return (await server.request('GET', path, {account})).products;
+  return (await server.sendRequest('GET', path, {account})).products;
 }
 
 beforeAll(async () => {
@@ -15,7 +15,7 @@ beforeAll(async () => {
   account = await server.createAccount();
   catalogIndex = createCatalogIndex(await requestProducts('/registry/catalog'));
 });
-afterAll(() => server.stop());
+afterAll(() => server.stopServer());
 
 test.each([
   'bo',

@@ -74,7 +74,12 @@ export function AddPhotoSheet({applicationId, initialKind, onDismiss}) {
         <Footnote icon="lock-outline" message={t('photos.privacyNote')} />
       )}
       {isCameraDenied ? (
-        <Button label={t('common.openSettings')} icon="cog-outline" variant="text" onPress={systemSettings.open} />
+        <Button
+          label={t('common.openSettings')}
+          icon="cog-outline"
+          variant="text"
+          onPress={systemSettings.openSettings}
+        />
       ) : null}
     </Sheet>
   );

@@ -37,7 +37,7 @@ export function UnlockScreen({isSettingUnreadable}) {
 
   async function requestUnlock() {
     setResult('pending');
-    setResult(await (isSettingUnreadable ? appLock.loadSetting() : appLock.unlock(t('appLock.unlockPrompt'))));
+    setResult(await (isSettingUnreadable ? appLock.loadSetting() : appLock.unlockApp(t('appLock.unlockPrompt'))));
   }
 
   const handleMount = useEffectEvent(() => {

@@ -7,10 +7,10 @@ import {useSession} from '../../session/SessionContext';
 /** Returns a mutation that sends the queued changes, downloads the API's `path`, and opens the share sheet. */
 export function useShareDownload({path, extension, mimeType}) {
   const {exportFiles} = useServices();
-  const {apiUrl, client, refresh} = useSession();
+  const {apiUrl, client, refreshData} = useSession();
 
   async function shareDownload() {
-    await refresh();
+    await refreshData();
     // A download cannot refresh an expired access token, and this request does.
     await fetchProfile(client);
     const file = await exportFiles.downloadFile({

@@ -44,7 +44,7 @@ export function RemindersScreen() {
         message={t(isDenied ? 'reminders.permissionDenied' : 'reminders.permissionMissing')}
       />
       {isDenied ? (
-        <Button label={t('common.openSettings')} onPress={systemSettings.open} />
+        <Button label={t('common.openSettings')} onPress={systemSettings.openSettings} />
       ) : (
         <Button label={t('reminders.allow')} onPress={askForPermission} />
       )}

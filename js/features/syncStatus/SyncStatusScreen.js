@@ -35,7 +35,7 @@ function SyncSummary({waitingMessage}) {
 
 export function SyncStatusScreen() {
   const {t} = useTranslation();
-  const {refresh} = useSession();
+  const {refreshData} = useSession();
   const isOffline = useIsOffline();
   const {isSyncing} = useSyncStatus();
   const queue = useSyncQueue();
@@ -53,7 +53,7 @@ export function SyncStatusScreen() {
           variant="outlined"
           disabled={isOffline}
           isLoading={isSyncing}
-          onPress={refresh}
+          onPress={refreshData}
         />
       }
     >

@@ -24,27 +24,27 @@ beforeEach(() => {
 });
 
 test('enrolling replaces the entry with one that needs the user and the current passcode', async () => {
-  await biometrics.enroll('Title');
+  await biometrics.enrollUser('Title');
 
   expect(resetGenericPassword).toHaveBeenCalledWith({service: EXPECTED_OPTIONS.service});
   expect(setGenericPassword).toHaveBeenCalledWith('appLock', 'enabled', EXPECTED_OPTIONS);
 });
 
 test('reading the entry authenticates the user', async () => {
-  expect(await biometrics.authenticate('Title')).toBe('authenticated');
+  expect(await biometrics.authenticateUser('Title')).toBe('authenticated');
   expect(getGenericPassword).toHaveBeenCalledWith(EXPECTED_OPTIONS);
 });
 
 test('a missing entry, which is read without a prompt, does not authenticate', async () => {
   getGenericPassword.mockResolvedValue(false);
 
-  expect(await biometrics.authenticate('Title')).toBe('invalidated');
+  expect(await biometrics.authenticateUser('Title')).toBe('invalidated');
 });
 
 test('a phone without a passcode is not enrolled', async () => {
   isPasscodeAuthAvailable.mockResolvedValue(false);
 
-  expect(await biometrics.enroll('Title')).toBe('noPasscode');
+  expect(await biometrics.enrollUser('Title')).toBe('noPasscode');
   expect(setGenericPassword).not.toHaveBeenCalled();
 });
 
@@ -56,7 +56,7 @@ test.each([
 ])('the error %s gives the result %s', async (code, expectedResult) => {
   getGenericPassword.mockRejectedValue({code});
 
-  expect(await biometrics.authenticate('Title')).toBe(expectedResult);
+  expect(await biometrics.authenticateUser('Title')).toBe(expectedResult);
 });
 
 describe('on Android 10', () => {
@@ -68,13 +68,13 @@ describe('on Android 10', () => {
   });
 
   test("a passcode is accepted through the system's confirmation screen", async () => {
-    expect(await biometrics.authenticate('Title')).toBe('authenticated');
+    expect(await biometrics.authenticateUser('Title')).toBe('authenticated');
     expect(NativeModules.AppLock.confirmDeviceCredential).toHaveBeenCalledWith('Title');
   });
 
   test('leaving the confirmation screen cancels', async () => {
     NativeModules.AppLock.confirmDeviceCredential.mockResolvedValue(false);
 
-    expect(await biometrics.authenticate('Title')).toBe('canceled');
+    expect(await biometrics.authenticateUser('Title')).toBe('canceled');
   });
 });

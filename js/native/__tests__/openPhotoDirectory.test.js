@@ -61,7 +61,7 @@ test('a download gets its name only after it is written', async () => {
 test("erasing removes the directory and the picker's copies", async () => {
   fs.exists.mockResolvedValue(true);
 
-  await directory.erase();
+  await directory.eraseFiles();
 
   expect(fs.unlink).toHaveBeenCalledWith('/My App/photos/user');
   expect(removePickerCopies).toHaveBeenCalled();

@@ -4,7 +4,7 @@ import {splash} from '../splash';
 jest.mock('react-native-bootsplash', () => ({hide: jest.fn()}));
 
 test('the splash fades out', () => {
-  splash.hide();
+  splash.hideSplash();
 
   expect(BootSplash.hide).toHaveBeenCalledWith({fade: true});
 });

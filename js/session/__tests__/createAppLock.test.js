@@ -75,7 +75,7 @@ test('a slow prompt that backgrounds the app does not lock it again', async () =
   appLock.handleAppStateChange('background');
   jest.advanceTimersByTime(2 * BACKGROUND_TIMEOUT_MS);
 
-  await appLock.unlock();
+  await appLock.unlockApp();
   appLock.handleAppStateChange('active');
 
   expect(appLock.getStatus()).toBe('unlocked');
@@ -87,7 +87,7 @@ test.each(['canceled', 'failed', 'invalidated', 'noPasscode'])(
     const appLock = await launchApp((await launchAndEnable()).storage);
     appLock.biometrics.setResult(result);
 
-    await appLock.unlock();
+    await appLock.unlockApp();
 
     expect(appLock.getStatus()).toBe('locked');
   },

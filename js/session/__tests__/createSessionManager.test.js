@@ -11,12 +11,12 @@ let manager;
 beforeAll(async () => {
   server = await startInMemoryServer();
 });
-afterAll(() => server.stop());
+afterAll(() => server.stopServer());
 beforeEach(() => {
   services = createFakeServices();
   manager = createSessionManager({services, apiUrl: server.apiUrl});
 });
-afterEach(() => getSession()?.close());
+afterEach(() => getSession()?.closeSession());
 
 function getSession() {
   return manager.state.getState().session;
@@ -97,7 +97,7 @@ test('a changed profile survives a restart', async () => {
   await manager.startSession(account);
 
   await manager.updateUser({...account.user, displayName: 'Bia Exemplo'});
-  getSession().close();
+  getSession().closeSession();
   await manager.restoreSession();
 
   expect(manager.state.getState().user.displayName).toBe('Bia Exemplo');

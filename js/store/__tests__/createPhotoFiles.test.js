@@ -1,7 +1,8 @@
 import {createFakeOpenPhotoDirectory} from '../../../dev/fakes/openPhotoDirectory';
 import {createFakeStorage} from '../../../dev/fakes/storage';
 import {buildApplication} from '../../../dev/testing/factories';
-import {PIXEL_DATA_URI, waitUntil} from '../../../dev/testing/photos';
+import {PIXEL_DATA_URI} from '../../../dev/testing/photos';
+import {waitUntil} from '../../../dev/testing/waitUntil';
 import {createAccountStorage} from '../createAccountStorage';
 import {createPhotoFiles} from '../createPhotoFiles';
 import {createStore} from '../createStore';

@@ -1,8 +1,9 @@
 import {createFakeOpenPhotoDirectory} from '../../../dev/fakes/openPhotoDirectory';
 import {createDevice} from '../../../dev/testing/createDevice';
 import {buildApplication} from '../../../dev/testing/factories';
-import {buildPhoto, NOT_AN_IMAGE_DATA_URI, PIXEL_DATA_URI, waitUntil} from '../../../dev/testing/photos';
+import {buildPhoto, NOT_AN_IMAGE_DATA_URI, PIXEL_DATA_URI} from '../../../dev/testing/photos';
 import {startInMemoryServer} from '../../../dev/testing/startInMemoryServer';
+import {waitUntil} from '../../../dev/testing/waitUntil';
 import {ApiError} from '../../api/ApiError';
 import {createPhotoFiles} from '../../store/createPhotoFiles';
 import {createPhotoSync} from '../createPhotoSync';
@@ -18,7 +19,7 @@ let devices;
 beforeAll(async () => {
   server = await startInMemoryServer();
 });
-afterAll(() => server.stop());
+afterAll(() => server.stopServer());
 beforeEach(async () => {
   devices = [];
   account = await server.createAccount();
@@ -36,14 +37,14 @@ async function createPhotoDevice({directory = createFakeOpenPhotoDirectory()('us
   const photoFiles = await createPhotoFiles({directory, store: device.store});
   const photoSync = createPhotoSync({...device, photoFiles, syncEngine: createSyncEngine(device)});
   photoSync.start();
-  await device.sync();
+  await device.runSync();
   devices.push({...device, directory, photoFiles, photoSync});
   return devices.at(-1);
 }
 
 async function addPhoto(device, sourcePath = PIXEL_DATA_URI) {
   const id = await device.photoFiles.addPhoto({applicationId: application.id, kind: 'before', sourcePath});
-  await device.sync();
+  await device.runSync();
   return {id};
 }
 
@@ -80,13 +81,13 @@ test('a photo is downloaded once', async () => {
   const firstDevice = await createPhotoDevice();
   const photo = await addPhoto(firstDevice);
   await firstDevice.photoSync.requestSync();
-  const intercept = jest.fn((config, send) => send());
-  const {photoSync} = await createPhotoDevice({intercept});
+  const interceptRequest = jest.fn((config, send) => send());
+  const {photoSync} = await createPhotoDevice({interceptRequest});
 
   await photoSync.readPhotoBase64(photo);
   await photoSync.readPhotoBase64(photo);
 
-  expect(intercept.mock.calls.filter(([{url}]) => url.startsWith('/photos'))).toHaveLength(1);
+  expect(interceptRequest.mock.calls.filter(([{url}]) => url.startsWith('/photos'))).toHaveLength(1);
 });
 
 test('an upload survives a restart and an expired access token', async () => {
@@ -103,7 +104,7 @@ test('an upload survives a restart and an expired access token', async () => {
 test('an upload whose response is lost is retried without a trigger', async () => {
   const sendUpload = jest.fn((send) => send()).mockImplementationOnce((send) => send().then(() => Promise.reject({})));
   const device = await createPhotoDevice({
-    intercept: ({method}, send) => (method === 'put' ? sendUpload(send) : send()),
+    interceptRequest: ({method}, send) => (method === 'put' ? sendUpload(send) : send()),
   });
   const photo = await addPhoto(device);
 
@@ -141,11 +142,11 @@ test('a photo that is deleted during its upload stays deleted', async () => {
     const response = await send();
     if (method === 'put') {
       await device.store.deleteRecord('photos', photo.id);
-      await device.sync();
+      await device.runSync();
     }
     return response;
   }
-  const device = await createPhotoDevice({intercept: deleteDuringUpload});
+  const device = await createPhotoDevice({interceptRequest: deleteDuringUpload});
   const photo = await addPhoto(device);
 
   await device.photoSync.requestSync();
@@ -154,12 +155,12 @@ test('a photo that is deleted during its upload stays deleted', async () => {
 });
 
 test('after a server restore, a device uploads its copy of a lost image', async () => {
-  const {store, photoFiles, photoSync, sync} = await createPhotoDevice();
+  const {store, photoFiles, photoSync, runSync} = await createPhotoDevice();
   const photo = buildPhoto(application);
   await store.applyPulledPage({changes: {photos: [photo]}, cursor: `${'0'.repeat(32)}.1`});
   await photoFiles.saveDownload(photo.id, 'image', await (await fetch(PIXEL_DATA_URI)).blob());
 
-  await sync();
+  await runSync();
   await photoSync.requestSync();
 
   expect(await readOnNewDevice(photo)).toMatch(JPEG_BASE64_PATTERN);

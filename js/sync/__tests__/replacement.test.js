@@ -14,7 +14,7 @@ let item;
 beforeAll(async () => {
   server = await startInMemoryServer();
 });
-afterAll(() => server.stop());
+afterAll(() => server.stopServer());
 beforeEach(async () => {
   const account = await server.createAccount();
   duplicate = buildApplication({notes: 'First note'});
@@ -22,7 +22,7 @@ beforeEach(async () => {
   const parties = await createVisitParties(server, {patient: account});
   [item] = (await parties.startVisit({items: [{}]})).items;
   device = await createDevice({apiUrl: server.apiUrl, account});
-  await device.sync();
+  await device.runSync();
 });
 
 function addPhoto() {
@@ -36,10 +36,10 @@ function listPhotoParentIds() {
 
 test('a synced photo moves to the item', async () => {
   await addPhoto();
-  await device.sync();
+  await device.runSync();
 
   await replaceDuplicate(device.client, item, duplicate.id);
-  await device.sync();
+  await device.runSync();
 
   expect(listPhotoParentIds()).toEqual([item.id]);
 });
@@ -48,7 +48,7 @@ test('a photo that is pushed after the replacement moves to the item', async () 
   await addPhoto();
 
   await replaceDuplicate(device.client, item, duplicate.id);
-  await device.sync();
+  await device.runSync();
 
   expect([listPhotoParentIds(), device.store.listQueue()]).toEqual([[item.id], []]);
 });
@@ -58,7 +58,7 @@ test('a queued photo survives the tombstone that is pulled before its push', asy
 
   await replaceDuplicate(device.client, item, duplicate.id);
   await pullPages(device.client, device.store);
-  await device.sync();
+  await device.runSync();
 
   expect([listPhotoParentIds(), device.store.listQueue()]).toEqual([[item.id], []]);
 });
@@ -67,7 +67,7 @@ test('a note that is pushed after the replacement joins the private note', async
   await device.store.saveRecord('applications', {id: duplicate.id, notes: 'Second note'});
 
   await replaceDuplicate(device.client, item, duplicate.id);
-  await device.sync();
+  await device.runSync();
 
   expect(device.store.listRecords('applications')).toMatchObject([{patientNote: 'First note\n\nSecond note'}]);
 });
@@ -77,7 +77,7 @@ test('a queued note survives the tombstone that is pulled before its push', asyn
 
   await replaceDuplicate(device.client, item, duplicate.id);
   await pullPages(device.client, device.store);
-  await device.sync();
+  await device.runSync();
 
   expect(device.store.listRecords('applications')).toMatchObject([{patientNote: 'First note\n\nSecond note'}]);
 });
@@ -87,7 +87,7 @@ test('a late note that does not fit the private note stays on the device as a fa
   await device.store.saveRecord('applications', {id: duplicate.id, notes});
 
   await replaceDuplicate(device.client, item, duplicate.id);
-  await device.sync();
+  await device.runSync();
 
   expect(device.store.listQueue()).toMatchObject([{record: {notes}, error: {code: 'notes_too_long'}}]);
 });

@@ -12,7 +12,7 @@ let second;
 
 async function syncInOrder(...devices) {
   for (const device of devices) {
-    expect(await device.sync()).toBeNull();
+    expect(await device.runSync()).toBeNull();
   }
 }
 
@@ -23,7 +23,7 @@ function listChecks(device) {
 beforeAll(async () => {
   server = await startInMemoryServer();
 });
-afterAll(() => server.stop());
+afterAll(() => server.stopServer());
 beforeEach(async () => {
   account = await server.createAccount();
   product = buildHomeProduct({updatedAt: '2025-01-01T00:00:00Z'});

@@ -9,7 +9,7 @@ let server;
 beforeAll(async () => {
   server = await startInMemoryServer();
 });
-afterAll(() => server.stop());
+afterAll(() => server.stopServer());
 
 function readAllRecords({store}) {
   return COLLECTION_NAMES.map((name) =>

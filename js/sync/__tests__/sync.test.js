@@ -12,7 +12,7 @@ let application;
 beforeAll(async () => {
   server = await startInMemoryServer();
 });
-afterAll(() => server.stop());
+afterAll(() => server.stopServer());
 beforeEach(async () => {
   account = await server.createAccount();
   application = buildApplication({updatedAt: '2025-01-01T00:00:00Z'});
@@ -22,7 +22,7 @@ afterEach(() => server.resetClock());
 
 async function createSyncedDevice(options) {
   const device = await createDevice({apiUrl: server.apiUrl, account, ...options});
-  await device.sync();
+  await device.runSync();
   return device;
 }
 
@@ -36,7 +36,7 @@ function readBatch(device) {
 
 async function syncInOrder(...devices) {
   for (const device of devices) {
-    expect(await device.sync()).toBeNull();
+    expect(await device.runSync()).toBeNull();
   }
 }
 
@@ -86,7 +86,7 @@ test('an edit from a clock in 2099 loses to a later edit, even when it syncs las
 test('an edit made during a push reaches the server', async () => {
   const duringPush = jest.fn().mockImplementationOnce(() => editBatch(device, 'SECOND'));
   const device = await createSyncedDevice({
-    intercept: async (config, send) => {
+    interceptRequest: async (config, send) => {
       await (config.method === 'post' && duringPush());
       return send();
     },
@@ -101,7 +101,7 @@ test('an edit made during a push reaches the server', async () => {
 test('a lost response keeps the change queued until the next sync', async () => {
   const afterPush = jest.fn().mockRejectedValueOnce(new Error('connection reset'));
   const device = await createSyncedDevice({
-    intercept: async (config, send) => {
+    interceptRequest: async (config, send) => {
       const response = await send();
       await (config.method === 'post' && afterPush());
       return response;
@@ -109,9 +109,9 @@ test('a lost response keeps the change queued until the next sync', async () => 
   });
   await editBatch(device, 'NEW');
 
-  await device.sync();
+  await device.runSync();
   const queueLengthAfterLoss = device.store.listQueue().length;
-  await device.sync();
+  await device.runSync();
 
   expect([queueLengthAfterLoss, device.store.listQueue().length]).toEqual([1, 0]);
 });
@@ -142,8 +142,8 @@ test('a page that could not be stored is pulled again', async () => {
   await server.pushRecords(account, {applications: [buildApplication()]});
   jest.spyOn(device.storage, 'setMany').mockRejectedValueOnce(new Error('disk full'));
 
-  await device.sync();
-  await device.sync();
+  await device.runSync();
+  await device.runSync();
 
   expect(device.store.listRecords('applications')).toHaveLength(2);
 });
@@ -158,22 +158,23 @@ test('after an epoch change, the device sends back a record that the server lack
 });
 
 test('five parallel requests with an expired token cause one refresh and five retries', async () => {
-  const intercept = jest.fn((config, send) => send());
-  const {client} = await createDevice({apiUrl: server.apiUrl, account, intercept});
+  const interceptRequest = jest.fn((config, send) => send());
+  const {client} = await createDevice({apiUrl: server.apiUrl, account, interceptRequest});
   await server.advanceClock(16 * 60);
 
   await Promise.all(Array.from({length: 5}, () => fetchProfile(client)));
 
-  expect(intercept.mock.calls.map(([{url}]) => url).sort()).toEqual(['/auth/refresh', ...Array(10).fill('/me')]);
+  expect(interceptRequest.mock.calls.map(([{url}]) => url).sort()).toEqual(['/auth/refresh', ...Array(10).fill('/me')]);
 });
 
 test('a refresh that times out keeps the session and the queue', async () => {
-  const intercept = (config, send) => (config.url === '/auth/refresh' ? Promise.reject(new Error('timeout')) : send());
-  const device = await createSyncedDevice({intercept});
+  const interceptRequest = (config, send) =>
+    config.url === '/auth/refresh' ? Promise.reject(new Error('timeout')) : send();
+  const device = await createSyncedDevice({interceptRequest});
   await editBatch(device, 'NEW');
   await server.advanceClock(16 * 60);
 
-  await device.sync();
+  await device.runSync();
 
   expect([device.sessionEndReasons, device.store.listQueue().length]).toEqual([[], 1]);
 });
@@ -182,7 +183,7 @@ test('a revoked session ends as expired', async () => {
   const device = await createSyncedDevice();
   await device.client.revokeSession();
 
-  await device.sync();
+  await device.runSync();
 
   expect(device.sessionEndReasons).toEqual(['expired']);
 });

@@ -15,9 +15,9 @@ beforeAll(async () => {
   server = await startInMemoryServer();
 }, 120000);
 afterEach(() => server.resetClock());
-afterAll(() => server.stop());
+afterAll(() => server.stopServer());
 
-/** Opens a clinic's device with one visit. `interceptNext(intercept)` wraps the device's next request. */
+/** Opens a clinic's device with one visit. `interceptNext(interceptRequest)` wraps the device's next request. */
 async function openClinicDevice() {
   const parties = await createVisitParties(server);
   const visit = await parties.startVisit();
@@ -25,7 +25,7 @@ async function openClinicDevice() {
   const {client, storage} = await createDevice({
     apiUrl: server.apiUrl,
     account: parties.clinic,
-    intercept: (_, send) => (intercepts.length > 0 ? intercepts.shift()(send) : send()),
+    interceptRequest: (_, send) => (intercepts.length > 0 ? intercepts.shift()(send) : send()),
   });
   const draftStore = await createDraftStore({accountStorage: createAccountStorage(storage, parties.clinic.user.id)});
   const id = randomUUID();
@@ -34,7 +34,7 @@ async function openClinicDevice() {
     visit,
     client,
     draftStore,
-    interceptNext: (intercept) => intercepts.push(intercept),
+    interceptNext: (interceptRequest) => intercepts.push(interceptRequest),
     saveItem: (batch, fields) =>
       draftStore.updateItems(visit, (items) =>
         putDraftItem(items, {id, content: buildItemContent({batch}), ...fields}),

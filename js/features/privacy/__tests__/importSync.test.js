@@ -59,18 +59,18 @@ let server;
 beforeAll(async () => {
   server = await startInMemoryServer();
 });
-afterAll(() => server.stop());
+afterAll(() => server.stopServer());
 
 test.each(['applications', 'homeProducts', 'routineChecks'])(
   'the server accepts every edit of %s that the import accepts',
   async (collection) => {
     const account = await server.createAccount();
-    const {store, sync} = await createDevice({apiUrl: server.apiUrl, account});
+    const {store, runSync} = await createDevice({apiUrl: server.apiUrl, account});
     const texts = listEditedExports(collection);
     const changes = await Promise.all(texts.map((text) => listImportChanges(text, account.user.id, store)));
     await store.saveRecords(changes.flat());
 
-    await sync();
+    await runSync();
 
     expect(store.listRecords(collection).length).toBeGreaterThan(0);
     expect(store.listQueue()).toEqual([]);
