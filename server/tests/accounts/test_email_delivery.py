@@ -1,5 +1,4 @@
 import ssl
-import subprocess
 from smtplib import SMTPRecipientsRefused
 from unittest.mock import Mock
 
@@ -7,6 +6,7 @@ import pytest
 from aiosmtpd.controller import Controller
 from kombu.exceptions import OperationalError as BrokerError
 
+from dev.server.certificates import create_certificate
 from dev.server.mailbox import FakeMailbox
 from dev.server.ports import find_free_port
 from semblante.accounts.smtp import VerifiedConnection
@@ -64,11 +64,7 @@ def test_email_is_dropped_after_a_day(client, mailbox, clock):
 
 @pytest.fixture
 def certificate_path(tmp_path):
-    """A self-signed certificate for 127.0.0.1. Its key is `key.pem` in the same directory."""
-    command = ["openssl", "req", "-x509", "-newkey", "rsa:2048", "-nodes", "-keyout", "key.pem", "-out", "server.pem"]
-    names = ["-subj", "/CN=127.0.0.1", "-addext", "subjectAltName=IP:127.0.0.1"]
-    subprocess.run([*command, *names], cwd=tmp_path, check=True, capture_output=True)
-    return tmp_path / "server.pem"
+    return create_certificate(tmp_path)
 
 
 @pytest.fixture(params=[("use_ssl", "ssl_context"), ("use_tls", "tls_context")], ids=["smtps", "starttls"])
