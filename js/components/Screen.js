@@ -1,3 +1,5 @@
+import {NavigationContext} from '@react-navigation/native';
+import {useContext} from 'react';
 import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing} from '../theme/tokens';
@@ -5,14 +7,16 @@ import {createStylesHook} from '../theme/useTheme';
 import {Fill} from './layout';
 import {ScreenHeader} from './ScreenHeader';
 import {ScrollContent} from './ScrollContent';
+import {ToastOutlet} from './Toast';
 
 /**
- * The frame of every screen: safe areas, a header when there is a `title`, scrolling content, and a `footer` that stays
- * above the keyboard. A screen whose content is a list passes `isScrollable={false}`.
+ * The frame of every screen: safe areas, a header when there is a `title`, scrolling content, the toast, and a `footer`
+ * that stays above the keyboard. A screen whose content is a list passes `isScrollable={false}`.
  */
 export function Screen({title, variant = 'stack', actions, footer, isScrollable = true, refreshControl, children}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isInNavigator = Boolean(useContext(NavigationContext));
   // The tab bar covers the bottom inset.
   const paddingBottom = variant === 'tab' ? 0 : insets.bottom;
   return (
@@ -24,6 +28,7 @@ export function Screen({title, variant = 'stack', actions, footer, isScrollable 
         ) : (
           <Fill>{children}</Fill>
         )}
+        {isInNavigator ? <ToastOutlet style={footer ? styles.toastAboveFooter : null} /> : null}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </Fill>
     </KeyboardAvoidingView>
@@ -32,5 +37,6 @@ export function Screen({title, variant = 'stack', actions, footer, isScrollable 
 
 const useStyles = createStylesHook((colors) => ({
   screen: {flex: 1, backgroundColor: colors.background},
+  toastAboveFooter: {marginBottom: 0},
   footer: {paddingHorizontal: spacing.screen, paddingVertical: spacing.gap, gap: spacing.small},
 }));
