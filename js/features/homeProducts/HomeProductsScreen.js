@@ -1,10 +1,9 @@
-import {FlashList} from '@shopify/flash-list';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {FilterChips} from '../../components/FilterChips';
-import {FLOATING_BUTTON_CLEARANCE, FloatingButton} from '../../components/FloatingButton';
+import {FloatingButton} from '../../components/FloatingButton';
 import {Column} from '../../components/layout';
+import {List} from '../../components/List';
 import {NoProductsState} from '../../components/routine/NoProductsState';
 import {Screen} from '../../components/Screen';
 import {EmptyState} from '../../components/states';
@@ -13,7 +12,6 @@ import {useRefreshControl} from '../../components/useRefreshControl';
 import {useToday} from '../../components/useToday';
 import {selectActiveProducts, selectArchivedProducts} from '../../domain/homeProducts';
 import {useRecords} from '../../session/storeHooks';
-import {spacing} from '../../theme/tokens';
 import {ProductCard} from './ProductCard';
 
 export function HomeProductsScreen({navigation}) {
@@ -45,13 +43,12 @@ export function HomeProductsScreen({navigation}) {
   );
   return (
     <Screen title={t('homeProducts.title')} isScrollable={false}>
-      <FlashList
+      <List
         data={productsByFilter[filter]}
         keyExtractor={(product) => product.id}
         renderItem={({item}) => <ProductCard product={item} today={today} />}
-        maintainVisibleContentPosition={{disabled: true}}
         refreshControl={refreshControl}
-        contentContainerStyle={styles.content}
+        hasFloatingButton
         ListHeaderComponent={
           <Column gap="small">
             <SyncIndicator />
@@ -64,7 +61,3 @@ export function HomeProductsScreen({navigation}) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {paddingHorizontal: spacing.screen, paddingBottom: FLOATING_BUTTON_CLEARANCE},
-});
