@@ -2,9 +2,11 @@ import {v5 as deriveUuid} from 'uuid';
 import {fetchVisitPage, sendGuideline} from '../../api/clinic';
 import {selectRecallRecipients} from '../../domain/clinicItems';
 
+const SKIPPED_ERROR_CODES = ['link_revoked', 'too_many_guidelines'];
+
 /**
  * Sends `body` to each of `visitIds`, and resolves with the number of visits that have it. Each id derives from
- * `formId`, the visit and the text, so a retry repeats nothing. Among several visits, a revoked link is skipped.
+ * `formId`, the visit and the text, so a retry repeats nothing. Among several visits, one that refuses it is skipped.
  */
 export async function sendGuidelines(client, {formId, visitIds, body}) {
   let sentCount = 0;
@@ -13,7 +15,7 @@ export async function sendGuidelines(client, {formId, visitIds, body}) {
       await sendGuideline(client, {id: deriveUuid(`${visitId}:${body}`, formId), visitId, body});
       sentCount += 1;
     } catch (error) {
-      if (error.code !== 'link_revoked' || visitIds.length === 1) {
+      if (!SKIPPED_ERROR_CODES.includes(error.code) || visitIds.length === 1) {
         throw error;
       }
     }

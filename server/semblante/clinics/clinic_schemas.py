@@ -105,21 +105,27 @@ class RecentBatchSchema(Schema):
     expiry_date = fields.Date(required=True, allow_none=True)
 
 
-class RecentProductSchema(Schema):
+class RecentPackageSchema(Schema):
+    type = fields.String(required=True, validate=validate.OneOf(APPLICATION_TYPES))
+    product_id = fields.UUID(required=True, allow_none=True)
+    product_name = fields.String(required=True)
+    brand = fields.String(required=True)
+    registration_number = fields.String(required=True, allow_none=True)
+    gtin = fields.String(required=True, allow_none=True)
+
+
+class RecentProductSchema(RecentPackageSchema):
     """Has no amount or regions, because the app never suggests a dose."""
 
-    type = fields.String(required=True, attribute="latest_item.type", validate=validate.OneOf(APPLICATION_TYPES))
-    product_id = fields.UUID(required=True, allow_none=True, attribute="latest_item.product_id")
-    product_name = fields.String(required=True, attribute="latest_item.product_name")
-    brand = fields.String(required=True, attribute="latest_item.brand")
-    registration_number = fields.String(required=True, allow_none=True, attribute="latest_item.registration_number")
-    gtin = fields.String(required=True, allow_none=True, attribute="latest_item.gtin")
-    unit = fields.String(required=True, allow_none=True, attribute="latest_item.unit", validate=validate.OneOf(UNITS))
-    unit_label = fields.String(required=True, allow_none=True, attribute="latest_item.unit_label")
+    unit = fields.String(required=True, allow_none=True, validate=validate.OneOf(UNITS))
+    unit_label = fields.String(required=True, allow_none=True)
     batches = fields.List(fields.Nested(RecentBatchSchema), required=True)
 
 
 class SuggestionsSchema(Schema):
     products = fields.List(fields.Nested(RecentProductSchema), required=True)
+    packages = fields.List(
+        fields.Nested(RecentPackageSchema), required=True, metadata={"description": "One for each GTIN."}
+    )
     professionals = fields.List(fields.String(), required=True)
     guidelines = fields.List(fields.String(), required=True)

@@ -3,13 +3,15 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from semblante.accounts.revisions import Tombstone, increment_revision
 from semblante.applications.models import Application
 from semblante.applications.schemas import ApplicationContentSchema
 from semblante.clinics.changes import commit_and_notify
+from semblante.clinics.clinic_schemas import MAX_ITEM_COUNT
 from semblante.clinics.links import lock_linked_patient
+from semblante.clinics.models import Visit
 from semblante.errors import ApiError, NotFoundError
 from semblante.extensions import db
 
@@ -29,8 +31,8 @@ def submit_items(clinic_id: UUID, visit_id: UUID, items: list[Content]) -> None:
     withdrawn_ids = db.session.scalars(tombstones.where(Tombstone.record_id.in_(contents)))
     known_ids = {*withdrawn_ids, *(item.id for item in stored_items)}
     new_ids = [item_id for item_id in contents if item_id not in known_ids]
-    if new_ids and not visit.is_open:
-        raise ApiError(409, "visit_closed", "The visit accepts items for 24 hours only.")
+    if new_ids:
+        validate_new_items(visit, len(new_ids))
 
     # A draft can be edited between a lost response and the retry. A retry never reverts a later correction.
     for item in stored_items:
@@ -43,6 +45,15 @@ def submit_items(clinic_id: UUID, visit_id: UUID, items: list[Content]) -> None:
         for revision, item_id in enumerate(new_ids, start=first_revision)
     )
     commit_and_notify(patient_id, clinic_id)
+
+
+def validate_new_items(visit: Visit, new_item_count: int) -> None:
+    if not visit.is_open:
+        raise ApiError(409, "visit_closed", "The visit accepts items for 24 hours only.")
+    stored_count = db.session.execute(select(func.count()).where(Application.visit_id == visit.id)).scalar_one()
+    if stored_count + new_item_count > MAX_ITEM_COUNT:
+        message = f"A visit has at most {MAX_ITEM_COUNT} items, but would have {stored_count + new_item_count}."
+        raise ApiError(409, "too_many_items", message)
 
 
 def correct_item(clinic_id: UUID, item_id: UUID, expected_version: int, **content: Any) -> Application:
@@ -68,7 +79,7 @@ def withdraw_correction(clinic_id: UUID, item_id: UUID) -> None:
     item, patient_id = lock_item(clinic_id, item_id)
     if item.correction_status != "pending":
         raise ApiError(409, "item_reviewed", "The item has no pending correction.")
-    revise_item(patient_id, item, {name: getattr(item, name) for name in content_schema.fields})
+    revise_item(patient_id, item, get_content(item))
     commit_and_notify(patient_id, clinic_id)
 
 
@@ -98,6 +109,10 @@ def revise_item(patient_id: UUID, item: Application, content: Content) -> None:
         item.correction = item.correction_status = None
     else:
         item.correction, item.correction_status = content_schema.dump(content), "pending"
+
+
+def get_content(item: Application) -> Content:
+    return {name: getattr(item, name) for name in content_schema.fields}
 
 
 def assign_content(item: Application, content: Content) -> None:

@@ -67,6 +67,16 @@ def set_correction_status(item: Application, correction_status: str) -> None:
     item.correction_status = correction_status
 
 
+def confirm_item(item: Application) -> None:
+    """Add a pending item to the history, or a rejected item by accepting its pending correction."""
+    if item.status == "pending":
+        set_status(item, "confirmed")
+    elif item.status == "rejected" and item.correction_status == "pending":
+        set_correction_status(item, "accepted")
+    else:
+        raise InvalidTransitionError("The item must be pending, or rejected with a pending correction.")
+
+
 def set_patient_note(item: Application, patient_note: str | None) -> None:
     """Devices can also write the note, so a change must be later than every version that they hold."""
     if patient_note != item.patient_note:

@@ -149,5 +149,5 @@ def send_guideline(body: dict[str, Any]) -> Guideline:
 @require_role("clinic")
 @blueprint.response(200, clinic_schemas.SuggestionsSchema)
 def get_suggestions() -> dict[str, Any]:
-    """Return the clinic's recent products, batches, professionals and guideline texts."""
+    """Return the clinic's recent products, batches, packages, professionals and guideline texts."""
     return list_suggestions(get_current_clinic_id())

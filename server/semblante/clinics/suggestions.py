@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from semblante.applications.models import Application
+from semblante.clinics.items import Content, content_schema, get_content
 from semblante.clinics.models import Guideline
 from semblante.extensions import db
 
@@ -15,33 +16,39 @@ MAX_SUGGESTION_COUNT = 10
 
 
 def list_suggestions(clinic_id: UUID) -> dict[str, Any]:
-    """Return distinct products with their batches, professionals and guideline texts, each newest first."""
+    """Return distinct products with their batches, packages, professionals and guideline texts, each newest first."""
     recent_items = select(Application).filter_by(clinic_id=clinic_id).order_by(Application.created_at.desc())
-    items = db.session.scalars(recent_items.limit(SCANNED_ROW_COUNT)).all()
-    recent_bodies = select(Guideline.body).filter_by(clinic_id=clinic_id).order_by(Guideline.sent_at.desc())
-
-    items_by_product = defaultdict(list)
-    for item in items:
-        items_by_product[item.type, item.product_name.casefold(), item.brand.casefold()].append(item)
-    products = [
-        {"latest_item": product_items[0], "batches": list_batches(product_items)}
-        for product_items in items_by_product.values()
+    # A correction replaces the values that the clinic has found wrong, whatever the patient answers.
+    contents = [
+        content_schema.load(item.correction) if item.correction else get_content(item)
+        for item in db.session.scalars(recent_items.limit(SCANNED_ROW_COUNT))
     ]
+    recent_bodies = select(Guideline.body).filter_by(clinic_id=clinic_id).order_by(Guideline.sent_at.desc())
+    bodies = dict.fromkeys(db.session.scalars(recent_bodies.limit(SCANNED_ROW_COUNT)))
+    professionals = [content["professional"] for content in list_distinct_contents(contents, "professional")]
     return {
-        "products": products[:MAX_SUGGESTION_COUNT],
-        "professionals": list_distinct_texts([item.professional for item in items]),
-        "guidelines": list_distinct_texts(list(db.session.scalars(recent_bodies.limit(SCANNED_ROW_COUNT)))),
+        "products": list_products(contents)[:MAX_SUGGESTION_COUNT],
+        "packages": list_distinct_contents(contents, "gtin"),
+        "professionals": professionals[:MAX_SUGGESTION_COUNT],
+        "guidelines": list(bodies)[:MAX_SUGGESTION_COUNT],
     }
 
 
-def list_batches(items: list[Application]) -> list[Application]:
-    """Return the first of `items` for each batch."""
-    items_by_batch: dict[str, Application] = {}
-    for item in items:
-        if item.batch:
-            items_by_batch.setdefault(item.batch, item)
-    return list(items_by_batch.values())[:MAX_SUGGESTION_COUNT]
+def list_products(contents: list[Content]) -> list[Content]:
+    """Return the first of `contents` for each product, with the key `batches` added."""
+    groups = defaultdict(list)
+    for content in contents:
+        groups[content["type"], content["product_name"].casefold(), content["brand"].casefold()].append(content)
+    return [
+        {**group[0], "batches": list_distinct_contents(group, "batch")[:MAX_SUGGESTION_COUNT]}
+        for group in groups.values()
+    ]
 
 
-def list_distinct_texts(texts: list[str | None]) -> list[str]:
-    return list(dict.fromkeys(text for text in texts if text))[:MAX_SUGGESTION_COUNT]
+def list_distinct_contents(contents: list[Content], field_name: str) -> list[Content]:
+    """Return the first of `contents` for each non-empty value of `field_name`."""
+    contents_by_value: dict[str, Content] = {}
+    for content in contents:
+        if content[field_name]:
+            contents_by_value.setdefault(content[field_name], content)
+    return list(contents_by_value.values())

@@ -1,4 +1,4 @@
-"""The life of an appointment code, and the lockout."""
+"""The lifecycle of an appointment code, and the lockout."""
 
 import re
 

@@ -48,3 +48,12 @@ def test_closed_visit_accepts_a_guideline(clinic, guideline, clock):
     clinic.refresh_tokens()
 
     assert actions.send_guideline(clinic, guideline["visitId"]).status_code == 201
+
+
+def test_visit_accepts_no_51st_guideline(patient, clinic):
+    visit_id = actions.start_visit(patient, clinic)
+
+    *accepted_responses, last_response = (actions.send_guideline(clinic, visit_id) for _ in range(51))
+
+    assert {response.status_code for response in accepted_responses} == {201}
+    assert actions.get_error(last_response) == (409, "too_many_guidelines")

@@ -57,6 +57,22 @@ def test_visit_accepts_no_new_item_after_24_hours(clinic, visit_id, clock):
     assert actions.submit_items(clinic, visit_id, item).status_code == 201
 
 
+def test_visit_accepts_no_51st_item(clinic, visit_id):
+    actions.submit_items(clinic, visit_id, *(build_application() for _ in range(49)))
+
+    response = actions.submit_items(clinic, visit_id, build_application(), build_application())
+
+    assert (get_error(response), len(actions.list_items(clinic))) == ((409, "too_many_items"), 49)
+
+
+def test_full_visit_accepts_a_repeated_submission(clinic, visit_id):
+    items = [build_application() for _ in range(50)]
+
+    responses = [actions.submit_items(clinic, visit_id, *items) for _ in range(2)]
+
+    assert [response.status_code for response in responses] == [201, 201]
+
+
 def test_draft_edited_after_a_lost_response_changes_the_item(clinic, visit_id):
     item = build_application()
     actions.submit_items(clinic, visit_id, item)

@@ -16,7 +16,7 @@ from tests.factories import build_application, build_edit, build_tombstone, crea
 TIMEOUT_SECONDS = 120
 
 
-def read_guideline(patient, clinic, item):
+def mark_guideline_read(patient, clinic, item):
     patient.push_changes(guidelines=[build_edit(patient.pull_records("guidelines")[0], readAt=create_timestamp())])
 
 
@@ -26,7 +26,7 @@ SHARED_CHANGES = {
     "correction": lambda patient, clinic, item: actions.correct_item(clinic, item, batch="B2"),
     "answer": lambda patient, clinic, item: actions.review_item(patient, item, status="confirmed"),
     "guideline": lambda patient, clinic, item: actions.send_guideline(clinic, item["visitId"]),
-    "read guideline": read_guideline,
+    "read guideline": mark_guideline_read,
     "revocation": lambda patient, clinic, item: actions.set_link_revoked(patient, clinic, True),
 }
 PRIVATE_CHANGES = {

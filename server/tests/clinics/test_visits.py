@@ -1,4 +1,4 @@
-"""A clinic's list of visits, and its suggestions."""
+"""A clinic's list of visits."""
 
 import pytest
 from sqlalchemy import event
@@ -142,16 +142,3 @@ def test_patient_pulls_the_visit_without_the_reference(patient, clinic):
 
     assert (visit["clinicName"], visit["clinicRegistryNumber"]) == ("Clínica Aurora", "CNES 1234567")
     assert "reference" not in visit
-
-
-def test_suggestions_are_distinct_and_newest_first(patient, clinic):
-    for batch, professional in (("A1", "Dra. Ana"), ("B2", "Dr. Rui"), ("A1", "Dra. Ana")):
-        item = actions.add_pending_item(patient, clinic, batch=batch, professional=professional)
-        actions.send_guideline(clinic, item["visitId"], body=f"Text {batch}")
-
-    suggestions = clinic.get("/clinic/suggestions").json
-
-    (product,) = suggestions["products"]
-    assert [batch["batch"] for batch in product["batches"]] == ["A1", "B2"]
-    assert suggestions["professionals"] == ["Dra. Ana", "Dr. Rui"]
-    assert suggestions["guidelines"] == ["Text A1", "Text B2"]
