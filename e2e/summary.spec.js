@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {buildApplication} from '../dev/testing/factories';
-import {extractText} from '../dev/testing/pdfFiles';
-import {getVisibleText, openTab, pressButton} from './support/actions';
+import {extractPageTexts, extractText} from '../dev/testing/pdfFiles';
+import {getButton, getVisibleText, openTab, pressButton} from './support/actions';
 import {expect, test} from './support/fixtures';
 import {addPhoto} from './support/photos';
 import {readSharedFile} from './support/sharedFiles';
@@ -43,6 +43,33 @@ test('acceptance check 11: the PDF lists the confirmed batches and the disclaime
   expect(text).toMatch(/Toxina A 100 Toxina · Acme C0O731/);
   expect(text).toContain(DISCLAIMER);
   expect(text).not.toContain('PENDING1');
+});
+
+test('offline, three taps show a new dermatologist an old filler and send a PDF without private notes', async ({
+  server,
+  openDevice,
+}) => {
+  const account = await server.createAccount();
+  const toxins = Array.from({length: 12}, (_, index) =>
+    buildApplication({type: 'toxin', productName: `Toxina ${index}`, regionIds: ['glabella']}),
+  );
+  const filler = buildApplication({date: '2021-03-02', regionIds: ['chin'], batch: 'VB20A7', notes: 'Segredo'});
+  await server.pushRecords(account, {applications: [...toxins, filler]});
+  const page = await openDevice(account);
+  await getVisibleText(page, /^Toxina \d/)
+    .first()
+    .waitFor();
+  await page.context().setOffline(true);
+  const fillerFacts = /Example Filler.*Queixo.*02\/03\/2021.*VB20A7/s;
+
+  await openTab(page, 'Codex');
+  await expect(getButton(page, /Example Filler/)).toHaveText(fillerFacts);
+  await pressButton(page, 'Exportar PDF');
+  await pressButton(page, 'Compartilhar');
+
+  const {bytes} = await readSharedFile(page);
+  expect(extractPageTexts(bytes)[0]).toMatch(fillerFacts);
+  expect(extractText(bytes)).not.toContain('Segredo');
 });
 
 test('the Codex is shared as JSON', async ({server, openDevice}) => {

@@ -38,6 +38,11 @@ defineTour('summary', async ({server, openDevice, t, capture}) => {
   await pressButton(page, t('summary.exportJson'));
   await capture(page, 'json');
   await pressButton(page, t('common.cancel'));
+  await scrollToText(page, t('summary.products'));
+  await capture(page, 'products');
+  await pressButton(page, /Restylane Kysse/);
+  await capture(page, 'product');
+  await pressButton(page, t('common.close'));
   await scrollToText(page, t('summary.homeRoutine'));
   await capture(page, 'routine');
 
@@ -60,6 +65,7 @@ defineTour('summary', async ({server, openDevice, t, capture}) => {
   const applications = Array.from({length: 9}, (_, index) =>
     buildApplication({productName: LONG_NAME, notes: 'Exemplo', batch: `${index}`.padEnd(index ? 6 : 40, 'W')}),
   );
+  applications.push(buildApplication({productName: LONG_NAME, batch: null, expiryDate: '2024-01-01'}));
   const [{id: applicationId, createdAt, updatedAt}] = applications;
   const photos = [{id: randomUUID(), applicationId, kind: 'before', createdAt, updatedAt}];
   await server.pushRecords(account, {applications, photos});

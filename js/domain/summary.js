@@ -1,6 +1,9 @@
 import {APPLICATION_TYPES, filterByType} from './applications';
 import {normalizeBatch, normalizeSearchText} from './text';
 
+// The types that can stay in the tissue come first, so that years of toxin do not push an old filler out of sight.
+const PRODUCT_TYPE_ORDER = ['filler', 'biostimulator', 'other', 'skinbooster', 'toxin', 'technology'];
+
 /** Returns `[{type, applications}]` for each type that occurs, the most frequent first. */
 function groupByType(history) {
   return APPLICATION_TYPES.map((type) => ({type, applications: filterByType(history, type)}))
@@ -23,7 +26,7 @@ function listBatches(applications) {
   return [...batchesByKey.values()];
 }
 
-/** Returns `[{key, applications, batches}]` for each product, the most recently applied first. */
+/** Returns `[{key, applications, batches}]` for each product, by PRODUCT_TYPE_ORDER and then by latest application. */
 function groupByProduct(history) {
   const applicationsByKey = new Map();
   const keysBySpelling = new Map();
@@ -36,7 +39,10 @@ function groupByProduct(history) {
     }
     applicationsByKey.get(key).push(application);
   }
-  return [...applicationsByKey].map(([key, applications]) => ({key, applications, batches: listBatches(applications)}));
+  const getTypeIndex = ({applications}) => PRODUCT_TYPE_ORDER.indexOf(applications[0].type);
+  return [...applicationsByKey]
+    .map(([key, applications]) => ({key, applications, batches: listBatches(applications)}))
+    .sort((first, second) => getTypeIndex(first) - getTypeIndex(second));
 }
 
 /** `history` is the result of `selectHistory`. Each group keeps its order, which is newest first. */

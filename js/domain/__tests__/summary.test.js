@@ -17,6 +17,19 @@ test('types are ordered by their number of applications', () => {
   ]);
 });
 
+test('products are ordered by type, fillers first, and then by their latest application', () => {
+  const history = [
+    buildApplication({type: 'toxin', productName: 'Toxin'}),
+    buildApplication({productName: 'New filler'}),
+    buildApplication({type: 'biostimulator', productName: 'Biostimulator'}),
+    buildApplication({productName: 'Old filler'}),
+  ];
+
+  const names = summarizeHistory(history).products.map(({applications}) => applications[0].productName);
+
+  expect(names).toEqual(['New filler', 'Old filler', 'Biostimulator', 'Toxin']);
+});
+
 test('spellings of one product form one group', () => {
   const history = ['Ácido Exemplo', 'acido  exemplo®'].map((productName) => buildApplication({productName}));
 

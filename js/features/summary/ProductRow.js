@@ -1,53 +1,52 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {Column, Row} from '../../components/layout';
+import {StyleSheet, View} from 'react-native';
+import {Icon} from '../../components/Icon';
+import {Fill, Row} from '../../components/layout';
 import {Tag} from '../../components/Tag';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useFormatter} from '../../components/useFormatter';
-import {spacing} from '../../theme/tokens';
+import {APPLICATION_TYPE_ICONS, spacing} from '../../theme/tokens';
+import {useTheme} from '../../theme/useTheme';
+import {describeProduct} from './describeProduct';
 
-const MAX_COLLAPSED_BATCH_COUNT = 6;
-
-/** `product` is one of the `products` of `summarizeHistory`. A press reveals the batches that do not fit. */
-export function ProductRow({product: {applications, batches}}) {
+/** `product` is one of the `products` of `summarizeHistory`. */
+export function ProductRow({product, onPress}) {
   const {t} = useTranslation();
-  const {formatProductName} = useFormatter();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const [latest] = applications;
-  const visibleBatches = isExpanded ? batches : batches.slice(0, MAX_COLLAPSED_BATCH_COUNT);
-  const hiddenCount = batches.length - visibleBatches.length;
-  const details = [
-    t(`types.${latest.type}`),
-    latest.brand,
-    t('faceMap.applicationCount', {count: applications.length}),
-  ];
+  const {applicationTypes} = useTheme().colors;
+  const texts = describeProduct(product, {t, formatter: useFormatter()});
+  const [{type}] = product.applications;
 
-  const content = (
-    <Column gap="tiny" style={styles.row}>
-      <Text variant="bodyStrong">{formatProductName(latest)}</Text>
-      <Text variant="caption" color="secondaryText">
-        {[...details, batches.length === 0 && t('summary.withoutBatch')].filter(Boolean).join(' · ')}
-      </Text>
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      <Row gap="small">
+        <Icon name={APPLICATION_TYPE_ICONS[type]} color={applicationTypes[type].color} />
+        <Fill>
+          <Text variant="bodyStrong">{texts.name}</Text>
+          <Text variant="caption" color="secondaryText">
+            {texts.typeAndBrand}
+          </Text>
+        </Fill>
+        <Icon name="chevron-right" color="secondaryText" />
+      </Row>
+      <View>
+        {texts.regions ? <Text variant="label">{texts.regions}</Text> : null}
+        <Text variant="caption" color="secondaryText">
+          {`${texts.applicationCount} · ${texts.period}`}
+        </Text>
+      </View>
       <Row gap="tiny" isWrapping>
-        {visibleBatches.map((batch) => (
+        {texts.batches.map((batch) => (
           <Tag key={batch} label={batch} isMono />
         ))}
-        {hiddenCount > 0 ? <Tag tone="primary" label={t('common.showMore', {count: hiddenCount})} /> : null}
+        {texts.earlierBatches ? <Tag label={texts.earlierBatches} /> : null}
+        {texts.withoutBatch ? <Tag label={texts.withoutBatch} /> : null}
+        {texts.afterExpiry ? <Tag tone="warning" icon="alert-outline" label={texts.afterExpiry} /> : null}
       </Row>
-    </Column>
-  );
-  if (batches.length <= MAX_COLLAPSED_BATCH_COUNT) {
-    return content;
-  }
-  return (
-    <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
-      {content}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {paddingVertical: spacing.gap},
+  row: {paddingVertical: spacing.gap, gap: spacing.small},
 });

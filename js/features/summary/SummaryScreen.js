@@ -2,21 +2,19 @@ import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
-import {ListCard} from '../../components/Card';
 import {HistoryNotLoadedNotice} from '../../components/HistoryNotLoadedNotice';
 import {Row} from '../../components/layout';
-import {ListRow} from '../../components/ListRow';
 import {Footnote, Notice} from '../../components/Notice';
-import {PagedListCard} from '../../components/PagedListCard';
 import {Screen} from '../../components/Screen';
 import {Section} from '../../components/Section';
+import {Touchable} from '../../components/Touchable';
 import {useRefreshControl} from '../../components/useRefreshControl';
 import {selectPendingItems} from '../../domain/applications';
 import {summarizeHistory} from '../../domain/summary';
 import {useHistory, useRecords} from '../../session/storeHooks';
 import {HomeRoutineCard} from './HomeRoutineCard';
 import {JsonExportSheet} from './JsonExportSheet';
-import {ProductRow} from './ProductRow';
+import {ProductsCard} from './ProductsCard';
 import {SummaryBanner} from './SummaryBanner';
 import {TypeTotals} from './TypeTotals';
 
@@ -46,28 +44,18 @@ export function SummaryScreen({navigation}) {
           onPress={() => setIsJsonSheetOpen(true)}
         />
       </Row>
-      <Notice message={pendingCount > 0 && t('summary.pendingItems', {count: pendingCount})} />
+      {pendingCount > 0 ? (
+        <Touchable onPress={() => navigation.navigate('Review')}>
+          <Notice tone="primary" icon="clock-outline" message={t('summary.pendingItems', {count: pendingCount})} />
+        </Touchable>
+      ) : null}
       {history.length > 0 ? (
         <Section title={t('summary.byType')}>
           <TypeTotals types={types} />
         </Section>
       ) : null}
       <Section title={t('summary.products')}>
-        {history.length > 0 ? (
-          <PagedListCard
-            items={products}
-            renderItem={(product) => <ProductRow key={product.key} product={product} />}
-          />
-        ) : (
-          <ListCard>
-            <ListRow
-              icon="plus"
-              title={t('timeline.addFirst')}
-              description={t('summary.noApplications')}
-              onPress={() => navigation.navigate('ApplicationForm')}
-            />
-          </ListCard>
-        )}
+        <ProductsCard products={products} />
       </Section>
       <Section title={t('summary.homeRoutine')}>
         <HomeRoutineCard />

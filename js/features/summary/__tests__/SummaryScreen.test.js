@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {createFakeServices} from '../../../../dev/fakes/createFakeServices';
 import {buildApplication} from '../../../../dev/testing/factories';
 import {extractText, readFont} from '../../../../dev/testing/pdfFiles';
@@ -11,22 +11,29 @@ const APPLICATIONS_WITH_NOTES = [
   buildApplication({source: 'clinic', clinicName: 'Clínica Exemplo', notes: 'Public', patientNote: 'Secret two'}),
 ];
 
-/** Opens the Codex, and returns the user's actions on it. */
+/** Opens the Codex, and returns the fake of the exported files. */
 async function renderSummary(records, services = createFakeServices({readFont})) {
   const {actor} = await renderOfflineApp({records, services});
   await actor.press(screen.getByRole('tab', {name: 'Codex'}));
-  const {sharedFiles, storedFiles} = services.exportFiles;
-  const press = (name, role = 'button') => actor.press(screen.getByRole(role, {name}));
+  return services.exportFiles;
+}
 
-  async function shareText() {
-    await waitFor(() => expect(screen.getByRole('button', {name: 'Compartilhar'})).toBeEnabled());
-    await press('Compartilhar');
-    await waitFor(() => expect(sharedFiles).toHaveLength(1));
-    const [{content, encoding}] = sharedFiles;
-    return encoding === 'base64' ? extractText(Buffer.from(content, encoding)) : content;
-  }
+/** Synchronous, so that the PDF's progress updates the screen only within the `waitFor` that follows. */
+function pressControl(name, role = 'button') {
+  fireEvent.press(screen.getByRole(role, {name}));
+}
 
-  return {press, shareText, storedFiles};
+/** Presses a control that starts an export or changes its content, and waits until the export can be shared. */
+async function prepareExport(name, role) {
+  pressControl(name, role);
+  await waitFor(() => expect(screen.getByRole('button', {name: 'Compartilhar'})).toBeEnabled());
+}
+
+async function shareText({sharedFiles}) {
+  await userEvent.press(screen.getByRole('button', {name: 'Compartilhar'}));
+  await waitFor(() => expect(sharedFiles).toHaveLength(1));
+  const [{content, encoding}] = sharedFiles;
+  return encoding === 'base64' ? extractText(Buffer.from(content, encoding)) : content;
 }
 
 test('the Codex lists the confirmed batches only', async () => {
@@ -45,52 +52,67 @@ test('the Codex lists the home products in use only', async () => {
   expect(screen.getAllByText(/^(Example Serum|Old)$/).map((text) => text.props.children)).toEqual(['Example Serum']);
 });
 
+test("a product's applications show the clinic's notes and no private note", async () => {
+  await renderSummary({applications: APPLICATIONS_WITH_NOTES});
+
+  pressControl(/Example Filler/);
+
+  expect(screen.getAllByText(/Public|Secret/).map((text) => text.props.children)).toEqual(['Public']);
+});
+
+test('the notice of pending items opens the review', async () => {
+  await renderSummary({applications: [buildApplication({source: 'clinic', status: 'pending', visitId: randomUUID()})]});
+
+  pressControl(/só entra no Codex/);
+
+  expect(await screen.findByRole('heading', {name: 'Revisar envios'})).toBeOnTheScreen();
+});
+
 describe.each(['Exportar PDF', 'Exportar JSON'])('%s', (exportLabel) => {
   test("has the clinic's notes and no private note by default", async () => {
-    const {press, shareText} = await renderSummary({applications: APPLICATIONS_WITH_NOTES});
+    const exportFiles = await renderSummary({applications: APPLICATIONS_WITH_NOTES});
 
-    await press(exportLabel);
+    await prepareExport(exportLabel);
 
-    expect((await shareText()).match(/Public|Secret/g)).toEqual(['Public']);
+    expect((await shareText(exportFiles)).match(/Public|Secret/g)).toEqual(['Public']);
   });
 
   test('has the private notes when the user includes them', async () => {
-    const {press, shareText} = await renderSummary({applications: APPLICATIONS_WITH_NOTES});
-    await press(exportLabel);
+    const exportFiles = await renderSummary({applications: APPLICATIONS_WITH_NOTES});
+    await prepareExport(exportLabel);
 
-    await press(/Minhas anotações/, 'checkbox');
+    await prepareExport(/Minhas anotações/, 'checkbox');
 
-    expect((await shareText()).match(/Secret/g)).toHaveLength(2);
+    expect((await shareText(exportFiles)).match(/Secret/g)).toHaveLength(2);
   });
 });
 
 test('the JSON file is removed after sharing', async () => {
-  const {press, shareText, storedFiles} = await renderSummary({});
-  await press('Exportar JSON');
+  const exportFiles = await renderSummary({});
+  await prepareExport('Exportar JSON');
 
-  await shareText();
+  await shareText(exportFiles);
 
-  expect(storedFiles.size).toBe(0);
+  expect(exportFiles.storedFiles.size).toBe(0);
 });
 
 test('the PDF file is removed when its screen closes', async () => {
-  const {press, storedFiles} = await renderSummary({});
-  await press('Exportar PDF');
-  await screen.findByLabelText(/^Prévia do PDF/);
+  const exportFiles = await renderSummary({});
+  await prepareExport('Exportar PDF');
 
-  await press('Voltar');
+  pressControl('Voltar');
 
-  await waitFor(() => expect(storedFiles.size).toBe(0));
+  await waitFor(() => expect(exportFiles.storedFiles.size).toBe(0));
 });
 
 test('a failed export can be repeated', async () => {
   const services = createFakeServices({readFont});
   jest.spyOn(services.exportFiles, 'writeFile').mockRejectedValueOnce(new Error('ENOSPC'));
-  const {press} = await renderSummary({}, services);
-  await press('Exportar PDF');
+  await renderSummary({}, services);
+  pressControl('Exportar PDF');
   await screen.findByText('Não foi possível criar o PDF');
 
-  await press('Tentar de novo');
+  pressControl('Tentar de novo');
 
   expect(await screen.findByLabelText(/^Prévia do PDF/)).toBeOnTheScreen();
 });
@@ -99,14 +121,14 @@ test('a photo that is unavailable offline is reported on the screen and in the P
   const application = buildApplication();
   const {createdAt, updatedAt} = application;
   const photo = {id: randomUUID(), applicationId: application.id, kind: 'before', createdAt, updatedAt};
-  const {press, shareText} = await renderSummary({
+  const exportFiles = await renderSummary({
     applications: [application],
     photos: [{...photo, uploadedAt: createdAt}],
   });
-  await press('Exportar PDF');
+  await prepareExport('Exportar PDF');
 
-  await press(/Fotos \(1\)/, 'checkbox');
+  await prepareExport(/Fotos \(1\)/, 'checkbox');
 
-  expect(await shareText()).toContain('Antes Foto indisponível');
+  expect(await shareText(exportFiles)).toContain('Antes Foto indisponível');
   expect(screen.getByText(/^1 foto ficou de fora/)).toBeOnTheScreen();
 });

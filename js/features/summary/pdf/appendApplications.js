@@ -17,7 +17,7 @@ function createRow(application, {t, formatter}) {
         [registrationNumber && `ANVISA ${registrationNumber}`, 'mono'],
       ],
       [
-        batch ? [batch, 'mono'] : [t('summary.pdf.noBatch'), 'secondary'],
+        batch ? [batch, 'mono'] : [t('summary.noBatch'), 'secondary'],
         [expiryDate && t('summary.pdf.expiry', {date: formatNumericDate(expiryDate)}), 'secondary'],
         [isAppliedAfterExpiry(application) && t('application.appliedAfterExpiry'), 'warning'],
       ],
@@ -37,13 +37,10 @@ function createRow(application, {t, formatter}) {
   };
 }
 
-export async function appendApplications({canvas, t, formatter, completeStep}, history) {
-  const table = createTable(canvas, {
-    title: t('summary.pdf.applications'),
-    columns: Object.entries(COLUMN_WIDTHS).map(([name, width]) => ({label: t(`summary.pdf.columns.${name}`), width})),
-  });
+export async function appendApplications(context, history) {
+  const table = createTable(context, {title: context.t('summary.pdf.applications'), columnWidths: COLUMN_WIDTHS});
   for (const application of history) {
-    table.appendRow(createRow(application, {t, formatter}));
-    await completeStep();
+    table.appendRow(createRow(application, context));
+    await context.completeStep();
   }
 }

@@ -1,11 +1,16 @@
 import fontkit from '@pdf-lib/fontkit';
 import {PDFDocument} from 'pdf-lib';
 import {getToday} from '../../../domain/calendarDates';
+import {groupByRegion} from '../../../domain/faceMap';
+import {selectActiveProducts, selectArchivedProducts} from '../../../domain/homeProducts';
+import {summarizeHistory} from '../../../domain/summary';
 import {createFormatter} from '../../../locales/createFormatter';
 import {appendApplications} from './appendApplications';
 import {appendHomeProducts} from './appendHomeProducts';
 import {appendOverview} from './appendOverview';
 import {appendPhotos} from './appendPhotos';
+import {appendProducts} from './appendProducts';
+import {appendRegionCounts} from './appendRegionCounts';
 import {createCanvas} from './createCanvas';
 import {createTypeface, MISSING_CHARACTER_MARK} from './createTypeface';
 import {drawPageMargins} from './drawPageMargins';
@@ -58,14 +63,19 @@ export async function createSummaryPdf(
   pdf.setLanguage(language);
   const typefaces = await embedTypefaces(pdf, readFont);
   const canvas = createCanvas(pdf, typefaces);
-  const stepCount = history.length + photoGroups.flatMap(({photos}) => photos).length;
+  const {types, products} = summarizeHistory(history);
+  const regions = groupByRegion(history);
+  const stepCount = products.length + history.length + photoGroups.flatMap(({photos}) => photos).length;
   const completeStep = createStepCounter({stepCount, onProgress, signal});
   const context = {pdf, canvas, t, formatter: createFormatter(t, language), completeStep};
 
   canvas.addPage();
-  appendOverview(context, {patientName, history});
+  appendOverview(context, {patientName, history, types, regions});
+  await appendProducts(context, products);
+  appendRegionCounts(context, regions);
+  appendHomeProducts(context, t('summary.homeRoutine'), selectActiveProducts(homeProducts));
   await appendApplications(context, history);
-  appendHomeProducts(context, homeProducts);
+  appendHomeProducts(context, t('summary.pdf.homeProductHistory'), selectArchivedProducts(homeProducts));
   const missingPhotoCount = await appendPhotos(context, {photoGroups, readPhoto});
   if (Object.values(typefaces).some((typeface) => typeface.hasMissingCharacters())) {
     canvas.y += LINE_HEIGHT;

@@ -15,11 +15,15 @@ export function appendSectionTitle(canvas, title, contentHeight) {
 }
 
 /**
- * Returns `{appendRow}`. `columns` are `{label, width}`, and their header repeats on each page. A row is
- * `{cells, details}`: each cell is a list of `[text, styleName]`, and `details` is such a list that spans all columns
- * but the first. An entry without text is skipped.
+ * Returns `{appendRow}`. The keys of `columnWidths` name the `summary.pdf.columns` translations, which form a header
+ * that repeats on each page. A row is `{cells, details}`: each cell is a list of `[text, styleName]`, and `details` is
+ * such a list that spans all columns but the first. An entry without text is skipped.
  */
-export function createTable(canvas, {title, columns}) {
+export function createTable({canvas, t}, {title, columnWidths}) {
+  const columns = Object.entries(columnWidths).map(([name, width]) => ({
+    label: t(`summary.pdf.columns.${name}`),
+    width,
+  }));
   const offsets = columns.map((_, index) => columns.slice(0, index).reduce((x, {width}) => x + width, PAGE.left));
   let headerPage = null;
 
