@@ -3,7 +3,7 @@ const HtmlWebpackPlugin = require('html-webpack-plugin');
 const {DefinePlugin} = require('webpack');
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
-const {API_PORT = 8000, PREVIEW_PORT = 8080} = process.env;
+const {API_PORT = 8000, PREVIEW_PORT = 8080, PREVIEW_API_URL = `http://127.0.0.1:${API_PORT}`} = process.env;
 
 module.exports = (environment, {mode = 'development'}) => ({
   mode,
@@ -38,7 +38,7 @@ module.exports = (environment, {mode = 'development'}) => ({
     new HtmlWebpackPlugin({template: path.join(__dirname, 'index.html')}),
     new DefinePlugin({
       __DEV__: mode === 'development',
-      'process.env.PREVIEW_API_URL': JSON.stringify(`http://127.0.0.1:${API_PORT}`),
+      'process.env.PREVIEW_API_URL': JSON.stringify(PREVIEW_API_URL),
     }),
   ],
   devServer: {
