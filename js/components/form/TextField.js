@@ -1,15 +1,31 @@
-import {useRef, useState} from 'react';
+import {useImperativeHandle, useRef, useState} from 'react';
 import {Platform, Pressable, TextInput, View} from 'react-native';
 import {fontFamilies, radius, spacing, typography} from '../../theme/tokens';
 import {createStylesHook, useTheme} from '../../theme/useTheme';
 import {Column} from '../layout';
 import {Text} from '../Text';
 
-/** An outlined input with its label inside. `error` replaces `hint`, and `focusHint` appears with the first focus. */
-export function TextField({label, error, hint, focusHint, trailing, isMono, multiline, onBlur, ref, ...inputProps}) {
+/**
+ * An outlined input with its label inside. `error` replaces `hint`, and `focusHint` appears with the first focus.
+ * `ref` receives the enclosing view, and `inputRef` the TextInput.
+ */
+export function TextField({
+  label,
+  error,
+  hint,
+  focusHint,
+  trailing,
+  isMono,
+  multiline,
+  onBlur,
+  ref,
+  inputRef,
+  ...inputProps
+}) {
   const styles = useStyles();
   const {colors} = useTheme();
-  const inputRef = useRef(null);
+  const textInputRef = useRef(null);
+  useImperativeHandle(inputRef, () => textInputRef.current, []);
   const [isFocused, setIsFocused] = useState(false);
   // Hiding the hint on blur would move the control that the user is about to press.
   const [wasFocused, setWasFocused] = useState(false);
@@ -28,12 +44,12 @@ export function TextField({label, error, hint, focusHint, trailing, isMono, mult
   return (
     <Column ref={ref} collapsable={false} gap="tiny">
       <View style={[styles.box, isFocused && styles.focused, error && styles.invalid]}>
-        <Pressable accessible={false} tabIndex={-1} onPress={() => inputRef.current.focus()} style={styles.content}>
+        <Pressable accessible={false} tabIndex={-1} onPress={() => textInputRef.current.focus()} style={styles.content}>
           <Text aria-hidden variant="caption" color={error ? 'error' : 'secondaryText'}>
             {label}
           </Text>
           <TextInput
-            ref={inputRef}
+            ref={textInputRef}
             aria-label={label}
             multiline={multiline}
             placeholderTextColor={colors.secondaryText}
