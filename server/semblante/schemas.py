@@ -12,6 +12,9 @@ from semblante.database import get_current_time
 MAX_NAME_LENGTH = 200
 MAX_NOTE_LENGTH = 5000
 MIN_DATE = date(1900, 1, 1)
+# These years convert to UTC without overflow.
+MIN_TIMESTAMP = datetime(1900, 1, 1, tzinfo=UTC)
+MAX_TIMESTAMP = datetime(9999, 1, 1, tzinfo=UTC)
 MAX_UTC_OFFSET = timedelta(hours=14)
 
 
@@ -49,16 +52,13 @@ class Text(fields.String):
 
 
 class Timestamp(fields.AwareDateTime):
-    """An ISO 8601 timestamp with an offset, within the years that convert to UTC without overflow."""
+    """An ISO 8601 timestamp with an offset. It is loaded in UTC, because PostgreSQL refuses offsets of 16 hours."""
 
-    def __init__(self, **kwargs: Any) -> None:
-        super().__init__(**kwargs)
-        self.validators.append(validate_timestamp_range)
-
-
-def validate_timestamp_range(value: datetime) -> None:
-    if not datetime(1900, 1, 1, tzinfo=UTC) <= value < datetime(9999, 1, 1, tzinfo=UTC):
-        raise ValidationError("Must be between the years 1900 and 9998.")
+    def _deserialize(self, value: Any, attr: str | None, data: Any, **kwargs: Any) -> datetime:
+        timestamp = super()._deserialize(value, attr, data, **kwargs)
+        if not MIN_TIMESTAMP <= timestamp < MAX_TIMESTAMP:
+            raise ValidationError("Must be between the years 1900 and 9998.")
+        return timestamp.astimezone(UTC)
 
 
 def validate_not_in_future(value: date) -> None:

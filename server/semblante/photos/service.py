@@ -3,11 +3,10 @@
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import select
 
 from semblante.accounts.events import emit_change_event
 from semblante.accounts.revisions import increment_revision, lock_user
-from semblante.applications.models import Application
 from semblante.database import get_current_time, get_time_after
 from semblante.errors import ApiError, NotFoundError
 from semblante.extensions import db
@@ -53,13 +52,8 @@ def read_file(user_id: UUID, photo_id: UUID, variant: Variant) -> bytes:
     return content
 
 
-def validate_photo_target(application_id: UUID, photo_ids: list[UUID]) -> None:
-    """Raise ApiError unless the application is in the patient's history and can hold `photo_ids` beside its others."""
-    application = db.session.get_one(Application, application_id)
-    if application.status != "confirmed" or application.removed_at is not None:
-        raise ApiError(422, "application_not_in_history", "Only a confirmed application can have photos.")
-    other_photos = select(func.count()).where(Photo.application_id == application_id, Photo.id.not_in(photo_ids))
-    if db.session.execute(other_photos).scalar_one() + len(photo_ids) > MAX_PHOTOS_PER_APPLICATION:
+def validate_photo_count(photo_count: int) -> None:
+    if photo_count > MAX_PHOTOS_PER_APPLICATION:
         raise ApiError(422, "photo_limit_reached", f"An application has at most {MAX_PHOTOS_PER_APPLICATION} photos.")
 
 
@@ -68,15 +62,13 @@ def move_photos(user_id: UUID, source_application_id: UUID, target_application_i
 
     Call it before allocating the revision of the source's tombstone, which removes the photos left on a device.
     """
-    photos = db.session.scalars(select(Photo).where(Photo.application_id == source_application_id)).all()
-    validate_photo_target(target_application_id, [photo.id for photo in photos])
-    for photo in photos:
-        photo.revision = increment_revision(user_id)
+    application_ids = (source_application_id, target_application_id)
+    photos = db.session.scalars(select(Photo).where(Photo.application_id.in_(application_ids))).all()
+    validate_photo_count(len(photos))
+    moved_photos = [photo for photo in photos if photo.application_id == source_application_id]
+    end_revision = increment_revision(user_id, len(moved_photos))
+    for index, photo in enumerate(moved_photos):
+        photo.revision = end_revision - index
         photo.application_id = target_application_id
         photo.updated_at = get_time_after(photo.updated_at)
     db.session.flush()
-
-
-def delete_photos(application_id: UUID) -> None:
-    """Delete the photos of an application whose row stays. Its tombstone removes them from the devices."""
-    db.session.execute(delete(Photo).where(Photo.application_id == application_id))

@@ -63,9 +63,10 @@ def select_table_presence() -> Executable:
 
 
 @cache
-def select_records(collection: Collection[Any]) -> Executable:
-    columns = [getattr(collection.model, name) for name in collection.record_schema.fields]
-    return select(*columns).where(match_page(collection.model), collection.get_pull_condition())
+def select_records(collection: Collection) -> Executable:
+    return select(*collection.list_record_columns()).where(
+        match_page(collection.model), collection.get_pull_condition()
+    )
 
 
 @cache

@@ -4,7 +4,7 @@ from sqlalchemy import func, select
 from semblante.extensions import db
 from semblante.photos.models import PhotoFile
 from tests.clinics.actions import add_pending_item, add_reviewed_item, replace_duplicate
-from tests.factories import build_edit, build_tombstone, create_timestamp
+from tests.factories import build_application, build_edit, build_tombstone, create_timestamp
 from tests.photos.factories import add_photo, build_photo
 
 
@@ -38,6 +38,27 @@ def test_a_photo_of_a_full_application_can_be_edited(patient, application):
     photos = push_photos(patient, application, 6)
 
     assert patient.push_changes(photos=[build_edit(photos[0], kind="after")])[0]["status"] == "applied"
+
+
+def test_moving_a_photo_makes_room_in_the_same_push(patient, application):
+    photos = push_photos(patient, application, 6)
+    other_application = build_application()
+    changes = [build_edit(photos[0], applicationId=other_application["id"]), build_photo(application)]
+
+    results = patient.push(applications=[other_application], photos=changes)
+
+    assert [result["status"] for result in results] == ["applied"] * 3
+
+
+def test_a_photo_cannot_move_to_a_full_application(patient, application):
+    push_photos(patient, application, 6)
+    other_application = build_application()
+    photo = build_photo(other_application)
+    patient.push(applications=[other_application], photos=[photo])
+
+    (result,) = patient.push(photos=[build_edit(photo, applicationId=application["id"])])
+
+    assert result["error"]["code"] == "photo_limit_reached"
 
 
 def test_an_unknown_kind_fails(patient, application):

@@ -1,14 +1,12 @@
 """The synced collections. A parent precedes its children, because push applies them in this order."""
 
-from typing import Any
-
 from semblante.sync.collection import Collection
 from semblante.sync.collections.applications import applications
 from semblante.sync.collections.clinics import clinic_links, guidelines, visits
 from semblante.sync.collections.photos import photos
 from semblante.sync.collections.routine import home_products, reminder_settings, routine_checks
 
-COLLECTIONS: tuple[Collection[Any], ...] = (
+COLLECTIONS: tuple[Collection, ...] = (
     applications,
     photos,
     clinic_links,

@@ -3,20 +3,20 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, delete, update
 
 from semblante.applications.models import Application
 from semblante.applications.schemas import ApplicationChangeSchema, ApplicationSchema, PatientNoteChangeSchema
-from semblante.clinics.review import set_patient_note
-from semblante.database import get_current_time
+from semblante.database import get_current_time, get_time_after
 from semblante.extensions import db
-from semblante.photos.service import delete_photos
+from semblante.photos.models import Photo
 from semblante.schemas import Schema
+from semblante.sync.bulk import Row, match_ids
 from semblante.sync.collection import Collection, ReadOnlyError
 from semblante.sync.notes import append_notes
 
 
-class ApplicationCollection(Collection[Application]):
+class ApplicationCollection(Collection):
     name = "applications"
     model = Application
     record_schema = ApplicationSchema()
@@ -26,27 +26,33 @@ class ApplicationCollection(Collection[Application]):
     def get_pull_condition(self) -> ColumnElement[bool]:
         return Application.removed_at.is_(None)
 
-    def get_change_schema(self, record: Application | None) -> Schema:
-        if record is not None and record.source == "clinic":
-            return self.clinic_item_change_schema
-        return super().get_change_schema(record)
+    def get_change_schema(self, record: Row | None) -> Schema:
+        return self.clinic_item_change_schema if record and is_clinic_item(record) else self.change_schema
 
-    def delete_record(self, record: Application | None) -> None:
-        if record is None or record.source == "self":
-            super().delete_record(record)
-        elif record.status == "confirmed":
-            record.removed_at = get_current_time()
-            record.patient_note = None
-            delete_photos(record.id)
-        else:
-            raise ReadOnlyError(f"A clinic's item with the status {record.status} cannot be removed.")
+    def validate_deletion(self, record: Row | None) -> None:
+        if record and is_clinic_item(record) and record["status"] != "confirmed":
+            raise ReadOnlyError(f"A clinic's item with the status {record['status']} cannot be removed.")
 
-    def merge_into_successor(self, successor_id: UUID, change: dict[str, Any]) -> Application | None:
-        successor = db.session.scalar(select(Application).filter_by(id=successor_id, removed_at=None))
-        if successor is not None:
-            values = self.change_schema.load(change)
-            set_patient_note(successor, append_notes(successor.patient_note, [values["notes"], values["patient_note"]]))
-        return successor
+    def delete_records(self, record_ids: set[UUID]) -> None:
+        """A clinic's item keeps its row for the clinic, without the patient's note and photos."""
+        is_deleted = match_ids(Application.id, record_ids)
+        db.session.execute(delete(Photo).where(match_ids(Photo.application_id, record_ids)))
+        db.session.execute(delete(Application).where(is_deleted, Application.source == "self"))
+        db.session.execute(
+            update(Application).where(is_deleted).values(removed_at=get_current_time(), patient_note=None)
+        )
+
+    def merge_into_successor(self, successor: Row, change: dict[str, Any]) -> Row | None:
+        values = self.change_schema.load(change)
+        patient_note = append_notes(successor["patient_note"], [values["notes"], values["patient_note"]])
+        if patient_note == successor["patient_note"]:
+            return None
+        return {"patient_note": patient_note, "updated_at": get_time_after(successor["updated_at"])}
+
+
+def is_clinic_item(record: Row) -> bool:
+    """A record that the same push created has no `source` yet."""
+    return record.get("source") == "clinic"
 
 
 applications = ApplicationCollection()

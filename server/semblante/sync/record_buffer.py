@@ -1,0 +1,77 @@
+"""Holds the rows that one push refers to, so that its query count does not depend on its change count."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+
+from semblante.accounts.revisions import Tombstone
+from semblante.database import get_current_time
+from semblante.extensions import db
+from semblante.sync.bulk import Row, insert_rows, match_ids, update_rows
+from semblante.sync.collection import Collection
+
+
+class RecordBuffer:
+    """The records and tombstones of `record_ids`, and of the records that replaced them.
+
+    `records` may hold other users' rows. Writes show in `records` and `tombstones` at once, and `flush` stores them.
+    """
+
+    def __init__(self, collection: Collection, user_id: UUID, record_ids: set[UUID]) -> None:
+        self.collection = collection
+        self.user_id = user_id
+        self.tombstones = self.read_tombstones(record_ids)
+        successor_ids = {tombstone.successor_id for tombstone in self.tombstones.values() if tombstone.successor_id}
+        if successor_ids:
+            self.tombstones |= self.read_tombstones(successor_ids)
+        self.records = self.read_records(record_ids | successor_ids)
+        self.stored_ids = set(self.records)
+        self.written_values: dict[UUID, Row] = {}
+        self.deleted_ids: set[UUID] = set()
+
+    def read_tombstones(self, record_ids: set[UUID]) -> dict[UUID, Tombstone]:
+        statement = select(Tombstone).where(
+            Tombstone.user_id == self.user_id,
+            Tombstone.collection == self.collection.name,
+            match_ids(Tombstone.record_id, record_ids),
+        )
+        return {tombstone.record_id: tombstone for tombstone in db.session.scalars(statement)}
+
+    def read_records(self, record_ids: set[UUID]) -> dict[UUID, Row]:
+        model = self.collection.model
+        statement = select(model.user_id, *self.collection.list_record_columns()).where(match_ids(model.id, record_ids))
+        names = ["user_id", *self.collection.record_schema.fields]
+        records = (dict(zip(names, row, strict=True)) for row in db.session.connection().execute(statement).all())
+        return {record["id"]: record for record in records}
+
+    def find_own_record(self, record_id: UUID) -> Row | None:
+        """Return None also for a record that has a tombstone but keeps its row."""
+        record = self.records.get(record_id)
+        return record if record and record["user_id"] == self.user_id and record_id not in self.tombstones else None
+
+    def write_record(self, record_id: UUID, values: Row) -> None:
+        keys = {"id": record_id, "user_id": self.user_id}
+        self.records.setdefault(record_id, {**keys}).update(values)
+        self.written_values.setdefault(record_id, keys).update(values)
+
+    def delete_record(self, record_id: UUID, revision: int) -> None:
+        if self.records.pop(record_id, None):
+            self.deleted_ids.add(record_id)
+        self.tombstones[record_id] = Tombstone(
+            user_id=self.user_id,
+            collection=self.collection.name,
+            record_id=record_id,
+            revision=revision,
+            deleted_at=get_current_time(),
+        )
+        db.session.add(self.tombstones[record_id])
+
+    def list_written_records(self) -> list[Row]:
+        return [self.records[record_id] for record_id in self.written_values.keys() - self.deleted_ids]
+
+    def flush(self) -> None:
+        rows = self.written_values.values()
+        insert_rows(self.collection.model, [row for row in rows if row["id"] not in self.stored_ids])
+        update_rows(self.collection.model, [row for row in rows if row["id"] in self.stored_ids])
+        if self.deleted_ids:
+            self.collection.delete_records(self.deleted_ids)
