@@ -1,13 +1,22 @@
 import {StyleSheet, View} from 'react-native';
-import {sizes} from '../../theme/tokens';
+import {radius, sizes} from '../../theme/tokens';
 
-export const WEEK_DAY_COUNT = 7;
+/** The style of the circle in a column. It shrinks with the column on a narrow screen. */
+export const DAY_CIRCLE_STYLE = {
+  width: '86%',
+  maxWidth: sizes.touchTarget,
+  maxHeight: sizes.touchTarget,
+  aspectRatio: 1,
+  borderRadius: radius.pill,
+  alignItems: 'center',
+  justifyContent: 'center',
+};
 
-/** A row of seven columns. It extends into the screen's padding as far as each needs to be a full touch target. */
+/** A row of seven columns. It is slightly wider than its parent, so that the outer circles align with the content. */
 export function DayRow({style, ...props}) {
   return <View style={[styles.row, style]} {...props} />;
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignSelf: 'center', width: '102%', minWidth: WEEK_DAY_COUNT * sizes.touchTarget},
+  row: {flexDirection: 'row', alignSelf: 'center', width: '102%'},
 });

@@ -1,7 +1,8 @@
 import {View} from 'react-native';
+import {DAY_CIRCLE_STYLE} from '../../components/routine/DayRow';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
-import {radius, sizes} from '../../theme/tokens';
+import {sizes} from '../../theme/tokens';
 import {createStylesHook} from '../../theme/useTheme';
 
 /** A round Chip that shares its row equally, so that the seven weekdays fit on one line. */
@@ -21,11 +22,7 @@ export function WeekdayChip({label, isSelected, ...props}) {
 const useStyles = createStylesHook((colors) => ({
   touchArea: {flex: 1, minHeight: sizes.button, alignItems: 'center', justifyContent: 'center'},
   circle: {
-    width: 42,
-    height: 42,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
+    ...DAY_CIRCLE_STYLE,
     borderWidth: 1,
     borderColor: colors.cardOutline,
     backgroundColor: colors.surface,

@@ -49,7 +49,7 @@ export function CalendarSheet({days, selectedDay, onSelect, onDismiss}) {
       <Row isWrapping style={styles.legend}>
         {LEGEND_STATUSES.map((status) => (
           <Row key={status} gap="tiny">
-            <DayCircle status={status} size={16} />
+            <DayCircle status={status} style={styles.legendCircle} />
             <Text variant="caption" color="secondaryText">
               {t(`routine.dayStatuses.${status}`)}
             </Text>
@@ -64,4 +64,5 @@ export function CalendarSheet({days, selectedDay, onSelect, onDismiss}) {
 const styles = StyleSheet.create({
   grid: {flexWrap: 'wrap', rowGap: spacing.tiny},
   legend: {justifyContent: 'center'},
+  legendCircle: {width: 16},
 });

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Icon} from '../../components/Icon';
+import {DAY_CIRCLE_STYLE} from '../../components/routine/DayRow';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useFormatter} from '../../components/useFormatter';
@@ -12,13 +13,9 @@ import {createStylesHook} from '../../theme/useTheme';
 export const DAY_COLUMN_STYLE = {width: '14.28%', alignItems: 'center'};
 
 /** A day's status has its own shape, and not only its own color: a disc, a ring, a dashed ring or nothing. */
-export function DayCircle({status, isSelected = false, size = 42, children}) {
+export function DayCircle({status, isSelected = false, style, children}) {
   const styles = useStyles();
-  return (
-    <View style={[styles.circle, {width: size, height: size}, styles[status], isSelected && styles.selected]}>
-      {children}
-    </View>
-  );
+  return <View style={[styles.circle, styles[status], isSelected && styles.selected, style]}>{children}</View>;
 }
 
 /** `progress` is one element of `listRecentDays`. */
@@ -58,7 +55,7 @@ export function DayButton({progress, caption, isSelected, onPress}) {
 
 const useStyles = createStylesHook((colors) => ({
   button: {minHeight: sizes.touchTarget, justifyContent: 'center', gap: 2},
-  circle: {borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center'},
+  circle: DAY_CIRCLE_STYLE,
   complete: {backgroundColor: colors.shading[1]},
   partial: {borderWidth: 2, borderColor: colors.shading[2]},
   missed: {borderWidth: 1, borderStyle: 'dashed', borderColor: colors.fieldOutline},

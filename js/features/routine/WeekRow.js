@@ -1,14 +1,14 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {DayRow, WEEK_DAY_COUNT} from '../../components/routine/DayRow';
-import {getWeekday} from '../../domain/homeProducts';
+import {DayRow} from '../../components/routine/DayRow';
+import {getWeekday, WEEKDAYS} from '../../domain/homeProducts';
 import {DayButton} from './DayButton';
 
-/** Cuts `days` into weeks from today backwards, and returns the one that has `selectedDay`. */
+/** Splits `days` into weeks from today backwards, and returns the one that has `selectedDay`. */
 function selectWeek(days, selectedDay) {
   const dayOffset = days.length - 1 - days.findIndex(({day}) => day === selectedDay);
-  const startIndex = Math.max(days.length - (Math.floor(dayOffset / WEEK_DAY_COUNT) + 1) * WEEK_DAY_COUNT, 0);
-  return days.slice(startIndex, startIndex + WEEK_DAY_COUNT);
+  const startIndex = Math.max(days.length - (Math.floor(dayOffset / WEEKDAYS.length) + 1) * WEEKDAYS.length, 0);
+  return days.slice(startIndex, startIndex + WEEKDAYS.length);
 }
 
 export const WeekRow = memo(({days, selectedDay, onSelect}) => {
