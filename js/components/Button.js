@@ -1,5 +1,5 @@
 import {ActivityIndicator} from 'react-native';
-import {radius, sizes, spacing} from '../theme/tokens';
+import {sizes, spacing} from '../theme/tokens';
 import {createStylesHook, useTheme} from '../theme/useTheme';
 import {Icon} from './Icon';
 import {Text} from './Text';
@@ -40,7 +40,8 @@ const useStyles = createStylesHook((colors) => ({
     maxWidth: '100%',
     paddingHorizontal: spacing.screen,
     paddingVertical: spacing.small,
-    borderRadius: radius.pill,
+    // A larger radius would cut into a label of two lines.
+    borderRadius: sizes.button / 2,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

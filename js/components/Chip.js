@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {radius, sizes, spacing} from '../theme/tokens';
+import {sizes, spacing} from '../theme/tokens';
 import {createStylesHook} from '../theme/useTheme';
 import {Icon} from './Icon';
 import {Text} from './Text';
@@ -33,10 +33,11 @@ const useStyles = createStylesHook((colors) => ({
   chip: {
     minHeight: 36,
     paddingHorizontal: spacing.gap,
+    paddingVertical: 2,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    borderRadius: radius.pill,
+    borderRadius: sizes.touchTarget / 2,
     borderWidth: 1,
     borderColor: colors.cardOutline,
     backgroundColor: colors.surface,

@@ -10,25 +10,29 @@ import {Text} from './Text';
 export function ScreenHeader({title, variant, actions}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const isTab = variant === 'tab';
+
+  // With large text, the actions of a tab wrap onto a second line.
+  if (variant === 'tab') {
+    return (
+      <Row isWrapping gap="tiny" style={[styles.header, styles.tab]}>
+        <Text role="heading" variant="screenTitle">
+          {title}
+        </Text>
+        <Row gap="tiny" style={styles.tabActions}>
+          {actions}
+        </Row>
+      </Row>
+    );
+  }
   return (
-    <Row gap={isTab ? 'tiny' : 'small'} style={[styles.header, isTab ? styles.tab : styles.stack]}>
-      {isTab ? null : (
-        <IconButton
-          icon={variant === 'form' ? 'close' : 'arrow-left'}
-          label={t(variant === 'form' ? 'common.close' : 'common.back')}
-          color="text"
-          onPress={navigation.goBack}
-        />
-      )}
-      <Text
-        role="heading"
-        variant={isTab ? 'screenTitle' : 'headerTitle'}
-        maxFontSizeMultiplier={1.4}
-        numberOfLines={isTab ? 1 : undefined}
-        adjustsFontSizeToFit={isTab}
-        style={styles.title}
-      >
+    <Row gap="small" style={[styles.header, styles.stack]}>
+      <IconButton
+        icon={variant === 'form' ? 'close' : 'arrow-left'}
+        label={t(variant === 'form' ? 'common.close' : 'common.back')}
+        color="text"
+        onPress={navigation.goBack}
+      />
+      <Text role="heading" variant="headerTitle" maxFontSizeMultiplier={1.4} style={styles.stackTitle}>
         {title}
       </Text>
       {actions}
@@ -38,7 +42,8 @@ export function ScreenHeader({title, variant, actions}) {
 
 const styles = StyleSheet.create({
   header: {minHeight: 60, paddingVertical: spacing.small},
-  tab: {paddingHorizontal: spacing.screen},
+  tab: {paddingHorizontal: spacing.screen, justifyContent: 'space-between', alignContent: 'center'},
+  tabActions: {maxWidth: '100%'},
   stack: {paddingHorizontal: spacing.small},
-  title: {flex: 1},
+  stackTitle: {flex: 1},
 });

@@ -1,5 +1,5 @@
 import {Text as NativeText, StyleSheet} from 'react-native';
-import {fontFamilies, typography} from '../theme/tokens';
+import {fontFamilies, MAX_FONT_SCALE, MAX_FONT_SCALE_BY_VARIANT, typography} from '../theme/tokens';
 import {useTheme} from '../theme/useTheme';
 
 /** `variant` names a typography token, and `color` a color token. Batches, codes and registrations use `isMono`. */
@@ -7,6 +7,7 @@ export function Text({variant = 'body', color = 'text', isMono = false, isCenter
   const {colors} = useTheme();
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE}
       style={[styles[variant], {color: colors[color]}, isMono && styles.mono, isCentered && styles.centered, style]}
       {...props}
     />

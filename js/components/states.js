@@ -9,13 +9,14 @@ import {Column} from './layout';
 import {Text} from './Text';
 import {useFormatter} from './useFormatter';
 
-// Below this window height, the full-size layout pushes the actions under the tab bar or a floating button.
+// Below this height, at a font scale of 1, the full-size layout pushes the actions under the tab bar.
 const MIN_FULL_SIZE_WINDOW_HEIGHT = 640;
 
 /** Shows `illustration`, or `icon` in a circle. The children are the actions. */
 export function EmptyState({icon, illustration, title, message, children}) {
   const styles = useStyles();
-  const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_WINDOW_HEIGHT;
+  const {height, fontScale} = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_FULL_SIZE_WINDOW_HEIGHT;
   return (
     <View style={[styles.state, isCompact && styles.compactState]}>
       {illustration ?? (

@@ -26,6 +26,16 @@ export const typography = {
   tag: {fontFamily: fontFamilies.medium, fontSize: 12, lineHeight: 16},
 };
 
+// How far text follows the phone's font scale. Larger variants grow less, so that their words still fit on a line.
+export const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE_BY_VARIANT = {
+  screenTitle: 1.3,
+  headline: 1.5,
+  headerTitle: 1.7,
+  cardTitle: 1.8,
+  button: 1.6,
+};
+
 export const APPLICATION_TYPE_ICONS = {
   toxin: 'needle',
   filler: 'water-outline',

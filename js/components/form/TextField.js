@@ -1,6 +1,6 @@
 import {useImperativeHandle, useRef, useState} from 'react';
 import {Platform, Pressable, TextInput, View} from 'react-native';
-import {fontFamilies, radius, spacing, typography} from '../../theme/tokens';
+import {fontFamilies, MAX_FONT_SCALE, radius, spacing, typography} from '../../theme/tokens';
 import {createStylesHook, useTheme} from '../../theme/useTheme';
 import {Column} from '../layout';
 import {Text} from '../Text';
@@ -52,6 +52,7 @@ export function TextField({
             ref={textInputRef}
             aria-label={label}
             multiline={multiline}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             placeholderTextColor={colors.secondaryText}
             selectionColor={Platform.select({ios: colors.primary})}
             onFocus={handleFocus}

@@ -40,7 +40,7 @@ function ProgressRing({percentage}) {
 function Statistic({testID, value, unit, caption}) {
   return (
     <View accessible testID={testID}>
-      <Text variant="screenTitle" maxFontSizeMultiplier={1.4}>
+      <Text variant="screenTitle">
         {value}
         {unit ? <Text variant="bodyStrong">{` ${unit}`}</Text> : null}
       </Text>

@@ -9,6 +9,7 @@ import {useRoutineFormatter} from '../../components/routine/useRoutineFormatter'
 import {Tag} from '../../components/Tag';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
+import {useIsLargeText} from '../../components/useIsLargeText';
 import {sizes, spacing} from '../../theme/tokens';
 
 const MIN_WIDTH_FOR_INLINE_CAPTION = 360;
@@ -36,12 +37,24 @@ function ChecklistRow({item: {product, isDue, isDone}, onPress}) {
 /** `items` come from `listChecklistItems`. `onChange(items, isDone)` checks or unchecks some of them. */
 export function SlotCard({slot, items, onChange}) {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   const title = t(`routine.slots.${slot}`);
   const dueItems = items.filter((item) => item.isDue);
   const doneCount = dueItems.filter((item) => item.isDone).length;
   // Completing a slot leaves its optional products alone, unless it has no others.
   const remainingItems = (dueItems.length > 0 ? dueItems : items).filter((item) => !item.isDone);
 
+  const checkAllButton =
+    items.length > 1 && remainingItems.length > 0 ? (
+      <Button
+        label={t('routine.checkAll')}
+        aria-label={`${t('routine.checkAll')}: ${title}`}
+        variant="text"
+        isCompact
+        onPress={() => onChange(remainingItems, true)}
+        style={styles.checkAll}
+      />
+    ) : null;
   return (
     <Card role="group" aria-label={title} style={styles.card}>
       <Row gap="small" isWrapping style={styles.header}>
@@ -51,16 +64,7 @@ export function SlotCard({slot, items, onChange}) {
         <Text role="heading" aria-level={2} variant="cardTitle" style={styles.title}>
           {title}
         </Text>
-        {items.length > 1 && remainingItems.length > 0 ? (
-          <Button
-            label={t('routine.checkAll')}
-            aria-label={`${t('routine.checkAll')}: ${title}`}
-            variant="text"
-            isCompact
-            onPress={() => onChange(remainingItems, true)}
-            style={styles.checkAll}
-          />
-        ) : null}
+        {isLargeText ? null : checkAllButton}
         {dueItems.length > 0 ? (
           <Tag
             label={t('routine.doneCount', {doneCount, dueCount: dueItems.length})}
@@ -76,6 +80,7 @@ export function SlotCard({slot, items, onChange}) {
       {items.map((item) => (
         <ChecklistRow key={item.product.id} item={item} onPress={() => onChange([item], !item.isDone)} />
       ))}
+      {isLargeText ? checkAllButton : null}
     </Card>
   );
 }
