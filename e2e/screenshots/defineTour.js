@@ -29,15 +29,17 @@ async function listSeriousViolations(page) {
 }
 
 /**
- * Runs `visitScreens({server, openDevice, t, capture})` once for each language. `capture(page, stateName)` saves the page
- * in every variant, as screenshots/<language>-<variant>/<tourName>-<stateName>.png, and checks it with axe.
+ * Runs `visitScreens({server, openDevice, t, capture})` once for each language.
+ * `capture(page, stateName, subject?)` saves the page as screenshots/<language>-<variant>/<tourName>-<stateName>.png in
+ * every variant, with the locator `subject` scrolled into view, and checks it with axe.
  */
 export function defineTour(tourName, visitScreens) {
   for (const language of LANGUAGES) {
     test(`${tourName} (${language})`, async ({server, openDevice}) => {
-      async function capture(page, stateName) {
+      async function capture(page, stateName, subject) {
         for (const variant of VARIANTS) {
           await applyVariant(page, variant);
+          await subject?.evaluate((element) => element.scrollIntoView({block: 'center'}));
           await page.screenshot({path: `screenshots/${language}-${variant}/${tourName}-${stateName}.png`});
           if (variant.endsWith('large')) {
             expect.soft(await listSeriousViolations(page), `${stateName} in ${variant}`).toEqual([]);
