@@ -92,6 +92,6 @@ def read_chunks(archive_id: UUID, byte_count: int) -> Iterator[bytes]:
         yield content
 
 
-def delete_expired() -> None:
+def delete_expired_archives() -> None:
     db.session.execute(delete(ExportArchive).where(ExportArchive.requested_at <= get_current_time() - ARCHIVE_LIFETIME))
     db.session.commit()

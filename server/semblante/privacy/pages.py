@@ -18,12 +18,6 @@ from semblante.privacy import deletion
 from semblante.privacy.controller import get_controller
 
 TEXTS_DIRECTORY = Path(__file__).parent / "texts"
-PAGE_HEADERS = {
-    "Content-Security-Policy": (
-        "default-src 'none'; style-src 'unsafe-inline'; form-action 'self'; frame-ancestors 'none'"
-    ),
-    "Cache-Control": "no-store",
-}
 
 blueprint = Blueprint("privacy_pages", __name__)
 
@@ -53,7 +47,7 @@ def render_page(template_name: str, status: int = 200, **context: Any) -> Respon
     html = render_template(
         f"privacy/{template_name}.html", locale=locale, all_texts=texts, texts=texts[locale], **context
     )
-    return make_response(html, status, PAGE_HEADERS)
+    return make_response(html, status)
 
 
 @blueprint.before_request

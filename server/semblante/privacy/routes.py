@@ -16,8 +16,6 @@ from semblante.privacy.export import build_export, encode_export
 from semblante.privacy.models import ExportArchive
 from semblante.schemas import AcceptedSchema
 
-NO_STORE_HEADERS = {"Cache-Control": "no-store"}
-
 blueprint = Blueprint("privacy", __name__)
 
 
@@ -36,7 +34,7 @@ def export_data() -> Response:
     """Return everything that is stored about the user, except images and credentials."""
     user = get_current_user()
     count_request("EXPORT_LIMIT_PER_ACCOUNT", str(user.id))
-    return Response(encode_export(build_export(user)), mimetype="application/json", headers=NO_STORE_HEADERS)
+    return Response(encode_export(build_export(user)), mimetype="application/json")
 
 
 @blueprint.post("/me/export/archive")
@@ -68,8 +66,7 @@ def download_archive() -> Response:
     if archive is None or archive.byte_count is None:
         raise NotFoundError("archive")
     chunks = stream_with_context(archives.read_chunks(archive.id, archive.byte_count))
-    headers = {**NO_STORE_HEADERS, "Content-Length": str(archive.byte_count)}
-    return Response(chunks, mimetype="application/zip", headers=headers)
+    return Response(chunks, mimetype="application/zip", headers={"Content-Length": str(archive.byte_count)})
 
 
 @blueprint.post("/me/deletion")

@@ -20,4 +20,4 @@ def build_archive(archive_id: str) -> None:
 
 @shared_task
 def delete_expired_archives() -> None:
-    archives.delete_expired()
+    archives.delete_expired_archives()

@@ -99,13 +99,13 @@ def test_a_new_request_replaces_the_archive(app, patient):
     assert count_chunks(app) == 1
 
 
-def test_another_patient_cannot_download_it(patient, other_patient):
+def test_another_patient_cannot_download_the_archive(patient, other_patient):
     patient.post(ARCHIVE_PATH)
 
     assert other_patient.get(FILE_PATH).status_code == 404
 
 
-def test_it_cannot_be_downloaded_after_a_day(clock, patient):
+def test_the_archive_cannot_be_downloaded_after_a_day(clock, patient):
     patient.post(ARCHIVE_PATH)
     clock.advance_time(DAY_SECONDS + 1)
     patient.refresh_tokens()
@@ -114,7 +114,7 @@ def test_it_cannot_be_downloaded_after_a_day(clock, patient):
 
 
 @pytest.mark.parametrize(("age_seconds", "expected_chunk_count"), [(DAY_SECONDS - 60, 1), (DAY_SECONDS + 1, 0)])
-def test_the_job_removes_it_after_a_day(app, clock, patient, age_seconds, expected_chunk_count):
+def test_the_job_deletes_the_archive_after_a_day(app, clock, patient, age_seconds, expected_chunk_count):
     patient.post(ARCHIVE_PATH)
     clock.advance_time(age_seconds)
 

@@ -119,11 +119,11 @@ def test_concurrent_runs_erase_each_account_once(app, clock, mailbox, patient, o
 
 
 def test_one_accounts_failure_does_not_stop_the_others(app, clock, monkeypatch, patient, other_patient):
-    def fail_for_first_patient(user_id):
+    def raise_error_for_first_patient(user_id):
         if str(user_id) == patient.user["id"]:
             raise RuntimeError
 
-    monkeypatch.setattr(erasure, "anonymize_clinic_copies", fail_for_first_patient)
+    monkeypatch.setattr(erasure, "anonymize_clinic_copies", raise_error_for_first_patient)
     patient.post("/me/deletion")
 
     erase_account(other_patient, clock)

@@ -1,4 +1,5 @@
 import json
+import re
 from pathlib import Path
 
 import pytest
@@ -35,6 +36,12 @@ def test_the_notice_equals_the_one_in_the_app(locale):
     app_texts = json.loads((APP_LOCALES_DIRECTORY / locale / "privacy.json").read_bytes())
 
     assert load_texts(locale)["notice"] == app_texts["privacy"]["notice"]
+
+
+def test_the_server_has_the_icon_and_fonts_that_a_page_references(client):
+    paths = set(re.findall(r"/static/[\w.-]+", client.get(FORM_PATH).text))
+
+    assert [client.get(path, buffered=True).status_code for path in paths] == [200] * 3
 
 
 def test_the_app_reads_the_controller_without_a_session(app, client):

@@ -6,8 +6,7 @@ from sqlalchemy import delete, update
 from semblante.accounts.models import User
 from semblante.extensions import db
 from tests.accounts_client import PASSWORD
-
-DAY_SECONDS = 24 * 60 * 60
+from tests.privacy.history import DAY_SECONDS
 
 
 @pytest.fixture
