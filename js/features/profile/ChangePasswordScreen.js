@@ -5,6 +5,7 @@ import {Button} from '../../components/Button';
 import {EmailCodeField, PasswordField} from '../../components/form/credentialFields';
 import {DiscardGuard} from '../../components/form/DiscardGuard';
 import {Form, SubmitButton} from '../../components/form/Form';
+import {ResendCodeButton} from '../../components/form/ResendCodeButton';
 import {Footnote, Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {useToast} from '../../components/Toast';
@@ -30,8 +31,12 @@ export function ChangePasswordScreen({navigation, route}) {
   const defaultProof = user.hasPassword ? 'password' : 'emailNotSent';
   const [proof, setProof] = useState(route.params?.isEmailVerified ? 'verified' : defaultProof);
 
+  function sendEmail() {
+    return requestMagicLink(publicClient, {email: user.email, locale: i18n.language});
+  }
+
   async function sendCode(values, {resetForm}) {
-    await requestMagicLink(publicClient, {email: user.email, locale: i18n.language});
+    await sendEmail();
     resetForm({values: {...values, code: ''}});
     setProof('emailCode');
   }
@@ -81,12 +86,9 @@ export function ChangePasswordScreen({navigation, route}) {
             <Footnote message={t('profile.otherDevicesNote')} />
           </>
         )}
-        {proof === 'password' || proof === 'emailCode' ? (
-          <Button
-            label={t(proof === 'password' ? 'profile.forgotCurrentPassword' : 'auth.resendCode')}
-            variant="text"
-            onPress={() => setProof('emailNotSent')}
-          />
+        {proof === 'emailCode' ? <ResendCodeButton sendEmail={sendEmail} /> : null}
+        {proof === 'password' ? (
+          <Button label={t('profile.forgotCurrentPassword')} variant="text" onPress={() => setProof('emailNotSent')} />
         ) : null}
         <DiscardGuard />
       </Screen>
