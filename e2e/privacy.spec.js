@@ -38,7 +38,7 @@ async function importData(page, text) {
   await getVisibleText(page, 'Dados importados').waitFor();
 }
 
-/** Returns what the Timeline, Map and Routine tabs show. It omits the clinic's name, because an imported item is self-entered. */
+/** Returns what the Timeline, Map and Routine tabs show, without the clinic's name: an imported item is self-entered. */
 async function readTabs(page) {
   const cards = page.getByRole('button', {name: /Exemplo|Produto não lembrado/});
   await openTab(page, 'Histórico');

@@ -95,6 +95,11 @@ defineTour('publicPages', async ({server, openDevice, t, capture}) => {
   await capture(page, 'email-sent');
   await page.goto((await server.waitForMail(email, 2)).link);
   await capture(page, 'confirmation');
+  await page.getByRole('button').click();
+  await page.getByRole('button').waitFor({state: 'detached'});
+  await capture(page, 'deletion-requested');
+  await page.goto(`${server.apiUrl}/auth/link/${language}?token=example`);
+  await capture(page, 'open-app');
   await page.goto(`${server.apiUrl}/account-deletion/${language}/confirm?token=expired`);
   await capture(page, 'invalid-link');
 });

@@ -3,6 +3,7 @@
 export const CONSENT_VERSION = 1;
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
+const MAX_EMAIL_LENGTH = 254;
 const EMAIL_PATTERN = /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@([a-z0-9-]+\.)+[a-z0-9-]{2,}$/;
 
 export function normalizeEmail(email) {
@@ -13,7 +14,7 @@ export function validateEmail(email) {
   if (!email.trim()) {
     return 'required';
   }
-  return email.length <= 254 && EMAIL_PATTERN.test(normalizeEmail(email)) ? undefined : 'invalidEmail';
+  return email.length <= MAX_EMAIL_LENGTH && EMAIL_PATTERN.test(normalizeEmail(email)) ? undefined : 'invalidEmail';
 }
 
 export function validateNewPassword(password) {

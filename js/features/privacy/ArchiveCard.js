@@ -50,12 +50,23 @@ export function ArchiveCard() {
   const archive = archiveState.data?.archive;
   const isReady = archive?.status === 'ready';
 
+  // The card shows one error, which must be that of the latest action.
+  function startRequest() {
+    download.reset();
+    archiveRequest.mutate();
+  }
+
+  function startDownload() {
+    archiveRequest.reset();
+    download.mutate();
+  }
+
   return (
     <ExportCard
       icon="folder-zip-outline"
       title={t('privacy.export.archiveTitle')}
       message={t('privacy.export.archiveMessage')}
-      error={isOffline ? null : (archiveRequest.error ?? download.error ?? archiveState.error)}
+      error={archiveRequest.error ?? download.error ?? archiveState.error}
     >
       <Notice
         tone="warning"
@@ -66,9 +77,9 @@ export function ArchiveCard() {
         <Button
           label={t('privacy.export.shareArchive')}
           icon="download"
-          disabled={isOffline}
+          disabled={isOffline || archiveRequest.isPending}
           isLoading={download.isPending}
-          onPress={download.mutate}
+          onPress={startDownload}
         />
       ) : null}
       <Button
@@ -76,7 +87,7 @@ export function ArchiveCard() {
         variant={isReady ? 'text' : 'outlined'}
         disabled={isOffline || download.isPending}
         isLoading={archiveState.isLoading || archiveRequest.isPending || archive?.status === 'pending'}
-        onPress={archiveRequest.mutate}
+        onPress={startRequest}
       />
     </ExportCard>
   );

@@ -10,6 +10,13 @@ import {ImportPreview} from './ImportPreview';
 import {OfflineNotice} from './OfflineNotice';
 import {useDataImport} from './useDataImport';
 
+/** Describes the `valuePath` of an InvalidValueError in the user's words: the kind of record and its number. */
+function describeDamage(t, valuePath) {
+  const [, collection, index] = /^(applications|homeProducts|routineChecks)\[(\d+)\]/.exec(valuePath) ?? [];
+  const location = collection && t(`privacy.import.damagedRecord.${collection}`, {number: Number(index) + 1});
+  return [t('privacy.import.damaged'), location, t('privacy.import.exportAgain')].filter(Boolean).join(' ');
+}
+
 function PreviewState({preview: {isPending, error, data}}) {
   const {t} = useTranslation();
   const {formatError} = useFormatter();
@@ -17,7 +24,7 @@ function PreviewState({preview: {isPending, error, data}}) {
     return <LoadingState message={t('privacy.import.reading')} />;
   }
   if (error) {
-    const message = error.valuePath ? t('privacy.import.damaged', {path: error.valuePath}) : formatError(error);
+    const message = error.valuePath ? describeDamage(t, error.valuePath) : formatError(error);
     return <EmptyState icon="file-alert-outline" title={t('privacy.import.refusedTitle')} message={message} />;
   }
   if (data) {

@@ -4,10 +4,12 @@ import {Fill, Row} from '../../components/layout';
 import {Notice} from '../../components/Notice';
 import {Text} from '../../components/Text';
 import {useFormatter} from '../../components/useFormatter';
+import {useIsOffline} from '../../session/SessionContext';
 
-/** Describes one kind of export. The children are its state and actions. */
+/** Describes one kind of export. The children are its state and actions. Offline, OfflineNotice replaces `error`. */
 export function ExportCard({icon, title, message, error, children}) {
   const {formatError} = useFormatter();
+  const isOffline = useIsOffline();
   return (
     <Card>
       <Row>
@@ -19,7 +21,7 @@ export function ExportCard({icon, title, message, error, children}) {
         </Fill>
       </Row>
       <Text color="secondaryText">{message}</Text>
-      <Notice tone="error" message={error && formatError(error)} />
+      <Notice tone="error" message={!isOffline && error && formatError(error)} />
       {children}
     </Card>
   );
