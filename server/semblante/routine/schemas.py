@@ -19,11 +19,11 @@ validate_slot = validate.OneOf(SLOTS)
 class UniqueList(fields.List[Any]):
     def __init__(self, item_field: fields.Field[Any], *, min_length: int, max_length: int, **kwargs: Any) -> None:
         super().__init__(
-            item_field, validate=[validate.Length(min=min_length, max=max_length), validate_unique], **kwargs
+            item_field, validate=[validate.Length(min=min_length, max=max_length), validate_distinct_values], **kwargs
         )
 
 
-def validate_unique(values: list[Any]) -> None:
+def validate_distinct_values(values: list[Any]) -> None:
     if len(set(values)) != len(values):
         raise ValidationError("Must not repeat a value.")
 

@@ -83,7 +83,7 @@ class ChangeResultSchema(Schema):
     collection = fields.String(required=True)
     id = fields.String(required=True, allow_none=True, metadata={"description": "The id as it was sent."})
     status = fields.String(required=True, validate=validate.OneOf(["applied", "superseded", "failed"]))
-    record = fields.Dict(metadata={"description": "The server's record or tombstone, when no write took place."})
+    record = fields.Dict(metadata={"description": "The server's record or tombstone, when no write occurred."})
     error = fields.Nested(ChangeErrorSchema)
 
 

@@ -45,7 +45,7 @@ def test_moving_a_photo_makes_room_in_the_same_push(patient, application):
     other_application = build_application()
     changes = [build_edit(photos[0], applicationId=other_application["id"]), build_photo(application)]
 
-    results = patient.push(applications=[other_application], photos=changes)
+    results = patient.push_changes(applications=[other_application], photos=changes)
 
     assert [result["status"] for result in results] == ["applied"] * 3
 
@@ -54,9 +54,9 @@ def test_a_photo_cannot_move_to_a_full_application(patient, application):
     push_photos(patient, application, 6)
     other_application = build_application()
     photo = build_photo(other_application)
-    patient.push(applications=[other_application], photos=[photo])
+    patient.push_changes(applications=[other_application], photos=[photo])
 
-    (result,) = patient.push(photos=[build_edit(photo, applicationId=application["id"])])
+    (result,) = patient.push_changes(photos=[build_edit(photo, applicationId=application["id"])])
 
     assert result["error"]["code"] == "photo_limit_reached"
 

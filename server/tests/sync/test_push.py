@@ -63,34 +63,36 @@ def test_omitted_key_keeps_its_value(patient):
     "notes", ['"a" \\ \\u0000 {b}', "'); DROP TABLE applications; --", "100% :name %(x)s", "ação 🙂\nb"]
 )
 def test_text_is_stored_as_sent(patient, notes):
-    patient.push(applications=[build_application(notes=notes)])
+    patient.push_changes(applications=[build_application(notes=notes)])
 
-    assert patient.pull("applications")[0]["notes"] == notes
+    assert patient.pull_records("applications")[0]["notes"] == notes
 
 
 def test_timestamp_with_a_large_offset_is_stored_in_utc(patient):
-    patient.push(applications=[build_application(updatedAt="2024-01-02T00:00:00+23:00")])
+    patient.push_changes(applications=[build_application(updatedAt="2024-01-02T00:00:00+23:00")])
 
-    assert patient.pull("applications")[0]["updatedAt"] == "2024-01-01T01:00:00Z"
+    assert patient.pull_records("applications")[0]["updatedAt"] == "2024-01-01T01:00:00Z"
 
 
 def test_edit_can_clear_a_value(patient):
     application = build_application(regionAmounts={"lips_upper": 1.5})
-    patient.push(applications=[application])
+    patient.push_changes(applications=[application])
 
-    patient.push(applications=[build_edit(application, regionAmounts=None, batch=None)])
+    patient.push_changes(applications=[build_edit(application, regionAmounts=None, batch=None)])
 
-    (record,) = patient.pull("applications")
+    (record,) = patient.pull_records("applications")
     assert (record["regionAmounts"], record["batch"]) == (None, None)
 
 
 def test_edits_with_different_keys_are_applied_in_one_push(patient, clinic):
     item, application = add_reviewed_item(patient, clinic, batch="CLINIC"), build_application()
-    patient.push(applications=[application])
+    patient.push_changes(applications=[application])
 
-    patient.push(applications=[build_edit(item, patientNote="Note", batch="NEW"), build_edit(application, batch="NEW")])
+    patient.push_changes(
+        applications=[build_edit(item, patientNote="Note", batch="NEW"), build_edit(application, batch="NEW")]
+    )
 
-    values = {record["batch"]: record["patientNote"] for record in patient.pull("applications")}
+    values = {record["batch"]: record["patientNote"] for record in patient.pull_records("applications")}
     assert values == {"CLINIC": "Note", "NEW": None}
 
 

@@ -41,14 +41,14 @@ def build_changes(row_count):
     }
 
 
-def push_applied(patient, changes):
+def push_valid_changes(patient, changes):
     assert {result["status"] for result in patient.push_changes(**changes)} == {"applied"}
 
 
 def test_query_count_of_a_push_of_new_records_does_not_grow_with_the_row_count(patient, count_queries):
-    expected_query_count = count_queries(lambda: push_applied(patient, build_changes(2)))
+    expected_query_count = count_queries(lambda: push_valid_changes(patient, build_changes(2)))
 
-    assert count_queries(lambda: push_applied(patient, build_changes(50))) == expected_query_count
+    assert count_queries(lambda: push_valid_changes(patient, build_changes(50))) == expected_query_count
 
 
 @pytest.mark.parametrize("build_change", [build_edit, build_tombstone])
@@ -56,32 +56,34 @@ def test_query_count_of_a_push_to_stored_records_does_not_grow_with_the_row_coun
     applications = [build_application() for _ in range(52)]
     patient.push_changes(applications=applications)
     changes = [build_change(application) for application in applications]
-    expected_query_count = count_queries(lambda: push_applied(patient, {"applications": changes[:2]}))
+    expected_query_count = count_queries(lambda: push_valid_changes(patient, {"applications": changes[:2]}))
 
-    assert count_queries(lambda: push_applied(patient, {"applications": changes[2:]})) == expected_query_count
+    assert count_queries(lambda: push_valid_changes(patient, {"applications": changes[2:]})) == expected_query_count
 
 
 def test_query_count_of_removing_clinic_items_does_not_grow_with_the_row_count(patient, clinic, count_queries):
     tombstones = [build_tombstone(add_reviewed_item(patient, clinic)) for _ in range(5)]
-    expected_query_count = count_queries(lambda: push_applied(patient, {"applications": tombstones[:1]}))
+    expected_query_count = count_queries(lambda: push_valid_changes(patient, {"applications": tombstones[:1]}))
 
-    assert count_queries(lambda: push_applied(patient, {"applications": tombstones[1:]})) == expected_query_count
+    assert count_queries(lambda: push_valid_changes(patient, {"applications": tombstones[1:]})) == expected_query_count
 
 
 def test_query_count_of_edits_to_replaced_records_does_not_grow_with_the_row_count(patient, clinic, count_queries):
     duplicates = [build_application() for _ in range(5)]
-    patient.push(applications=duplicates)
+    patient.push_changes(applications=duplicates)
     for duplicate in duplicates:
         replace_duplicate(patient, add_pending_item(patient, clinic), duplicate)
     edits = [build_edit(duplicate, notes="Late note") for duplicate in duplicates]
-    expected_query_count = count_queries(lambda: patient.push(applications=edits[:1]))
+    expected_query_count = count_queries(lambda: patient.push_changes(applications=edits[:1]))
 
-    assert count_queries(lambda: patient.push(applications=edits[1:])) == expected_query_count
+    assert count_queries(lambda: patient.push_changes(applications=edits[1:])) == expected_query_count
 
 
 def test_query_count_of_a_replacement_does_not_grow_with_the_photo_count(patient, clinic, count_queries):
     first, second = build_application(), build_application()
-    patient.push(applications=[first, second], photos=[build_photo(parent) for parent in [first, *[second] * 6]])
+    patient.push_changes(
+        applications=[first, second], photos=[build_photo(parent) for parent in [first, *[second] * 6]]
+    )
     items = [add_pending_item(patient, clinic) for _ in range(2)]
     expected_query_count = count_queries(lambda: replace_duplicate(patient, items[0], first))
 
@@ -89,8 +91,8 @@ def test_query_count_of_a_replacement_does_not_grow_with_the_photo_count(patient
 
 
 def test_query_count_of_a_pull_does_not_grow_with_the_row_count(patient, count_queries):
-    push_applied(patient, build_changes(2))
+    push_valid_changes(patient, build_changes(2))
     expected_query_count = count_queries(lambda: patient.pull_records("applications"))
-    push_applied(patient, build_changes(50))
+    push_valid_changes(patient, build_changes(50))
 
     assert count_queries(lambda: patient.pull_records("applications")) == expected_query_count
