@@ -35,7 +35,7 @@ class ReplacementRequestSchema(Schema):
 @blueprint.arguments(ReplacementRequestSchema)
 @blueprint.response(200, ApplicationSchema)
 def create_replacement(body: dict[str, Any], application_id: UUID) -> Application:
-    """Confirm a pending item in place of the self-entered `duplicateId`, whose notes and photos move to the item."""
+    """Confirm an item under review in place of the self-entered `duplicateId`, whose notes and photos move to it."""
     return replace_duplicate(get_current_user().id, application_id, **body)
 
 
@@ -46,11 +46,11 @@ def replace_duplicate(patient_id: UUID, item_id: UUID, duplicate_id: UUID, expec
         return item
     duplicate = review.lock_application(patient_id, duplicate_id)
     validate_version(item, expected_version)
-    if item.status != "pending" or duplicate.source != "self":
-        raise review.InvalidTransitionError("The item must be pending, and duplicateId must be self-entered.")
+    if duplicate.source != "self":
+        raise review.InvalidTransitionError("duplicateId must be self-entered.")
 
     item.revision = increment_revision(patient_id)
-    review.set_status(item, "confirmed")
+    review.confirm_item(item)
     review.set_patient_note(item, append_notes(item.patient_note, [duplicate.notes, duplicate.patient_note]))
     move_photos(patient_id, duplicate.id, item.id)
     # The tombstone has the last revision, so no device receives it before the moved photos.
