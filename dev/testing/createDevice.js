@@ -26,7 +26,7 @@ export async function createDevice({apiUrl, account, storage = createFakeStorage
   async function runSync() {
     const engine = createSyncEngine({client, store});
     await engine.requestSync();
-    engine.stop();
+    engine.stopSync();
     return engine.status.getState().error;
   }
 

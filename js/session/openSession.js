@@ -48,22 +48,22 @@ export async function openSession({services, apiUrl, publicClient, connectivity,
   const liveUpdates = connectLiveUpdates({apiUrl, client, onChange: refreshData});
   const unsubscribeFromConnectivity = connectivity.subscribe(() => {
     if (!isOffline()) {
-      liveUpdates.reconnect();
+      liveUpdates.reconnectSocket();
       refreshData();
     }
   });
   if (isPatient) {
-    syncEngine.start();
-    photoSync.start();
+    syncEngine.startSync();
+    photoSync.startSync();
   }
 
   function closeSession() {
     isClosed = true;
     unsubscribeFromConnectivity();
-    liveUpdates.close();
-    syncEngine.stop();
-    photoSync.stop();
-    photoFiles.close();
+    liveUpdates.closeSocket();
+    syncEngine.stopSync();
+    photoSync.stopSync();
+    photoFiles.closeDirectory();
     queryClient.clear();
   }
 
@@ -83,14 +83,14 @@ export async function openSession({services, apiUrl, publicClient, connectivity,
     /** Continues with the tokens of a newer sign-in of the same account. */
     async replaceTokens(newTokens) {
       await client.replaceTokens(newTokens);
-      liveUpdates.reconnect();
+      liveUpdates.reconnectSocket();
     },
     /** Removes everything of the account from this device. Call `closeSession` first. */
     async eraseLocalData() {
       await services.notifications.cancelReminders();
       await services.exportFiles.removeAllFiles();
-      await photoFiles.erase();
-      await accountStorage.erase();
+      await photoFiles.eraseFiles();
+      await accountStorage.eraseValues();
     },
   };
 }

@@ -1,4 +1,4 @@
-/** Returns the JSON values of one account within `storage`. After `erase` it refuses writes, so nothing reappears. */
+/** Returns the JSON values of one account within `storage`. After `eraseValues` it refuses writes, so nothing reappears. */
 export function createAccountStorage(storage, userId) {
   const accountPrefix = `account/${userId}/`;
   let isErased = false;
@@ -37,7 +37,7 @@ export function createAccountStorage(storage, userId) {
     }
   }
 
-  async function erase() {
+  async function eraseValues() {
     isErased = true;
     await Promise.allSettled([...pendingWrites]);
     await storage.removeMany(await listStorageKeys(''));
@@ -48,6 +48,6 @@ export function createAccountStorage(storage, userId) {
     readValues,
     writeValues,
     removeValues: (keys) => storage.removeMany(keys.map((key) => accountPrefix + key)),
-    erase,
+    eraseValues,
   };
 }

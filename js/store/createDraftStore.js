@@ -1,4 +1,5 @@
 import {createStore as createObservableState} from 'zustand/vanilla';
+import {createSerialQueue} from '../domain/createSerialQueue';
 
 const KEY_PREFIX = 'visitDraft/';
 
@@ -9,7 +10,7 @@ const KEY_PREFIX = 'visitDraft/';
 export async function createDraftStore({accountStorage}) {
   const storedDrafts = Object.values(await accountStorage.readValues(KEY_PREFIX));
   const state = createObservableState(() => Object.fromEntries(storedDrafts.map((draft) => [draft.visit.id, draft])));
-  let lastWrite = Promise.resolve();
+  const enqueueWrite = createSerialQueue();
 
   async function writeDraft(visit, transformItems) {
     const {[visit.id]: draft, ...otherDrafts} = state.getState();
@@ -28,10 +29,7 @@ export async function createDraftStore({accountStorage}) {
 
   /** Replaces the items of the draft of `visit`. Updates run in order, and `state` changes only after a write. */
   function updateItems(visit, transformItems) {
-    const write = lastWrite.then(() => writeDraft(visit, transformItems));
-    // The caller receives the failure. It must not block later updates.
-    lastWrite = write.catch(() => {});
-    return write;
+    return enqueueWrite(() => writeDraft(visit, transformItems));
   }
 
   return {state, updateItems, listItems: (visitId) => state.getState()[visitId]?.items ?? []};

@@ -1,5 +1,6 @@
 import {v4 as createUuid} from 'uuid';
 import {createStore as createObservableState} from 'zustand/vanilla';
+import {createSerialQueue} from '../domain/createSerialQueue';
 import {createPhotoError, MAX_PHOTOS_PER_APPLICATION, selectApplicationPhotos} from '../domain/photos';
 
 function getFileName(photoId, variant) {
@@ -11,21 +12,18 @@ function getFileName(photoId, variant) {
  * which came from the picker, or `image` or `thumbnail`, which came from the server.
  */
 export async function createPhotoFiles({directory, store}) {
-  const state = createObservableState(() => ({names: new Set()}));
-  state.setState({names: new Set(await directory.listNames())});
-  let lastWrite = Promise.resolve();
+  const storedNames = await directory.listNames();
+  const state = createObservableState(() => ({names: new Set(storedNames)}));
+  const enqueueWrite = createSerialQueue();
   let isClosed = false;
 
   function runExclusively(write) {
-    const result = lastWrite.then(() => {
+    return enqueueWrite(() => {
       if (isClosed) {
         throw new Error('The photo directory is closed.');
       }
       return write();
     });
-    // The caller handles a rejection of `result`. Later writes must still run.
-    lastWrite = result.catch(() => {});
-    return result;
   }
 
   function addName(name) {
@@ -86,15 +84,14 @@ export async function createPhotoFiles({directory, store}) {
   }
 
   /** Refuses later writes, such as that of a download which is still running. */
-  function close() {
+  function closeDirectory() {
     isClosed = true;
     unsubscribeFromStore();
   }
 
-  async function erase() {
-    close();
-    await lastWrite;
-    await directory.eraseFiles();
+  function eraseFiles() {
+    closeDirectory();
+    return enqueueWrite(() => directory.eraseFiles());
   }
 
   return {
@@ -110,7 +107,7 @@ export async function createPhotoFiles({directory, store}) {
     addPhoto: (photo) => runExclusively(() => addPhoto(photo)).finally(requestOrphanRemoval),
     saveDownload: (photoId, variant, blob) => runExclusively(() => saveDownload(photoId, variant, blob)),
     removeVariant: (photoId, variant) => runExclusively(() => removeVariant(photoId, variant)),
-    close,
-    erase,
+    closeDirectory,
+    eraseFiles,
   };
 }

@@ -1,5 +1,6 @@
 import {createStore as createObservableState} from 'zustand/vanilla';
 import {selectHistory} from '../domain/applications';
+import {createSerialQueue} from '../domain/createSerialQueue';
 import {COLLECTION_NAMES} from './collections';
 import {createCollectionLists} from './createCollectionLists';
 import {createTransaction, findEntry} from './createTransaction';
@@ -18,22 +19,22 @@ function indexEntries(entries) {
  * become visible only after they are stored.
  */
 export async function createStore({accountStorage, getTime = Date.now}) {
-  const state = createObservableState(() => null);
-  state.setState(await readState(accountStorage));
+  const storedState = await readState(accountStorage);
+  const state = createObservableState(() => storedState);
   const indexes = Object.fromEntries(COLLECTION_NAMES.map((name) => [name, indexEntries(getEntries(name))]));
   const lists = Object.fromEntries(
     COLLECTION_NAMES.map((name) => [name, createCollectionLists(name, () => getEntries(name))]),
   );
+  const enqueueWrite = createSerialQueue();
   let history;
   let queue;
-  let lastCommit = Promise.resolve();
 
   function getEntries(collection) {
     return state.getState().entries[collection];
   }
 
   function commitChanges(applyChanges) {
-    const result = lastCommit.then(async () => {
+    return enqueueWrite(async () => {
       const transaction = createTransaction(state.getState(), indexes);
       applyChanges(transaction);
       if (transaction.changedShards.size > 0 || transaction.isMetadataChanged()) {
@@ -42,9 +43,6 @@ export async function createStore({accountStorage, getTime = Date.now}) {
         state.setState(transaction.getState());
       }
     });
-    // The caller handles a rejection of `result`. Later commits must still run.
-    lastCommit = result.catch(() => {});
-    return result;
   }
 
   function getRecord(collection, id) {

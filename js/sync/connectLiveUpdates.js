@@ -32,11 +32,11 @@ export function connectLiveUpdates({apiUrl, client, onChange}) {
   });
 
   return {
-    reconnect() {
+    reconnectSocket() {
       clearTimeout(timer);
       socket.disconnect().connect();
     },
-    close() {
+    closeSocket() {
       isClosed = true;
       clearTimeout(timer);
       socket.disconnect();

@@ -106,7 +106,7 @@ export function createPhotoSync({client, store, photoFiles, syncEngine, isOfflin
   }
 
   /** Transfers after every sync, which covers a new photo, launch, foreground and reconnection. */
-  function start() {
+  function startSync() {
     publishUploads();
     unsubscribers = [
       store.subscribe(publishUploads),
@@ -114,11 +114,19 @@ export function createPhotoSync({client, store, photoFiles, syncEngine, isOfflin
     ];
   }
 
-  function stop() {
+  function stopSync() {
     isStopped = true;
-    loop.stop();
+    loop.stopSync();
     unsubscribers.forEach((unsubscribe) => unsubscribe());
   }
 
-  return {status: loop.status, uploads, requestSync: loop.requestSync, downloadPhoto, readPhotoBase64, start, stop};
+  return {
+    status: loop.status,
+    uploads,
+    requestSync: loop.requestSync,
+    downloadPhoto,
+    readPhotoBase64,
+    startSync,
+    stopSync,
+  };
 }

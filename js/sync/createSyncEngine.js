@@ -23,15 +23,15 @@ export function createSyncEngine({client, store, isOffline = () => false}) {
   }
 
   /** Syncs now, and after every later write. */
-  function start() {
+  function startSync() {
     unsubscribeFromStore = store.subscribe(loop.syncWaitingWork);
     loop.requestSync();
   }
 
-  function stop() {
-    loop.stop();
+  function stopSync() {
+    loop.stopSync();
     unsubscribeFromStore?.();
   }
 
-  return {status: loop.status, requestSync: loop.requestSync, start, stop};
+  return {status: loop.status, requestSync: loop.requestSync, startSync, stopSync};
 }

@@ -60,10 +60,10 @@ export function createSyncLoop({sync, hasWaitingWork, isOffline}) {
     }
   }
 
-  function stop() {
+  function stopSync() {
     isStopped = true;
     clearTimeout(retryTimer);
   }
 
-  return {status, requestSync, syncWaitingWork, stop};
+  return {status, requestSync, syncWaitingWork, stopSync};
 }

@@ -73,7 +73,7 @@ test('a download that ends after its photo was deleted is dropped', async () => 
 
 test('a download that ends after the erasure leaves no file', async () => {
   const photoId = await addPhoto();
-  await photoFiles.erase();
+  await photoFiles.eraseFiles();
 
   await expect(photoFiles.saveDownload(photoId, 'image', new Blob(['jpeg']))).rejects.toThrow('closed');
 

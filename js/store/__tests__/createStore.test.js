@@ -142,7 +142,7 @@ test('a migration keeps the records and resets the cursor', async () => {
 
 test('a write after erasure is refused', async () => {
   const accountStorage = createAccountStorage(createFakeStorage(), 'user');
-  await accountStorage.erase();
+  await accountStorage.eraseValues();
 
   await expect(accountStorage.writeValues({draft: 1})).rejects.toThrow('erased');
 });

@@ -27,16 +27,16 @@ beforeEach(async () => {
   await server.pushRecords(account, {applications: [application]});
 });
 afterEach(() => {
-  devices.forEach(({photoSync}) => photoSync.stop());
+  devices.forEach(({photoSync}) => photoSync.stopSync());
   return server.resetClock();
 });
 
-/** `sync` exchanges only records, and `photoSync.requestSync` only files. */
+/** `runSync` exchanges only records, and `photoSync.requestSync` only files. */
 async function createPhotoDevice({directory = createFakeOpenPhotoDirectory()('user'), ...options} = {}) {
   const device = await createDevice({apiUrl: server.apiUrl, account, ...options});
   const photoFiles = await createPhotoFiles({directory, store: device.store});
   const photoSync = createPhotoSync({...device, photoFiles, syncEngine: createSyncEngine(device)});
-  photoSync.start();
+  photoSync.startSync();
   await device.runSync();
   devices.push({...device, directory, photoFiles, photoSync});
   return devices.at(-1);
@@ -132,7 +132,7 @@ test('after a rate-limited upload, the other photos wait for the retry', async (
   const photoSync = createPhotoSync({client, store, photoFiles});
 
   await photoSync.requestSync();
-  photoSync.stop();
+  photoSync.stopSync();
 
   expect(client.request).toHaveBeenCalledTimes(1);
 });
