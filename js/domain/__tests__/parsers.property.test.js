@@ -9,7 +9,11 @@ const calendarDate = anyDate({min: new Date('2000-01-01'), max: new Date('2099-1
   (date) => date.toISOString().slice(0, 10),
 );
 const language = constantFrom('pt-BR', 'en');
-const typedText = oneof(string({unit: 'binary'}), stringMatching(/^[0-9/., -]{0,12}$/));
+const typedText = oneof(
+  string({unit: 'binary'}),
+  stringMatching(/^[0-9/., -]{0,12}$/),
+  stringMatching(/^[0-9/ ]{0,5}(jan|fev|dez|de)[0-9/ ]{0,8}$/),
+);
 
 function isExistingDate(date) {
   return new Date(date).toISOString().startsWith(date);
