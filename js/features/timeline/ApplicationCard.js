@@ -14,7 +14,7 @@ import {spacing} from '../../theme/tokens';
 
 const MAX_REGION_TAG_COUNT = 2;
 
-export const ApplicationCard = memo(function ApplicationCard({application, hasSyncFailure}) {
+export const ApplicationCard = memo(function ApplicationCard({application, hasSyncFailure, isHighlighted}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {formatAmount, formatApplicationDate, formatProductName, listRegionLabels} = useFormatter();
@@ -30,6 +30,7 @@ export const ApplicationCard = memo(function ApplicationCard({application, hasSy
     <Card
       accessibilityHint={t(`types.${application.type}`)}
       onPress={() => navigation.navigate('ApplicationDetail', {id: application.id})}
+      isHighlighted={isHighlighted}
       style={styles.card}
     >
       <TypeIcon type={application.type} />

@@ -1,5 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
-import {useMemo} from 'react';
+import {useEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {FLOATING_BUTTON_CLEARANCE} from '../../components/FloatingButton';
@@ -19,20 +19,35 @@ function GroupTitle({groupDate, isYear}) {
   return <SectionTitle style={styles.groupTitle}>{title[0].toUpperCase() + title.slice(1)}</SectionTitle>;
 }
 
-/** `applications` in month groups. The other props go to FlashList. */
-export function ApplicationList({applications, ...listProps}) {
+/** `applications` in month groups. The list scrolls to the one with `highlightedId`. The other props go to FlashList. */
+export function ApplicationList({applications, highlightedId, ...listProps}) {
   const queue = useSyncQueue();
   const rows = useMemo(() => groupByMonth(applications), [applications]);
   const failedIds = useMemo(() => new Set(queue.filter(({error}) => error).map(({record}) => record.id)), [queue]);
+  const listRef = useRef(null);
+  const [isLoaded, setIsLoaded] = useState(false);
+  const highlightedIndex = rows.findIndex(({key}) => key === highlightedId);
+
+  useEffect(() => {
+    if (isLoaded && highlightedIndex >= 0) {
+      listRef.current.scrollToIndex({index: highlightedIndex, viewPosition: 0.5});
+    }
+  }, [isLoaded, highlightedIndex]);
 
   return (
     <FlashList
+      ref={listRef}
+      onLoad={() => setIsLoaded(true)}
       data={rows}
       keyExtractor={(row) => row.key}
       getItemType={(row) => (row.application ? 'application' : 'group')}
       renderItem={({item: row}) =>
         row.application ? (
-          <ApplicationCard application={row.application} hasSyncFailure={failedIds.has(row.key)} />
+          <ApplicationCard
+            application={row.application}
+            hasSyncFailure={failedIds.has(row.key)}
+            isHighlighted={row.key === highlightedId}
+          />
         ) : (
           <GroupTitle groupDate={row.groupDate} isYear={row.isYear} />
         )

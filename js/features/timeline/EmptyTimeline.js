@@ -7,7 +7,7 @@ import {EmptyState, LoadingState} from '../../components/states';
 import {useHasPulled, useIsFirstPullPending} from '../../session/storeHooks';
 
 /** Tells an account without applications from one whose applications have not arrived yet. */
-export function EmptyTimeline() {
+export function EmptyTimeline({onAdd}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {height} = useWindowDimensions();
@@ -23,7 +23,7 @@ export function EmptyTimeline() {
       title={t(hasPulled ? 'timeline.emptyTitle' : 'timeline.notLoadedTitle')}
       message={t(hasPulled ? 'timeline.emptyMessage' : 'timeline.notLoadedMessage')}
     >
-      <Button label={t('timeline.addFirst')} icon="plus" onPress={() => navigation.navigate('ApplicationForm')} />
+      <Button label={t('timeline.addFirst')} icon="plus" onPress={onAdd} />
       <Button
         label={t('appointmentCode.open')}
         icon="qrcode"

@@ -15,6 +15,7 @@ import {filterByType} from '../../domain/applications';
 import {useHistory} from '../../session/storeHooks';
 import {ApplicationList} from './ApplicationList';
 import {EmptyTimeline} from './EmptyTimeline';
+import {useAddedApplication} from './useAddedApplication';
 
 export function TimelineScreen({navigation}) {
   const {t} = useTranslation();
@@ -22,11 +23,13 @@ export function TimelineScreen({navigation}) {
   const refreshControl = useRefreshControl();
   const [type, setType] = useState(null);
   const applications = useMemo(() => filterByType(history, type), [history, type]);
+  const {addedId, watchAdditions} = useAddedApplication(history);
   const isEmpty = history.length === 0;
 
   // An active filter could hide the application that the user is about to save.
   function addApplication() {
     setType(null);
+    watchAdditions();
     navigation.navigate('ApplicationForm');
   }
 
@@ -54,7 +57,7 @@ export function TimelineScreen({navigation}) {
     return (
       <Screen variant="tab" title={t('tabs.Timeline')} actions={actions} refreshControl={refreshControl}>
         {notices}
-        <EmptyTimeline />
+        <EmptyTimeline onAdd={addApplication} />
       </Screen>
     );
   }
@@ -62,6 +65,7 @@ export function TimelineScreen({navigation}) {
     <Screen variant="tab" title={t('tabs.Timeline')} actions={actions} isScrollable={false}>
       <ApplicationList
         applications={applications}
+        highlightedId={addedId}
         refreshControl={refreshControl}
         ListHeaderComponent={
           <Column gap="small">
