@@ -1,17 +1,12 @@
 import {buildApplication} from '../dev/testing/factories';
 import {fillApplication, fillFields, getButton, getVisibleText, pressButton} from './support/actions';
+import {openNewApplication} from './support/applications';
 import {expect, test} from './support/fixtures';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 function formatDate(time) {
   return new Date(time).toLocaleDateString('pt-BR', {timeZone: 'America/Sao_Paulo'});
-}
-
-async function openNewApplication({server, openDevice}) {
-  const page = await openDevice(await server.createAccount());
-  await pressButton(page, 'Adicionar aplicação');
-  return page;
 }
 
 async function saveAndOpenDetail(page, productName) {
@@ -57,6 +52,18 @@ test('an edit shows in the timeline', async ({server, openDevice}) => {
   await pressButton(page, 'Voltar');
 
   await expect(page.getByRole('button', {name: 'Example Filler'})).toContainText('NOVO1');
+});
+
+test('the timeline scrolls to a new application with an old date', async ({server, openDevice}) => {
+  const account = await server.createAccount();
+  await server.pushRecords(account, {applications: Array.from({length: 40}, () => buildApplication())});
+  const page = await openDevice(account);
+  await pressButton(page, 'Adicionar');
+  await fillApplication(page, {fields: {Data: '1/9/22'}});
+
+  await pressButton(page, 'Salvar aplicação');
+
+  await expect(page.getByRole('button', {name: 'Hialurônico Lips'})).toBeInViewport();
 });
 
 test('a deleted application leaves the timeline', async ({server, openDevice}) => {

@@ -1,16 +1,11 @@
 import {createI18n} from '../js/locales/createI18n';
 import {fillApplication, fillFields, getField, getVisibleText, pressButton} from './support/actions';
+import {openNewApplication} from './support/applications';
 import {expect, test} from './support/fixtures';
 import {showCode} from './support/scanner';
 
 const {t} = createI18n('pt-BR');
 const UNKNOWN_EAN = {format: 'ean-13', value: '7890000000017'};
-
-async function openNewApplication({server, openDevice}) {
-  const page = await openDevice(await server.createAccount());
-  await pressButton(page, 'Adicionar aplicação');
-  return page;
-}
 
 async function scanCode(page, code, frameCount) {
   await pressButton(page, 'Ler código de barras');

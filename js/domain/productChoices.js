@@ -39,6 +39,16 @@ export function searchOwnProducts(ownProductIndex, query) {
     .map(({choice}) => choice);
 }
 
+/** Returns `{value, label}` with distinct labels. The brand tells products of the same name apart. */
+export function listProductOptions(products) {
+  const options = products.map((product) => {
+    const {productName, brand} = product;
+    const isNameShared = products.some((other) => other.productName === productName && other.brand !== brand);
+    return {value: product, label: isNameShared && brand ? `${productName} · ${brand}` : productName};
+  });
+  return options.filter((option, index) => options.findIndex(({label}) => label === option.label) === index);
+}
+
 /** Returns the form `values` without their registration. `registryProduct` is its product, when the device has it. */
 export function dropRegistration(values, registryProduct) {
   // A GTIN that the registry lacks was read from the user's package, and stays whatever the product is called.

@@ -69,6 +69,10 @@ export function mergeProducts(products, newerProducts) {
   return [...new Map([...products, ...newerProducts].map((product) => [product.id, product])).values()];
 }
 
+export function findProductByRegistration(products, registrationNumber) {
+  return products.find((product) => product.registrationNumber === registrationNumber);
+}
+
 /** Returns the product that has `gtin`, preferring a current registration, or undefined. */
 export function findProductByGtin(products, gtin, today) {
   const matches = products.filter((product) => product.gtins.includes(gtin));

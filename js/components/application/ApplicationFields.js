@@ -15,9 +15,10 @@ import {TypeField} from './TypeField';
 
 /**
  * The fields of an application, for a Form with the values of `createFormValues`.
- * `suggestions` has optional elements to show with the fields `product`, `batch` and `professional`.
+ * `suggestions` has optional elements to show with the fields `product`, `batch`, `date`, `regions` and
+ * `professional`. `ownProductIndex` goes to ProductField.
  */
-export function ApplicationFields({isClinic = false, suggestions = {}}) {
+export function ApplicationFields({isClinic = false, suggestions = {}, ownProductIndex}) {
   const {t} = useTranslation();
   const {values} = useFormikContext();
   const dates = {date: parseApproximateDate(values.date).date, expiryDate: parseExpiryDate(values.expiryDate).date};
@@ -27,7 +28,7 @@ export function ApplicationFields({isClinic = false, suggestions = {}}) {
       <TypeField />
       <Section title={t('application.productSection')}>
         {suggestions.product}
-        <ProductField isUnknownAllowed={!isClinic} />
+        <ProductField isUnknownAllowed={!isClinic} ownProductIndex={ownProductIndex} />
         <FormTextField name="brand" label={t('application.brand')} autoCorrect={false} />
         <FieldRow>
           <FormTextField
@@ -58,6 +59,7 @@ export function ApplicationFields({isClinic = false, suggestions = {}}) {
           />
           <AmountField />
         </FieldRow>
+        {suggestions.date}
         {resolveUnit(values) === 'other' ? (
           <FormTextField
             name="unitLabel"
@@ -66,13 +68,21 @@ export function ApplicationFields({isClinic = false, suggestions = {}}) {
             autoCapitalize="none"
           />
         ) : null}
+        {/* A new form can keep the date and the professional of the previous one, so they are checked together. */}
+        <FormTextField
+          name="professional"
+          label={t('application.professional')}
+          placeholder={isClinic ? undefined : t('application.professionalPlaceholder')}
+          autoCorrect={false}
+          autoCapitalize="words"
+        />
+        {suggestions.professional}
       </Section>
       <Section title={t('application.regions')}>
+        {suggestions.regions}
         <RegionFields isUnknownAllowed={!isClinic} />
       </Section>
       <Section title={t('application.detailsSection')}>
-        <FormTextField name="professional" label={t('application.professional')} autoCapitalize="words" />
-        {suggestions.professional}
         <FormTextField
           name="notes"
           label={t('application.notes')}

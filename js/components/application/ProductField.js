@@ -3,8 +3,8 @@ import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {getToday} from '../../domain/calendarDates';
-import {createRegistryChoice} from '../../domain/productChoices';
-import {createCatalogIndex, searchCatalog} from '../../domain/searchCatalog';
+import {createRegistryChoice, listProductOptions, searchOwnProducts} from '../../domain/productChoices';
+import {createCatalogIndex, findProductByRegistration, searchCatalog} from '../../domain/searchCatalog';
 import {useStoredRegistry} from '../../session/registryHooks';
 import {spacing} from '../../theme/tokens';
 import {ListCard} from '../Card';
@@ -15,25 +15,46 @@ import {Column, Fill, Row} from '../layout';
 import {Notice} from '../Notice';
 import {Text} from '../Text';
 import {ProductRow, RegistrationDetails} from './ProductRow';
+import {SuggestionRow} from './SuggestionRow';
 import {useProductSelection} from './useProductSelection';
 
 const MIN_SUGGESTION_QUERY_LENGTH = 2;
 const MAX_SUGGESTION_COUNT = 3;
+const MAX_RECENT_PRODUCT_COUNT = 8;
 
-function Suggestions({products, query, onChoose}) {
+function RecentProducts({ownProductIndex, values, onChoose}) {
+  const {t} = useTranslation();
+  const choices = ownProductIndex.slice(0, MAX_RECENT_PRODUCT_COUNT).map(({choice}) => choice);
+  return (
+    <SuggestionRow
+      label={t('registry.sections.own')}
+      options={listProductOptions(choices)}
+      value={choices.find(({productName, brand}) => productName === values.productName && brand === values.brand)}
+      onChange={onChoose}
+    />
+  );
+}
+
+/** The matches of `query`: the user's own products that the catalog's matches lack, and then the catalog's. */
+function Suggestions({products, ownProductIndex, query, onChoose}) {
   const catalogIndex = useMemo(() => createCatalogIndex(products), [products]);
-  const matches = searchCatalog(catalogIndex, query, {today: getToday()}).slice(0, MAX_SUGGESTION_COUNT);
-  if (matches.length === 0) {
+  const catalogMatches = searchCatalog(catalogIndex, query, {today: getToday()}).slice(0, MAX_SUGGESTION_COUNT);
+  const ownRows = searchOwnProducts(ownProductIndex, query)
+    .filter(({registrationNumber}) => !findProductByRegistration(catalogMatches, registrationNumber))
+    .map((choice) => ({choice, registryProduct: findProductByRegistration(products, choice.registrationNumber)}));
+  const catalogRows = catalogMatches.map((product) => ({
+    choice: createRegistryChoice(product),
+    registryProduct: product,
+  }));
+  const rows = [...ownRows, ...catalogRows].slice(0, MAX_SUGGESTION_COUNT);
+  if (rows.length === 0) {
     return null;
   }
   return (
     <ListCard>
-      {matches.map((product) => {
-        const choice = createRegistryChoice(product);
-        return (
-          <ProductRow key={product.id} choice={choice} registryProduct={product} onPress={() => onChoose(choice)} />
-        );
-      })}
+      {rows.map((row, index) => (
+        <ProductRow key={index} {...row} onPress={() => onChoose(row.choice)} />
+      ))}
     </ListCard>
   );
 }
@@ -71,14 +92,14 @@ function ScanNotices({scan, values}) {
 
 /**
  * The product's name, which is typed, chosen from the registry or scanned. With `isUnknownAllowed`, an empty name can
- * be answered with "I don't remember".
+ * be answered with "I don't remember". The products of `ownProductIndex`, from `indexOwnProducts`, are offered first.
  */
-export function ProductField({isUnknownAllowed}) {
+export function ProductField({isUnknownAllowed, ownProductIndex = []}) {
   const {t} = useTranslation();
   const {values, setFieldValue} = useFormikContext();
   const {productName, registrationNumber, gtin} = values;
   const {products} = useStoredRegistry();
-  const {registryProduct, lastSelection, chooseProduct, editName, openSearch, openScanner} =
+  const {registryProduct, lastSelection, chooseProduct, chooseOwnProduct, editName, openSearch, openScanner} =
     useProductSelection(products);
   // Suggestions outlast the focus: hiding them on blur would move the form under the user's next tap.
   const [typedName, setTypedName] = useState(null);
@@ -90,8 +111,19 @@ export function ProductField({isUnknownAllowed}) {
     editName(text);
   }
 
+  /** `applyChoice` is a function of `useProductSelection`. */
+  function finishTyping(applyChoice, choice) {
+    setTypedName(null);
+    applyChoice(choice);
+  }
+
   return (
     <Column gap="small">
+      <RecentProducts
+        ownProductIndex={ownProductIndex}
+        values={values}
+        onChoose={(choice) => finishTyping(chooseOwnProduct, choice)}
+      />
       {values.isProductUnknown ? null : (
         <FormTextField
           name="productName"
@@ -106,7 +138,14 @@ export function ProductField({isUnknownAllowed}) {
           }
         />
       )}
-      {isSuggesting ? <Suggestions products={products} query={productName} onChoose={chooseProduct} /> : null}
+      {isSuggesting ? (
+        <Suggestions
+          products={products}
+          ownProductIndex={ownProductIndex}
+          query={productName}
+          onChoose={(choice) => finishTyping(chooseProduct, choice)}
+        />
+      ) : null}
       {registrationNumber ? (
         <Column gap="tiny" style={styles.details}>
           <RegistrationDetails registrationNumber={registrationNumber} registryProduct={registryProduct} />

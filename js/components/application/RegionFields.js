@@ -1,10 +1,11 @@
 import {useFormikContext} from 'formik';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {formatAmountNumber} from '../../domain/amounts';
-import {sumRegionAmounts} from '../../domain/applicationForm';
+import {resolveUnit, sumRegionAmounts} from '../../domain/applicationForm';
+import {spacing} from '../../theme/tokens';
 import {CheckRow} from '../CheckRow';
 import {RegionPicker} from '../face/RegionPicker';
-import {FieldRow} from '../form/FieldRow';
 import {FormTextField} from '../form/FormTextField';
 import {FieldError} from '../form/TextField';
 import {useFormField} from '../form/useFormField';
@@ -16,16 +17,26 @@ function RegionAmountFields() {
   const {values} = useFormikContext();
   const {ref, value: isEnabled, error, setValue} = useFormField('hasRegionAmounts');
   const sum = formatAmountNumber(sumRegionAmounts(values, i18n.language), i18n.language);
+  const unit = resolveUnit(values);
+  const unitText = unit && (
+    <Text variant="label" color="secondaryText" style={styles.unit}>
+      {t(`units.short.${unit}`)}
+    </Text>
+  );
   return (
     <Column ref={ref} collapsable={false} gap="small">
       <CheckRow title={t('application.splitByRegion')} isChecked={isEnabled} onPress={() => setValue(!isEnabled)} />
       {isEnabled ? (
         <>
-          <FieldRow>
-            {values.regionIds.map((id) => (
-              <FormTextField key={id} name={`regionAmounts.${id}`} label={t(`regions.${id}`)} inputMode="decimal" />
-            ))}
-          </FieldRow>
+          {values.regionIds.map((id) => (
+            <FormTextField
+              key={id}
+              name={`regionAmounts.${id}`}
+              label={t(`regions.${id}`)}
+              inputMode="decimal"
+              trailing={unitText}
+            />
+          ))}
           <Text variant="label" color="secondaryText">
             {t('application.regionSum', {sum})}
           </Text>
@@ -49,3 +60,7 @@ export function RegionFields({isUnknownAllowed}) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  unit: {paddingRight: spacing.card},
+});

@@ -3,6 +3,7 @@ import {useFormikContext} from 'formik';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {Keyboard} from 'react-native';
 import {applyBarcode, applyProductChoice, dropRegistration} from '../../domain/productChoices';
+import {findProductByRegistration} from '../../domain/searchCatalog';
 
 /**
  * Changes the product of the enclosing application form. The search and scan screens answer by returning to the form's
@@ -13,10 +14,10 @@ export function useProductSelection(products) {
   const {name: formRouteName, params} = useRoute();
   const {values, setValues} = useFormikContext();
   const [lastSelection, setLastSelection] = useState({});
-  const registryProduct = products.find((product) => product.registrationNumber === values.registrationNumber);
+  const registryProduct = findProductByRegistration(products, values.registrationNumber);
+  const lastProposedType = lastSelection.choice?.type ?? registryProduct?.applicationType;
 
-  function applySelection({choice, scan}) {
-    const proposedType = lastSelection.choice?.type ?? registryProduct?.applicationType;
+  function applySelection({choice, scan}, proposedType = lastProposedType) {
     const newValues = choice ? applyProductChoice(values, choice, {registryProduct, proposedType}) : values;
     setValues(scan ? applyBarcode(newValues, scan, lastSelection.scan) : newValues);
     setLastSelection({choice, scan: scan ?? lastSelection.scan});
@@ -42,6 +43,8 @@ export function useProductSelection(products) {
     registryProduct,
     lastSelection,
     chooseProduct: (choice) => applySelection({choice}),
+    // The user has already given this product its type, so that type replaces the selected one.
+    chooseOwnProduct: (choice) => applySelection({choice}, values.type),
     // A registration number must never stand beside a name that the registry did not give it.
     editName: (productName) => setValues({...dropRegistration(values, registryProduct), productName}),
     openSearch: () => openScreen('ProductSearch'),

@@ -8,6 +8,7 @@ import {
   createRegistryChoice,
   dropRegistration,
   indexOwnProducts,
+  listProductOptions,
   searchOwnProducts,
 } from '../productChoices';
 
@@ -69,4 +70,14 @@ test('own products are distinct, named and newest first', () => {
   const choices = searchOwnProducts(indexOwnProducts(applications), '');
 
   expect(choices.map(({productName}) => productName)).toEqual(['Beta', 'Alfa']);
+});
+
+test('the brand tells options of the same product name apart', () => {
+  const products = [
+    {productName: 'Gel', brand: 'Alfa'},
+    {productName: 'Gel', brand: 'Beta'},
+    {productName: 'Fio', brand: 'Alfa'},
+  ];
+
+  expect(listProductOptions(products).map(({label}) => label)).toEqual(['Gel · Alfa', 'Gel · Beta', 'Fio']);
 });

@@ -3,7 +3,13 @@ import {useEffect, useMemo, useState} from 'react';
 import {searchRegistry} from '../../api/registry';
 import {getToday} from '../../domain/calendarDates';
 import {createRegistryChoice, indexOwnProducts, searchOwnProducts} from '../../domain/productChoices';
-import {createCatalogIndex, mergeProducts, searchCatalog, splitSearchWords} from '../../domain/searchCatalog';
+import {
+  createCatalogIndex,
+  findProductByRegistration,
+  mergeProducts,
+  searchCatalog,
+  splitSearchWords,
+} from '../../domain/searchCatalog';
 import {useOwnProductRecords} from '../../session/registryHooks';
 import {useIsOffline, useSession} from '../../session/SessionContext';
 
@@ -44,17 +50,13 @@ function useServerSearch(query, includeExpired) {
   };
 }
 
-function findByRegistrationNumber(products, registrationNumber) {
-  return products.find((product) => product.registrationNumber === registrationNumber);
-}
-
 /** Returns the server's copies of the registered `choices` that the catalog lacks, and so does not keep up to date. */
 function useUncatalogedProducts(choices, products) {
   const {client} = useSession();
   const isOffline = useIsOffline();
   const queries = choices
     .map(({registrationNumber}) => registrationNumber)
-    .filter((number) => number && !findByRegistrationNumber(products, number)?.applicationType)
+    .filter((number) => number && !findProductByRegistration(products, number)?.applicationType)
     .map((number) => ({...defineSearchQuery(client, number, true), enabled: !isOffline}));
   return useQueries({queries}).flatMap(({data}) => data ?? []);
 }
@@ -82,7 +84,7 @@ export function useProductSearch(products, query, includeExpired) {
   const ownRows = ownChoices.map((choice, index) => ({
     key: `own-${index}`,
     choice,
-    registryProduct: findByRegistrationNumber(knownProducts, choice.registrationNumber),
+    registryProduct: findProductByRegistration(knownProducts, choice.registrationNumber),
   }));
   const rows = [
     ...createSection('own', ownRows),

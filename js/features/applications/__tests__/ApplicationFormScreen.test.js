@@ -32,6 +32,16 @@ test('"save and add another" keeps only the date and the professional', async ()
   expect(values).toEqual(['05/04/2024', 'Dra. Exemplo', '']);
 });
 
+test('the unused form after "save and add another" closes without a second application', async () => {
+  const {actor, readRecords} = await openFilledForm();
+  await actor.press(screen.getByRole('button', {name: 'Salvar e adicionar outra'}));
+
+  await actor.press(await screen.findByRole('button', {name: 'Concluir'}));
+
+  expect(await screen.findByRole('heading', {name: 'Histórico'})).toBeOnTheScreen();
+  expect(await readRecords('applications')).toHaveLength(1);
+});
+
 test('a failed save shows an error and keeps what was typed', async () => {
   const {actor, services} = await openFilledForm();
   jest.spyOn(services.storage, 'setMany').mockRejectedValueOnce(new Error('disk full'));
