@@ -1,5 +1,5 @@
 import {buildApplication} from '../dev/testing/factories';
-import {fillApplication, fillFields, getButton, getVisibleText, pressButton} from './support/actions';
+import {fillApplication, fillFields, getButton, getField, getVisibleText, pressButton} from './support/actions';
 import {openNewApplication} from './support/applications';
 import {expect, test} from './support/fixtures';
 
@@ -64,6 +64,16 @@ test('the timeline scrolls to a new application with an old date', async ({serve
   await pressButton(page, 'Salvar aplicação');
 
   await expect(page.getByRole('button', {name: 'Hialurônico Lips'})).toBeInViewport();
+});
+
+test('the return key leads from the product to the amount', async ({server, openDevice}) => {
+  const page = await openNewApplication({server, openDevice});
+  await getField(page, 'Nome do produto').click();
+
+  for (const label of ['Marca', 'Lote', 'Validade', 'Data', 'Quantidade']) {
+    await page.keyboard.press('Enter');
+    await expect(getField(page, label)).toBeFocused();
+  }
 });
 
 test('a deleted application leaves the timeline', async ({server, openDevice}) => {

@@ -12,8 +12,8 @@ import {OptionSheet} from '../OptionSheet';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
 
-/** The total amount and its unit. While it is empty, the sum of the amounts by region stands in for it. */
-export function AmountField() {
+/** The total amount and its unit. While it is empty, its placeholder is the sum of the amounts by region. */
+export function AmountField(fieldProps) {
   const {t, i18n} = useTranslation();
   const {values, setFieldValue} = useFormikContext();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -41,6 +41,7 @@ export function AmountField() {
         inputMode="decimal"
         placeholder={regionSum > 0 ? formatAmountNumber(regionSum, i18n.language) : undefined}
         trailing={unitButton}
+        {...fieldProps}
       />
       {isSheetOpen ? (
         <OptionSheet

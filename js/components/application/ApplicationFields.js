@@ -12,6 +12,9 @@ import {AmountField} from './AmountField';
 import {ProductField} from './ProductField';
 import {RegionFields} from './RegionFields';
 import {TypeField} from './TypeField';
+import {useFocusOrder} from './useFocusOrder';
+
+const FOCUS_ORDER = ['productName', 'brand', 'batch', 'expiryDate', 'date', 'amount'];
 
 /**
  * The fields of an application, for a Form with the values of `createFormValues`.
@@ -21,6 +24,7 @@ import {TypeField} from './TypeField';
 export function ApplicationFields({isClinic = false, suggestions = {}, ownProductIndex}) {
   const {t} = useTranslation();
   const {values} = useFormikContext();
+  const getFocusProps = useFocusOrder(FOCUS_ORDER);
   const dates = {date: parseApproximateDate(values.date).date, expiryDate: parseExpiryDate(values.expiryDate).date};
 
   return (
@@ -28,8 +32,12 @@ export function ApplicationFields({isClinic = false, suggestions = {}, ownProduc
       <TypeField />
       <Section title={t('application.productSection')}>
         {suggestions.product}
-        <ProductField isUnknownAllowed={!isClinic} ownProductIndex={ownProductIndex} />
-        <FormTextField name="brand" label={t('application.brand')} autoCorrect={false} />
+        <ProductField
+          isUnknownAllowed={!isClinic}
+          ownProductIndex={ownProductIndex}
+          {...getFocusProps('productName')}
+        />
+        <FormTextField name="brand" label={t('application.brand')} autoCorrect={false} {...getFocusProps('brand')} />
         <FieldRow>
           <FormTextField
             name="batch"
@@ -37,6 +45,7 @@ export function ApplicationFields({isClinic = false, suggestions = {}, ownProduc
             autoCapitalize="characters"
             autoCorrect={false}
             isMono
+            {...getFocusProps('batch')}
           />
           <FormDateField
             name="expiryDate"
@@ -44,6 +53,7 @@ export function ApplicationFields({isClinic = false, suggestions = {}, ownProduc
             focusHint={t('application.expiryHint')}
             parseText={parseExpiryDate}
             isFutureAllowed
+            {...getFocusProps('expiryDate')}
           />
         </FieldRow>
         {suggestions.batch}
@@ -56,8 +66,9 @@ export function ApplicationFields({isClinic = false, suggestions = {}, ownProduc
             label={t('application.date')}
             focusHint={isClinic ? undefined : t('application.approximateDateHint')}
             parseText={isClinic ? parseExactDate : parseApproximateDate}
+            {...getFocusProps('date')}
           />
-          <AmountField />
+          <AmountField {...getFocusProps('amount')} />
         </FieldRow>
         {suggestions.date}
         {resolveUnit(values) === 'other' ? (

@@ -93,15 +93,16 @@ function ScanNotices({scan, values}) {
 /**
  * The product's name, which is typed, chosen from the registry or scanned. With `isUnknownAllowed`, an empty name can
  * be answered with "I don't remember". The products of `ownProductIndex`, from `indexOwnProducts`, are offered first.
+ * The other props go to the text field.
  */
-export function ProductField({isUnknownAllowed, ownProductIndex = []}) {
+export function ProductField({isUnknownAllowed, ownProductIndex = [], ...fieldProps}) {
   const {t} = useTranslation();
   const {values, setFieldValue} = useFormikContext();
   const {productName, registrationNumber, gtin} = values;
   const {products} = useStoredRegistry();
   const {registryProduct, lastSelection, chooseProduct, chooseOwnProduct, editName, openSearch, openScanner} =
     useProductSelection(products);
-  // Suggestions outlast the focus: hiding them on blur would move the form under the user's next tap.
+  // Suggestions stay after a blur: hiding them would move the form under the user's next tap.
   const [typedName, setTypedName] = useState(null);
   const isSuggesting =
     productName === typedName && !registrationNumber && productName.trim().length >= MIN_SUGGESTION_QUERY_LENGTH;
@@ -136,6 +137,7 @@ export function ProductField({isUnknownAllowed, ownProductIndex = []}) {
               <IconButton icon="barcode-scan" label={t('registry.openScanner')} onPress={openScanner} />
             </>
           }
+          {...fieldProps}
         />
       )}
       {isSuggesting ? (

@@ -11,12 +11,14 @@ import {FieldError} from '../form/TextField';
 import {useFormField} from '../form/useFormField';
 import {Column} from '../layout';
 import {Text} from '../Text';
+import {useFocusOrder} from './useFocusOrder';
 
 function RegionAmountFields() {
   const {t, i18n} = useTranslation();
   const {values} = useFormikContext();
   const {ref, value: isEnabled, error, setValue} = useFormField('hasRegionAmounts');
   const sum = formatAmountNumber(sumRegionAmounts(values, i18n.language), i18n.language);
+  const getFocusProps = useFocusOrder(values.regionIds);
   const unit = resolveUnit(values);
   const unitText = unit && (
     <Text variant="label" color="secondaryText" style={styles.unit}>
@@ -35,6 +37,7 @@ function RegionAmountFields() {
               label={t(`regions.${id}`)}
               inputMode="decimal"
               trailing={unitText}
+              {...getFocusProps(id)}
             />
           ))}
           <Text variant="label" color="secondaryText">

@@ -45,7 +45,7 @@ export function useProductSelection(products) {
     chooseProduct: (choice) => applySelection({choice}),
     // The user has already given this product its type, so that type replaces the selected one.
     chooseOwnProduct: (choice) => applySelection({choice}, values.type),
-    // A registration number must never stand beside a name that the registry did not give it.
+    // A registration number is valid only with the name that the registry gives it.
     editName: (productName) => setValues({...dropRegistration(values, registryProduct), productName}),
     openSearch: () => openScreen('ProductSearch'),
     openScanner: () => openScreen('ProductScan'),
