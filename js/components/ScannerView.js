@@ -14,7 +14,7 @@ import {Notice} from './Notice';
 import {EmptyState, LoadingState} from './states';
 import {Text} from './Text';
 
-export const PRODUCT_CODE_FORMATS = ['ean-13', 'ean-8', 'upc-a', 'upc-e', 'itf', 'code-128', 'data-matrix', 'qr-code'];
+const PRODUCT_CODE_FORMATS = ['ean-13', 'ean-8', 'upc-a', 'upc-e', 'itf', 'code-128', 'data-matrix', 'qr-code'];
 export const QR_CODE_FORMATS = ['qr-code'];
 
 const CORNERS = ['topLeft', 'topRight', 'bottomLeft', 'bottomRight'];

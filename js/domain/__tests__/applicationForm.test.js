@@ -23,8 +23,8 @@ test.each([
   [{type: 'other', unit: null}, {amount: 'unitRequired'}],
   [{...SPLIT, amount: '31'}, {hasRegionAmounts: 'regionAmountsMismatch'}],
   [{...SPLIT, regionAmounts: {forehead: '10'}}, {regionAmounts: {glabella: 'required'}}],
-])('%j is invalid: %j', (overrides, errors) => {
-  expect(validateApplication(buildValues(overrides), OPTIONS)).toEqual(errors);
+])('%j is invalid: %j', (overrides, expectedErrors) => {
+  expect(validateApplication(buildValues(overrides), OPTIONS)).toEqual(expectedErrors);
 });
 
 test.each([
@@ -55,8 +55,8 @@ test.each([
     {amount: 30, regionAmounts: {forehead: 10, glabella: 20}},
   ],
   [{notes: 'a\0b\ud83d 😀'}, {notes: 'ab 😀'}],
-])('%j is stored as %j', (overrides, content) => {
-  expect(buildApplicationContent(buildValues(overrides), 'pt-BR')).toMatchObject(content);
+])('%j is stored as %j', (overrides, expectedContent) => {
+  expect(buildApplicationContent(buildValues(overrides), 'pt-BR')).toMatchObject(expectedContent);
 });
 
 test('opening and saving an application changes nothing', () => {

@@ -36,30 +36,30 @@ test.each([
   ['manual', (gtin, batch, expiry) => `(01) ${gtin} (10) ${batch} (17) ${expiry}`],
   ['qr-code', (gtin, batch, expiry) => `https://example.com/01/${gtin}/10/${encodeURIComponent(batch)}?17=${expiry}`],
 ])('encoding %# of a package as %s reads back unchanged', (format, encodePackage) => {
-  const readsBack = ({gtin, batch, expiryDate}) => {
+  const assertRoundTrip = ({gtin, batch, expiryDate}) => {
     const value = encodePackage(gtin, batch, expiryDate.slice(2).replace(/-/g, ''));
     expect(parseBarcode({format, value}, TODAY)).toEqual({gtin, batch, expiryDate, error: null});
   };
 
-  assert(property(anyPackage, readsBack), OPTIONS);
+  assert(property(anyPackage, assertRoundTrip), OPTIONS);
 });
 
 test('a GTIN with one wrong digit is refused', () => {
-  const isRefused = (gtin, index, difference) => {
+  const assertRefusal = (gtin, index, difference) => {
     const value = `${gtin.slice(0, index)}${(Number(gtin[index]) + difference) % 10}${gtin.slice(index + 1)}`;
     expect(parseBarcode({format: 'itf', value}, TODAY).error).toBe('invalid_check_digit');
   };
 
-  assert(property(anyGtin, integer({min: 0, max: 13}), integer({min: 1, max: 9}), isRefused), OPTIONS);
+  assert(property(anyGtin, integer({min: 0, max: 13}), integer({min: 1, max: 9}), assertRefusal), OPTIONS);
 });
 
 test('any code gives a valid GTIN or an error', () => {
   const anyPrefix = constantFrom('', '01', ']d2', '\u001d', '(01)', 'https://example.com/01/');
   const anyText = oneof(string({unit: 'binary'}), stringMatching(/^[0-9]{0,30}$/), anyGtin);
-  const isSound = (format, prefix, text) => {
+  const assertValidResult = (format, prefix, text) => {
     const {gtin, error} = parseBarcode({format, value: prefix + text}, TODAY);
     expect(gtin === null ? error !== null : gtin === appendCheckDigit(gtin.slice(0, 13))).toBe(true);
   };
 
-  assert(property(constantFrom(...FORMATS), anyPrefix, anyText, isSound), OPTIONS);
+  assert(property(constantFrom(...FORMATS), anyPrefix, anyText, assertValidResult), OPTIONS);
 });

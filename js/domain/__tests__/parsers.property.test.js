@@ -20,46 +20,46 @@ function isExistingDate(date) {
 }
 
 test('a date reads the same with any separator, or none', () => {
-  const readsBack = (date, separator) => {
+  const assertRoundTrip = (date, separator) => {
     expect(parseApproximateDate(formatNumericDate(date).replace(/\//g, separator))).toEqual({date, precision: 'day'});
   };
 
-  assert(property(calendarDate, constantFrom('/', '-', '.', ' ', ''), readsBack), OPTIONS);
+  assert(property(calendarDate, constantFrom('/', '-', '.', ' ', ''), assertRoundTrip), OPTIONS);
 });
 
 test("an expiry without a day is its month's last day", () => {
-  const endsMonth = (date) => {
+  const assertLastDayOfMonth = (date) => {
     const {date: expiryDate} = parseExpiryDate(formatNumericDate(date, 'month'));
     const nextDay = new Date(Date.parse(expiryDate) + 24 * 60 * 60 * 1000);
     expect([expiryDate.slice(0, 7), nextDay.getUTCDate()]).toEqual([date.slice(0, 7), 1]);
   };
 
-  assert(property(calendarDate, endsMonth), OPTIONS);
+  assert(property(calendarDate, assertLastDayOfMonth), OPTIONS);
 });
 
 test.each([parseApproximateDate, parseExpiryDate])('%p returns an existing date or an error for any text', (parse) => {
-  const isSound = (text) => {
+  const assertValidResult = (text) => {
     const {date, error} = parse(text);
     expect(error ? date === undefined : isExistingDate(date)).toBe(true);
   };
 
-  assert(property(typedText, isSound), OPTIONS);
+  assert(property(typedText, assertValidResult), OPTIONS);
 });
 
 test('a formatted amount reads back unchanged', () => {
-  const readsBack = (thousandths, languageTag) => {
+  const assertRoundTrip = (thousandths, languageTag) => {
     const amount = thousandths / 1000;
     expect(parseAmount(formatAmountNumber(amount, languageTag), languageTag)).toEqual({amount});
   };
 
-  assert(property(integer({min: 1, max: 99999000}), language, readsBack), OPTIONS);
+  assert(property(integer({min: 1, max: 99999000}), language, assertRoundTrip), OPTIONS);
 });
 
 test('any text is an error, or an amount that the server accepts', () => {
-  const isSound = (text, languageTag) => {
+  const assertValidResult = (text, languageTag) => {
     const {amount, error} = parseAmount(text, languageTag);
     expect(error ? amount === undefined : amount > 0 && amount <= 99999).toBe(true);
   };
 
-  assert(property(typedText, language, isSound), OPTIONS);
+  assert(property(typedText, language, assertValidResult), OPTIONS);
 });

@@ -1,7 +1,7 @@
-import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Card} from '../../components/Card';
+import {List} from '../../components/List';
 import {PhotoGrid} from '../../components/photos/PhotoGrid';
 import {Text} from '../../components/Text';
 import {useFormatter} from '../../components/useFormatter';
@@ -44,11 +44,11 @@ export function PhotoChoiceScreen({navigation, route}) {
 
   return (
     <DarkScreen title={t(`photos.choose.${side}`)} variant="stack">
-      <FlashList data={groups} keyExtractor={(group) => group.application.id} renderItem={renderGroup} />
+      <List data={groups} keyExtractor={(group) => group.application.id} renderItem={renderGroup} />
     </DarkScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  group: {paddingHorizontal: spacing.screen, paddingBottom: spacing.gap},
+  group: {paddingBottom: spacing.gap},
 });

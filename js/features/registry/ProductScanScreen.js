@@ -12,7 +12,7 @@ import {useGtinLookup} from './useGtinLookup';
 export function ProductScanScreen({navigation, route}) {
   const {t} = useTranslation();
   const {isReady, hasStarted, lookUpGtin} = useGtinLookup();
-  // Some labels have one code for the product and another for the batch and expiry, so the readings add up.
+  // Some labels have one code for the product and another for the batch and expiry, so the results are merged.
   const [scan, setScan] = useState({gtin: null, batch: null, expiryDate: null, error: null});
   // The camera can report another frame before the render that shows this one.
   const latestScanRef = useRef(scan);

@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -8,6 +7,7 @@ import {CheckRow} from '../../components/CheckRow';
 import {TextField} from '../../components/form/TextField';
 import {IconButton} from '../../components/IconButton';
 import {Column} from '../../components/layout';
+import {List} from '../../components/List';
 import {Footnote, Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {SectionTitle} from '../../components/Section';
@@ -124,7 +124,7 @@ export function ProductSearchScreen({navigation, route}) {
           trailing={text ? clearButton : null}
         />
       </Column>
-      <FlashList
+      <List
         data={search.rows}
         keyExtractor={(row) => row.key}
         getItemType={(row) => (row.choice ? 'product' : 'section')}
@@ -140,10 +140,6 @@ export function ProductSearchScreen({navigation, route}) {
           search.isSearching ? null : <NoRows query={query} isRegistryComplete={!isOffline && !search.error} />
         }
         ListFooterComponent={<ListFooter search={search} fetchedAt={fetchedAt} />}
-        maintainVisibleContentPosition={{disabled: true}}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={styles.list}
       />
     </Screen>
   );
@@ -151,6 +147,5 @@ export function ProductSearchScreen({navigation, route}) {
 
 const styles = StyleSheet.create({
   searchField: {paddingHorizontal: spacing.screen, paddingBottom: spacing.small},
-  list: {paddingHorizontal: spacing.screen},
-  footer: {paddingVertical: spacing.card},
+  footer: {paddingTop: spacing.card},
 });

@@ -1,8 +1,7 @@
-import {FlashList} from '@shopify/flash-list';
 import {useEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {FLOATING_BUTTON_CLEARANCE} from '../../components/FloatingButton';
+import {List} from '../../components/List';
 import {SectionTitle} from '../../components/Section';
 import {useFormatter} from '../../components/useFormatter';
 import {useSyncQueue} from '../../session/storeHooks';
@@ -19,7 +18,7 @@ function GroupTitle({groupDate, isYear}) {
   return <SectionTitle style={styles.groupTitle}>{title[0].toUpperCase() + title.slice(1)}</SectionTitle>;
 }
 
-/** `applications` in month groups. The list scrolls to the one with `highlightedId`. The other props go to FlashList. */
+/** `applications` in month groups. The list scrolls to the one with `highlightedId`. The other props go to List. */
 export function ApplicationList({applications, highlightedId, ...listProps}) {
   const queue = useSyncQueue();
   const rows = useMemo(() => groupByMonth(applications), [applications]);
@@ -35,7 +34,7 @@ export function ApplicationList({applications, highlightedId, ...listProps}) {
   }, [isLoaded, highlightedIndex]);
 
   return (
-    <FlashList
+    <List
       ref={listRef}
       onLoad={() => setIsLoaded(true)}
       data={rows}
@@ -52,17 +51,11 @@ export function ApplicationList({applications, highlightedId, ...listProps}) {
           <GroupTitle groupDate={row.groupDate} isYear={row.isYear} />
         )
       }
-      // The default would keep a newly saved application hidden above the first visible row.
-      maintainVisibleContentPosition={{disabled: true}}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.content}
       {...listProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: {paddingHorizontal: spacing.screen, paddingBottom: FLOATING_BUTTON_CLEARANCE},
   groupTitle: {marginTop: spacing.card},
 });

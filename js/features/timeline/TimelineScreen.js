@@ -66,6 +66,7 @@ export function TimelineScreen({navigation}) {
       <ApplicationList
         applications={applications}
         highlightedId={addedId}
+        hasFloatingButton
         refreshControl={refreshControl}
         ListHeaderComponent={
           <Column gap="small">

@@ -12,18 +12,18 @@ async function openApplication({kinds = [], overrides} = {}) {
   const user = buildUser();
   await Promise.all(photos.map(({id}) => services.openPhotoDirectory(user.id).moveFile(PIXEL_DATA_URI, `${id}.image`)));
   const app = await renderOfflineApp({records: {applications: [application], photos}, services, user});
-  const press = async (name) => app.actor.press(await screen.findByRole('button', {name}));
-  await press(/Example Filler/);
-  return {...app, press};
+  const pressButton = async (name) => app.actor.press(await screen.findByRole('button', {name}));
+  await pressButton(/Example Filler/);
+  return {...app, pressButton};
 }
 
 test("the camera adds a photo of the chosen kind to a clinic's item", async () => {
-  const {services, actor, press, readRecords} = await openApplication({overrides: {source: 'clinic'}});
+  const {services, actor, pressButton, readRecords} = await openApplication({overrides: {source: 'clinic'}});
   services.selectPhoto.nextResults.push({dataUri: PIXEL_DATA_URI});
 
-  await press(/Adicionar foto/);
+  await pressButton(/Adicionar foto/);
   await actor.press(screen.getByRole('radio', {name: 'Rótulo'}));
-  await press('Tirar foto');
+  await pressButton('Tirar foto');
 
   await screen.findByRole('button', {name: 'Rótulo, foto 1 de 1. Aguardando envio'});
   expect(services.selectPhoto.sources).toEqual(['camera']);
@@ -31,13 +31,13 @@ test("the camera adds a photo of the chosen kind to a clinic's item", async () =
 });
 
 test('a denied camera links to the settings, and leaves the library available', async () => {
-  const {services, press} = await openApplication();
+  const {services, pressButton} = await openApplication();
   services.selectPhoto.nextResults.push({errorCode: 'camera_denied'}, {dataUri: PIXEL_DATA_URI});
-  await press(/Adicionar foto/);
+  await pressButton(/Adicionar foto/);
 
-  await press('Tirar foto');
-  await press('Abrir ajustes');
-  await press('Escolher da galeria');
+  await pressButton('Tirar foto');
+  await pressButton('Abrir ajustes');
+  await pressButton('Escolher da galeria');
 
   expect(services.systemSettings.openCount).toBe(1);
   expect(await screen.findByText('1 de 6 fotos')).toBeVisible();
@@ -51,8 +51,8 @@ test('an application with six photos offers no more', async () => {
 });
 
 test('a swipe in the viewer shows the next photo', async () => {
-  const {press} = await openApplication({kinds: ['before', 'after']});
-  await press(/^Antes/);
+  const {pressButton} = await openApplication({kinds: ['before', 'after']});
+  await pressButton(/^Antes/);
   const photo = await screen.findByRole('img', {name: 'Foto: Antes'});
   const createEvent = (pageX) => ({nativeEvent: {pageX, pageY: 0, locationX: pageX, locationY: 0, touches: [{pageX}]}});
 
@@ -63,8 +63,8 @@ test('a swipe in the viewer shows the next photo', async () => {
 });
 
 test('a screen reader moves the divider in steps', async () => {
-  const {press} = await openApplication({kinds: ['before', 'after']});
-  await press('Comparar');
+  const {pressButton} = await openApplication({kinds: ['before', 'after']});
+  await pressButton('Comparar');
 
   fireEvent(await screen.findByRole('adjustable'), 'accessibilityAction', {nativeEvent: {actionName: 'increment'}});
 

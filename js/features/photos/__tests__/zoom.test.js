@@ -2,7 +2,7 @@ import {followTouches, IDENTITY_TRANSFORM, MAX_SCALE} from '../zoom';
 
 const FRAME = {width: 400, height: 600};
 
-test('a pinch keeps the content between the fingers in place', () => {
+test('a pinch does not move the content between the fingers', () => {
   const transform = followTouches(IDENTITY_TRANSFORM, {x: 50, y: -20, spread: 40}, {x: 50, y: -20, spread: 80}, FRAME);
 
   expect(transform).toEqual({scale: 2, x: -50, y: 20});

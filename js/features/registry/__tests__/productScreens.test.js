@@ -99,7 +99,7 @@ test('a DataMatrix fills product, batch and expiry', async () => {
   expect(await readFields('Nome do produto', 'Lote', 'Validade')).toEqual(['Toxina Exemplo', 'L2291', '01/03/2027']);
 });
 
-test('the two codes of a split label add up', async () => {
+test('the two codes of a split label are merged', async () => {
   await scanCodes(
     await openForm(),
     {format: 'code-128', value: ']C11727030110L2291'},
@@ -130,7 +130,7 @@ test('a code of no product is explained, and the camera stays', async () => {
   expect(app.services.scanner.camera).not.toBeNull();
 });
 
-test('the torch button lights the torch', async () => {
+test('the torch button sets torchMode to on', async () => {
   const app = await openForm();
   await scanCodes(app);
 
