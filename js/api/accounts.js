@@ -1,5 +1,5 @@
 /** @typedef {import('./schema').components['schemas']} Schemas */
-import {requestData} from './createApiClient';
+import {addBearerToken, requestData} from './createApiClient';
 
 /** @param {Schemas['MagicLinkRequest']} data */
 export function requestMagicLink(client, data) {
@@ -28,6 +28,10 @@ export function signUp(client, data) {
  */
 export function signIn(client, data) {
   return requestData(client, {method: 'post', url: '/auth/login', data});
+}
+
+export function revokeSession(publicClient, refreshToken) {
+  return requestData(publicClient, addBearerToken({method: 'post', url: '/auth/logout'}, refreshToken));
 }
 
 /** @returns {Promise<Schemas['User']>} */

@@ -13,7 +13,7 @@ export function createPublicClient({apiUrl, adapter}) {
   return {request: (config) => http.request(config)};
 }
 
-function addBearerToken(config, token) {
+export function addBearerToken(config, token) {
   return {...config, headers: {...config.headers, Authorization: `Bearer ${token}`}};
 }
 
@@ -75,8 +75,7 @@ export function createApiClient({publicClient, tokens: initialTokens, onTokensCh
     request,
     replaceTokens,
     getAccessToken: () => tokens.accessToken,
-    revokeSession: () =>
-      publicClient.request(addBearerToken({method: 'post', url: '/auth/logout'}, tokens.refreshToken)),
+    getRefreshToken: () => tokens.refreshToken,
   };
 }
 

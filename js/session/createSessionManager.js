@@ -1,5 +1,6 @@
 import {createStore as createObservableState} from 'zustand/vanilla';
 import {createPublicClient} from '../api/createApiClient';
+import {createEndedSessions} from './createEndedSessions';
 import {openSession} from './openSession';
 
 const USER_KEY = 'signedInUser';
@@ -14,6 +15,11 @@ export function createSessionManager({services, apiUrl}) {
   const state = createObservableState(() => ({...SIGNED_OUT_STATE, status: 'loading'}));
   const connectivity = createObservableState(() => ({isOffline: false}));
   const publicClient = createPublicClient({apiUrl});
+  const endedSessions = createEndedSessions({
+    services,
+    publicClient,
+    isOffline: () => connectivity.getState().isOffline,
+  });
 
   async function activateSession(user, tokens, entryReason = null) {
     const session = await openSession({services, apiUrl, publicClient, connectivity, user, tokens, onEnd: endSession});
@@ -44,12 +50,13 @@ export function createSessionManager({services, apiUrl}) {
 
   /** Takes the response of a sign-in or sign-up. */
   async function startSession({user, accessToken, refreshToken}, entryReason) {
+    await endedSessions.endRetention(user.id);
     await keychain.writeTokens({userId: user.id, accessToken, refreshToken});
     await saveUser(user);
     await activateSession(user, {accessToken, refreshToken}, entryReason);
   }
 
-  /** Only the reason `expired` keeps the local data, for the same account's next sign-in. */
+  /** Signs out, also offline. Only the reason `expired` keeps the local data, for the same account's next sign-in. */
   async function endSession(endReason = null) {
     const {session} = state.getState();
     if (!session) {
@@ -58,26 +65,21 @@ export function createSessionManager({services, apiUrl}) {
     session.closeSession();
     state.setState({status: 'loading', session: null});
     try {
-      // The credentials go last: after an interruption, the next launch still finds the account.
-      if (endReason !== 'expired') {
+      const isDataRetained = endReason === 'expired';
+      if (endReason !== 'deleted') {
+        const entry = {userId: session.userId, refreshToken: session.client.getRefreshToken()};
+        await endedSessions.addEntry(entry, {isDataRetained});
+      }
+      if (!isDataRetained) {
         await session.eraseLocalData();
       }
+      // The credentials go last: after an interruption, the next launch still finds the account.
       await storage.removeMany([USER_KEY]);
       await keychain.clearTokens();
       state.setState({...SIGNED_OUT_STATE, endReason});
     } catch {
       state.setState({status: 'failed'});
     }
-  }
-
-  /** `endReason` is that of `endSession`. */
-  function signOut(endReason) {
-    // Signing out also works offline. The server then ends the session when its refresh token expires.
-    state
-      .getState()
-      .session.client.revokeSession()
-      .catch(() => {});
-    return endSession(endReason);
   }
 
   /** Ignores an unchanged `user`: every live update fetches it, and a new object renders every screen again. */
@@ -94,6 +96,7 @@ export function createSessionManager({services, apiUrl}) {
     const unsubscribeFromNetwork = network.subscribe((isOffline) => {
       if (isOffline !== connectivity.getState().isOffline) {
         connectivity.setState({isOffline});
+        endedSessions.processEntries();
       }
     });
     // Removes the exports of the previous run. After a failure, the next launch tries again.
@@ -103,6 +106,7 @@ export function createSessionManager({services, apiUrl}) {
       ({status}) => status === 'signedOut' && services.notifications.cancelReminders().catch(() => {}),
     );
     restoreSession();
+    endedSessions.processEntries();
     return () => {
       unsubscribeFromState();
       unsubscribeFromNetwork();
@@ -118,7 +122,6 @@ export function createSessionManager({services, apiUrl}) {
     restoreSession,
     startSession,
     endSession,
-    signOut,
     updateUser,
   };
 }

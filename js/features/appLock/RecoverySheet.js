@@ -12,7 +12,7 @@ export function RecoverySheet({onDismiss}) {
   const isOffline = useIsOffline();
 
   async function requireSignIn() {
-    await sessionManager.signOut('expired');
+    await sessionManager.endSession('expired');
     // While the credentials remain on the device, so must the lock.
     if (sessionManager.state.getState().status === 'signedOut') {
       await appLock.removeSetting();

@@ -6,7 +6,7 @@ import {useDrafts, useSyncQueue} from '../../session/storeHooks';
 
 export function SignOutSheet({onDismiss}) {
   const {t} = useTranslation();
-  const {signOut} = useSessionManager();
+  const {endSession} = useSessionManager();
   const draftItems = Object.values(useDrafts()).flatMap((draft) => draft.items);
   const unsyncedCount = useSyncQueue().length + draftItems.length;
   return (
@@ -15,7 +15,7 @@ export function SignOutSheet({onDismiss}) {
       message={t('profile.signOutMessage')}
       confirmLabel={t('profile.signOut')}
       isDestructive={unsyncedCount > 0}
-      onConfirm={signOut}
+      onConfirm={endSession}
       onDismiss={onDismiss}
     >
       <Notice tone="warning" message={unsyncedCount > 0 && t('profile.unsyncedWarning', {count: unsyncedCount})} />

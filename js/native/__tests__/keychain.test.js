@@ -33,3 +33,19 @@ test('clearing removes the same entry', async () => {
 
   expect(resetGenericPassword).toHaveBeenCalledWith({service});
 });
+
+test('ended sessions have their own entry', async () => {
+  await keychain.writeEndedSessions([{userId: 'user'}]);
+
+  expect(setGenericPassword).toHaveBeenLastCalledWith(
+    'endedSessions',
+    '[{"userId":"user"}]',
+    expect.objectContaining({service: 'br.com.semblante.endedSessions'}),
+  );
+});
+
+test('a missing entry of ended sessions reads as an empty list', async () => {
+  getGenericPassword.mockResolvedValue(false);
+
+  expect(await keychain.readEndedSessions()).toEqual([]);
+});

@@ -56,7 +56,7 @@ test('tokens are in the keychain and not in the storage', async () => {
 test('signing out erases everything of the account', async () => {
   await startSessionWithUnsyncedChange(await server.createAccount());
 
-  await manager.signOut();
+  await manager.endSession();
 
   expect([await services.storage.getAllKeys(), await services.keychain.readTokens()]).toEqual([[], null]);
 });

@@ -1,7 +1,8 @@
 import {createDevice} from '../../../dev/testing/createDevice';
 import {buildApplication} from '../../../dev/testing/factories';
 import {startInMemoryServer} from '../../../dev/testing/startInMemoryServer';
-import {fetchProfile} from '../../api/accounts';
+import {fetchProfile, revokeSession} from '../../api/accounts';
+import {createPublicClient} from '../../api/createApiClient';
 
 const YEAR_2099_OFFSET_MS = Date.parse('2099-01-01') - Date.now();
 
@@ -181,7 +182,7 @@ test('a refresh that times out keeps the session and the queue', async () => {
 
 test('a revoked session ends as expired', async () => {
   const device = await createSyncedDevice();
-  await device.client.revokeSession();
+  await revokeSession(createPublicClient({apiUrl: server.apiUrl}), device.client.getRefreshToken());
 
   await device.runSync();
 
