@@ -1,34 +1,23 @@
-import {StyleSheet, View} from 'react-native';
 import {useRecord} from '../../session/storeHooks';
-import {sizes} from '../../theme/tokens';
-import {Fill, Row} from '../layout';
+import {Fill} from '../layout';
 import {Text} from '../Text';
 import {useFormatter} from '../useFormatter';
-import {PhotoThumbnail} from './PhotoThumbnail';
 
-/** Identifies `photo` away from its application: a thumbnail, the product and the application's date. */
+/** The product and the date of the application of `photo`. It fills the rest of its Row. */
 export function PhotoCaption({photo}) {
   const {formatApplicationDate, formatProductName} = useFormatter();
   const application = useRecord('applications', photo.applicationId);
+  if (!application) {
+    return null;
+  }
   return (
-    <Row gap="small">
-      <View style={styles.thumbnail}>
-        <PhotoThumbnail photo={photo} />
-      </View>
-      {application ? (
-        <Fill>
-          <Text variant="label" numberOfLines={1}>
-            {formatProductName(application)}
-          </Text>
-          <Text variant="caption" color="secondaryText">
-            {formatApplicationDate(application)}
-          </Text>
-        </Fill>
-      ) : null}
-    </Row>
+    <Fill>
+      <Text variant="label" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+        {formatProductName(application)}
+      </Text>
+      <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={1.3}>
+        {formatApplicationDate(application)}
+      </Text>
+    </Fill>
   );
 }
-
-const styles = StyleSheet.create({
-  thumbnail: {width: sizes.touchTarget},
-});

@@ -1,12 +1,15 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {sizes} from '../../theme/tokens';
 import {Button} from '../Button';
 import {Card} from '../Card';
+import {Row} from '../layout';
 import {Notice} from '../Notice';
 import {useFormatter} from '../useFormatter';
 import {DeletePhotoSheet} from './DeletePhotoSheet';
 import {PhotoCaption} from './PhotoCaption';
+import {PhotoThumbnail} from './PhotoThumbnail';
 
 /** Sending the same file again cannot succeed, so the only action is to delete the photo. */
 export function RefusedUploadCard({change: {record, error}}) {
@@ -15,7 +18,12 @@ export function RefusedUploadCard({change: {record, error}}) {
   const [isDeleting, setIsDeleting] = useState(false);
   return (
     <Card>
-      <PhotoCaption photo={record} />
+      <Row>
+        <View style={styles.thumbnail}>
+          <PhotoThumbnail photo={record} />
+        </View>
+        <PhotoCaption photo={record} />
+      </Row>
       <Notice tone="error" message={formatError(error)} />
       <Button
         label={t('photos.delete')}
@@ -30,5 +38,6 @@ export function RefusedUploadCard({change: {record, error}}) {
 }
 
 const styles = StyleSheet.create({
+  thumbnail: {width: sizes.touchTarget},
   action: {alignSelf: 'flex-end'},
 });

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Card} from '../../components/Card';
+import {Icon} from '../../components/Icon';
 import {Row} from '../../components/layout';
 import {PhotoCaption} from '../../components/photos/PhotoCaption';
 import {Text} from '../../components/Text';
@@ -34,6 +35,7 @@ function PhotoComparison({leftPhoto, rightPhoto, onChangeSide}) {
             style={styles.side}
           >
             <PhotoCaption photo={photo} />
+            <Icon name="chevron-right" size={18} color="secondaryText" />
           </Card>
         ))}
       </Row>
@@ -71,5 +73,5 @@ export function PhotoComparisonScreen({navigation, route}) {
 
 const styles = StyleSheet.create({
   sides: {alignItems: 'stretch'},
-  side: {flex: 1, padding: spacing.small, justifyContent: 'center'},
+  side: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: 0, padding: spacing.gap, paddingRight: spacing.tiny},
 });

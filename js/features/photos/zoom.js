@@ -1,7 +1,7 @@
 // The geometry of a zoomable photo. A transform is `{scale, x, y}`: a scale about the frame's center, then an offset.
 
 export const IDENTITY_TRANSFORM = {scale: 1, x: 0, y: 0};
-export const MAX_SCALE = 5;
+const MAX_SCALE = 5;
 
 export function clampNumber(value, min, max) {
   return Math.min(Math.max(value, min), max);

@@ -1,4 +1,4 @@
-import {followTouches, IDENTITY_TRANSFORM, MAX_SCALE} from '../zoom';
+import {followTouches, IDENTITY_TRANSFORM} from '../zoom';
 
 const FRAME = {width: 400, height: 600};
 
@@ -16,7 +16,7 @@ test('a drag stops at the edge of the frame', () => {
 
 test.each([
   [1, 1],
-  [4000, MAX_SCALE],
+  [4000, 5],
 ])('a pinch from 40 to %i points gives the scale %i', (spread, expectedScale) => {
   const {scale} = followTouches(IDENTITY_TRANSFORM, {x: 0, y: 0, spread: 40}, {x: 0, y: 0, spread}, FRAME);
 
