@@ -14,14 +14,13 @@ defineTour('faceMap', async ({server, openDevice, t, capture}) => {
   await openTab(page, t('tabs.FaceMap'));
   await capture(page, 'full');
   await page.getByTestId('region-glabella').click();
-  await capture(page, 'region');
+  await capture(page, 'region', page.getByRole('heading', {name: t('regions.glabella')}));
   await selectLastTwelveMonths(page, t);
   await page.getByRole('radio', {name: t('face.views.left')}).click();
   await page.getByTestId('region-chin').click();
-  await capture(page, 'profile-untreated-region');
+  await capture(page, 'profile-untreated-region', page.getByRole('heading', {name: t('regions.chin')}));
   await page.getByRole('button', {name: t('regions.submental')}).click();
-  await getVisibleText(page, 'Ultraformer').waitFor();
-  await capture(page, 'off-map-region');
+  await capture(page, 'off-map-region', getVisibleText(page, 'Ultraformer'));
 
   const account = await server.createAccount();
   const otherPage = await openDevice(account);
@@ -35,8 +34,7 @@ defineTour('faceMap', async ({server, openDevice, t, capture}) => {
     ],
   });
   await selectLastTwelveMonths(otherPage, t);
-  await getVisibleText(otherPage, t('faceMap.withoutRegion', {count: 1})).scrollIntoViewIfNeeded();
-  await capture(otherPage, 'approximate-date');
+  await capture(otherPage, 'approximate-date', getVisibleText(otherPage, t('faceMap.uncertainDates', {count: 1})));
   await otherPage.getByRole('radio', {name: t('types.toxin')}).click();
-  await capture(otherPage, 'no-match');
+  await capture(otherPage, 'no-match', getVisibleText(otherPage, t('faceMap.noMatch')));
 });

@@ -18,14 +18,9 @@ defineTour('photos', async ({server, openDevice, t, capture}) => {
   const openApplication = (device, name) => device.getByRole('button', {name}).click();
   const openPhoto = (device, kind) => device.getByRole('button', {name: `${t(`photos.kinds.${kind}`)},`}).click();
   const addSample = (kind, result = {sample: kind}) => addPhoto(page, t(`photos.kinds.${kind}`), result, t);
-  async function captureSection(device, stateName) {
-    await device.setViewportSize({width: 320, height: 568});
-    await getButton(device, t('application.delete')).scrollIntoViewIfNeeded();
-    await capture(device, stateName);
-  }
 
   await openApplication(page, TOXIN);
-  await captureSection(page, 'section-empty');
+  await capture(page, 'section-empty', page.getByRole('button', {name: t('photos.add')}));
   await page.getByRole('button', {name: t('photos.add')}).click();
   await capture(page, 'add');
   await queuePickerResult(page, {errorCode: 'camera_denied'});
@@ -43,7 +38,7 @@ defineTour('photos', async ({server, openDevice, t, capture}) => {
   await page.route('**/photos/*/image', (route) => route.abort());
   await addSample('label');
   await page.getByRole('status').waitFor({state: 'detached'});
-  await captureSection(page, 'section');
+  await capture(page, 'section', page.getByRole('button', {name: t('photos.waiting')}));
 
   await openPhoto(page, 'after');
   await capture(page, 'viewer');

@@ -19,8 +19,7 @@ defineTour('productSearch', async ({t, capture, ...fixtures}) => {
   const searchProducts = (query) => fillFields(page, {[t('registry.searchLabel')]: query});
 
   await fillFields(page, {[t('application.productName')]: 'juv'});
-  await getVisibleText(page, 'VOLIFT').waitFor();
-  await capture(page, 'suggestions');
+  await capture(page, 'suggestions', page.getByRole('button', {name: 'JUVÉDERM'}).first());
 
   await pressButton(page, t('registry.openSearch'));
   await pressButton(page, t('registry.clearSearch'));
@@ -31,20 +30,19 @@ defineTour('productSearch', async ({t, capture, ...fixtures}) => {
   await capture(page, 'results');
   await searchProducts('dysport');
   await page.getByRole('checkbox', {name: t('registry.includeExpired')}).click();
-  await capture(page, 'expired');
+  await capture(page, 'expired', getVisibleText(page, t('registry.notCurrent')));
   await searchProducts('fenol');
   await getVisibleText(page, t('registry.noResultTitle')).waitFor();
   await capture(page, 'no-result');
 
   await page.route('**/registry?*', (route) => route.abort());
   await searchProducts('sculptra');
-  await getVisibleText(page, t('registry.searchFailed')).waitFor();
-  await capture(page, 'error');
+  await capture(page, 'error', getVisibleText(page, t('registry.searchFailed')));
   await page.context().setOffline(true);
   await searchProducts('xeomin');
   await capture(page, 'offline');
   await page.getByRole('button', {name: 'XEOMIN'}).click();
-  await capture(page, 'chosen');
+  await capture(page, 'chosen', getVisibleText(page, '188020001'));
 });
 
 defineTour('productScan', async ({t, capture, ...fixtures}) => {
@@ -55,15 +53,13 @@ defineTour('productScan', async ({t, capture, ...fixtures}) => {
   await pressButton(page, t('registry.openScanner'));
   await capture(page, 'camera');
   await showCode(page, {format: 'qr-code', value: 'https://example.com/promotion'});
-  await capture(page, 'wrong-code');
+  await capture(page, 'wrong-code', page.getByRole('alert'));
   await showCode(page, {format: 'data-matrix', value: '01078900000000171737030110L2291'});
-  await getVisibleText(page, t('registry.scanOutcomes.unmatched')).waitFor();
-  await capture(page, 'no-match');
+  await capture(page, 'no-match', getVisibleText(page, t('registry.scanOutcomes.unmatched')));
 
   await pressButton(page, t('registry.openScanner'));
   await showCode(page, {format: 'data-matrix', value: '01078973168029391737063010C8123C3'});
-  await getVisibleText(page, '198600019').waitFor();
-  await capture(page, 'match');
+  await capture(page, 'match', getVisibleText(page, '198600019'));
 
   for (const status of ['denied', 'unavailable']) {
     await setCameraAccess(page, status);

@@ -1,5 +1,5 @@
 import {buildApplication} from '../../dev/testing/factories';
-import {fillFields, getVisibleText, pressButton} from '../support/actions';
+import {fillFields, getButton, getVisibleText, pressButton} from '../support/actions';
 import {defineTour} from './defineTour';
 
 defineTour('timeline', async ({server, openDevice, t, capture}) => {
@@ -21,10 +21,7 @@ defineTour('timeline', async ({server, openDevice, t, capture}) => {
   await capture(page, 'detail');
   await pressButton(page, t('common.edit'));
   await capture(page, 'edit');
-  await getVisibleText(page, t('application.splitByRegion')).evaluate((element) =>
-    element.scrollIntoView({block: 'center'}),
-  );
-  await capture(page, 'edit-regions');
+  await capture(page, 'edit-regions', getVisibleText(page, t('application.splitByRegion')));
   await pressButton(page, t('common.close'));
   await pressButton(page, t('application.delete'));
   await capture(page, 'delete');
@@ -40,7 +37,8 @@ defineTour('form', async ({server, openDevice, t, capture}) => {
   await capture(page, 'new');
   await fillFields(page, {[t('application.expiryDate')]: '03/20', [t('application.amount')]: '1.000'});
   await pressButton(page, t('application.save'));
-  await capture(page, 'errors');
+  await capture(page, 'errors', getVisibleText(page, t('validation.typeRequired')));
+  await capture(page, 'errors-amount', getVisibleText(page, t('validation.ambiguousAmount')));
   await pressButton(page, t('face.openList'));
   await page.getByRole('checkbox', {name: t('regions.chin'), exact: true}).click();
   await capture(page, 'region-list');
@@ -79,4 +77,38 @@ defineTour('form', async ({server, openDevice, t, capture}) => {
   await capture(page, 'long-text-offline');
   await getVisibleText(page, longName).click();
   await capture(page, 'long-detail');
+});
+
+defineTour('pastTreatments', async ({server, openDevice, t, capture}) => {
+  const account = await server.createAccount();
+  const toxin = {type: 'toxin', productName: 'BOTOX', brand: 'Allergan', amount: 42, unit: 'U'};
+  await server.pushRecords(account, {
+    applications: [
+      ...['2024-10-09', '2024-04-02', '2023-12-04', '2023-08-12'].map((date) =>
+        buildApplication({
+          ...toxin,
+          date,
+          regionIds: ['forehead', 'glabella', 'crows_feet_left', 'crows_feet_right'],
+          professional: 'Dra. Helena',
+        }),
+      ),
+      buildApplication({productName: 'Restylane Kysse', professional: 'Dr. Caio, Instituto Pele'}),
+    ],
+  });
+  const page = await openDevice(account);
+  await pressButton(page, t('common.add'));
+  await capture(page, 'recent-products');
+
+  await page.getByRole('radio', {name: 'BOTOX'}).click();
+  await fillFields(page, {[t('application.date')]: '12 ago 23'});
+  await page.getByRole('radio', {name: 'Dra. Helena'}).click();
+  await capture(page, 'same-date', getVisibleText(page, t('application.sameDateWarning')));
+  await fillFields(page, {[t('application.date')]: '14/03/22'});
+  const regionsChip = page.getByRole('radio', {name: t('regions.glabella')});
+  await regionsChip.click();
+  await capture(page, 'recent-regions', regionsChip);
+
+  await pressButton(page, t('application.saveAndAddAnother'));
+  await getButton(page, t('common.done')).waitFor();
+  await capture(page, 'next');
 });

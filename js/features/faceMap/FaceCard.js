@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {Card} from '../../components/Card';
-import {FaceDiagram} from '../../components/face/FaceDiagram';
+import {FACE_ASPECT_RATIO, FaceDiagram} from '../../components/face/FaceDiagram';
 import {Row} from '../../components/layout';
 import {Text} from '../../components/Text';
 import {SHADING_LEVELS} from '../../domain/faceMap';
@@ -10,6 +10,8 @@ import {ShadingSwatch} from './ShadingSwatch';
 
 // Leaves room for the first rows below the card.
 const FACE_TO_WINDOW_HEIGHT_RATIO = 0.37;
+// Leaves room for the side labels.
+const MAX_FACE_TO_WINDOW_WIDTH_RATIO = 0.62;
 
 function SideLabel({side}) {
   const {t} = useTranslation();
@@ -39,7 +41,8 @@ function Legend() {
 /** The shaded face and its legend. The other props go to FaceDiagram. */
 export function FaceCard({view, ...diagramProps}) {
   const {t} = useTranslation();
-  const {height} = useWindowDimensions();
+  const {width, height} = useWindowDimensions();
+  const maxFaceHeight = (width * MAX_FACE_TO_WINDOW_WIDTH_RATIO) / FACE_ASPECT_RATIO;
   const isFront = view === 'front';
   return (
     <Card style={styles.card}>
@@ -47,7 +50,7 @@ export function FaceCard({view, ...diagramProps}) {
         {isFront ? <SideLabel side="right" /> : null}
         <FaceDiagram
           view={view}
-          height={height * FACE_TO_WINDOW_HEIGHT_RATIO}
+          height={Math.min(height * FACE_TO_WINDOW_HEIGHT_RATIO, maxFaceHeight)}
           label={t('faceMap.diagramLabel', {view: t(`face.views.${view}`)})}
           {...diagramProps}
         />

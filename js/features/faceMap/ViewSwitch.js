@@ -21,7 +21,12 @@ export function ViewSwitch({value, onChange}) {
           style={styles.touchArea}
         >
           <View style={[styles.segment, view === value && styles.selectedSegment]}>
-            <Text variant="label" color={view === value ? 'primary' : 'secondaryText'} isCentered>
+            <Text
+              variant="label"
+              color={view === value ? 'primary' : 'secondaryText'}
+              isCentered
+              maxFontSizeMultiplier={1.2}
+            >
               {t(`face.views.${view}`)}
             </Text>
           </View>

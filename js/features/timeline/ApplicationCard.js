@@ -9,6 +9,7 @@ import {Fill, Row} from '../../components/layout';
 import {Tag} from '../../components/Tag';
 import {Text} from '../../components/Text';
 import {useFormatter} from '../../components/useFormatter';
+import {useIsLargeText} from '../../components/useIsLargeText';
 import {isAppliedAfterExpiry} from '../../domain/applications';
 import {spacing} from '../../theme/tokens';
 
@@ -18,6 +19,7 @@ export const ApplicationCard = memo(function ApplicationCard({application, hasSy
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {formatAmount, formatApplicationDate, formatProductName, listRegionLabels} = useFormatter();
+  const isLargeText = useIsLargeText();
   const regionLabels = listRegionLabels(application.regionIds);
   const hiddenRegionCount = regionLabels.length - MAX_REGION_TAG_COUNT;
   const summary = [
@@ -35,10 +37,10 @@ export const ApplicationCard = memo(function ApplicationCard({application, hasSy
     >
       <TypeIcon type={application.type} />
       <Fill>
-        <Text variant="cardTitle" numberOfLines={2}>
+        <Text variant="cardTitle" numberOfLines={isLargeText ? undefined : 2}>
           {formatProductName(application)}
         </Text>
-        <Text variant="caption" color="secondaryText" numberOfLines={3}>
+        <Text variant="caption" color="secondaryText" numberOfLines={isLargeText ? undefined : 3}>
           {summary.filter(Boolean).join(' · ')}
           {application.batch ? ` · ${t('application.batch')}\u00a0` : ''}
           <Text variant="caption" color="secondaryText" isMono>
@@ -56,7 +58,7 @@ export const ApplicationCard = memo(function ApplicationCard({application, hasSy
           {hasSyncFailure ? <Tag tone="error" icon="cloud-alert" label={t('timeline.notSynced')} /> : null}
         </Row>
       </Fill>
-      <FaceDiagram height={68} levels={markRegions(application.regionIds)} isMinimal />
+      {isLargeText ? null : <FaceDiagram height={68} levels={markRegions(application.regionIds)} isMinimal />}
     </Card>
   );
 });
