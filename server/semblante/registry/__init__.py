@@ -1,0 +1,1 @@
+"""The copy of ANVISA's product registry: its import and its search."""

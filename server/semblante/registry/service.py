@@ -21,6 +21,7 @@ PRESENTATION_NUMBER_LENGTH = 13
 LABELED_NUMBER = re.compile(r"(?:reg|registro|anvisa|ms|no|n)*(\d{7,})")
 
 IS_AESTHETIC = RegistryProduct.application_type.is_not(None)
+BASE_ORDERING = (RegistryProduct.brand_rank, RegistryProduct.search_name, RegistryProduct.registration_number)
 RESPONSE_COLUMNS = [
     *(
         column.label(convert_to_camel_case(column.name))
@@ -68,21 +69,15 @@ def search_products(query: str | None, gtin: str | None, *, include_expired: boo
         name = RegistryProduct.search_name
         ordering.append(and_(*(name.like(f"% {word}%") for word in words)).desc())
         ordering.append(or_(*(name.like(f" {word}%") for word in words)).desc())
-    return list_products(conditions, ordering, MAX_RESULT_COUNT)
+    # A common word has thousands of matches, and sorting their ids is faster than sorting their whole rows.
+    best_ids = select(RegistryProduct.id).where(*conditions).order_by(*ordering, *BASE_ORDERING).limit(MAX_RESULT_COUNT)
+    return list_products(RegistryProduct.id.in_(best_ids), ordering)
 
 
-def list_products(
-    conditions: list[ColumnElement[bool]], ordering: list[ColumnElement[Any]], limit: int | None
-) -> list[dict[str, Any]]:
-    """Return the matching products in the shape of RegistryProductSchema."""
-    statement = (
-        select(*RESPONSE_COLUMNS, build_active_condition(RegistryProduct).label("isActive"))
-        .where(*conditions)
-        .order_by(
-            *ordering, RegistryProduct.brand_rank, RegistryProduct.search_name, RegistryProduct.registration_number
-        )
-        .limit(limit)
-    )
+def list_products(condition: ColumnElement[bool], ordering: list[ColumnElement[Any]]) -> list[dict[str, Any]]:
+    """Return the products that match `condition`, in the shape of RegistryProductSchema."""
+    is_active = build_active_condition(RegistryProduct).label("isActive")
+    statement = select(*RESPONSE_COLUMNS, is_active).where(condition).order_by(*ordering, *BASE_ORDERING)
     products = [dict(row) for row in db.session.execute(statement).mappings()]
     gtins_by_product_id = load_gtins([product["id"] for product in products if product["source"] == "medicines"])
     today = get_registry_date()
@@ -105,4 +100,4 @@ def load_gtins(product_ids: list[UUID]) -> dict[UUID, list[str]]:
 def build_catalog() -> dict[str, Any]:
     """Return every aesthetic product, active or not, with the time at which the older product file was fetched."""
     fetched_at = db.session.scalar(select(func.min(RegistryImport.fetched_at)).where(RegistryImport.source != "prices"))
-    return {"products": list_products([IS_AESTHETIC], [], limit=None), "fetchedAt": fetched_at}
+    return {"products": list_products(IS_AESTHETIC, ordering=[]), "fetchedAt": fetched_at}

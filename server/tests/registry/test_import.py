@@ -205,13 +205,13 @@ def test_search_answers_from_the_previous_registry_during_an_import(run_import, 
     merge_products = importer.merge_products
     concurrent_results = []
 
-    def merge_and_search(*arguments):
+    def merge_products_and_search(*arguments):
         changes = merge_products(*arguments)
         with ThreadPoolExecutor() as executor:
             concurrent_results.extend(executor.submit(search_products, "exemplo").result())
         return changes
 
-    monkeypatch.setattr(importer, "merge_products", merge_and_search)
+    monkeypatch.setattr(importer, "merge_products", merge_products_and_search)
 
     run_import(devices=build_device_file(build_device_row("Exemplo Novo")))
 

@@ -7,6 +7,7 @@ from semblante.registry.schemas import RegistryCatalogSchema
 from tests.registry.files import (
     build_device_file,
     build_device_row,
+    build_device_rows,
     build_medicine_file,
     build_medicine_row,
     build_price_file,
@@ -47,6 +48,14 @@ def test_aesthetic_products_lead_and_then_matches_of_the_name(run_import, search
     names = [product["name"] for product in search_products("juvederm")]
 
     assert names == ["Juvéderm Volume", "Gel by Juvéderm", "Skinvive", "Juvéderm Cânula"]
+
+
+def test_only_the_50_best_matches_are_returned(run_import, search_products):
+    run_import(devices=build_device_file(*build_device_rows(60), build_device_row("Yvoire Exemplo", "81000000000")))
+
+    products = search_products("exemplo")
+
+    assert (len(products), products[0]["name"]) == (50, "Yvoire Exemplo")
 
 
 def test_known_brands_lead_the_results_of_an_ingredient(run_import, search_products):
@@ -156,11 +165,13 @@ def test_the_catalog_has_the_documented_shape(run_import, patient):
     assert RegistryCatalogSchema().validate(patient.get("/registry/catalog").json) == {}
 
 
-def test_an_unchanged_catalog_answers_304(run_import, patient):
+@pytest.mark.parametrize("encoding", ["identity", "gzip"])
+def test_an_unchanged_catalog_answers_304(run_import, patient, encoding):
     run_import(devices=build_device_file(build_device_row("Sculptra")))
-    etag = patient.get("/registry/catalog").headers["ETag"]
+    headers = {"Accept-Encoding": encoding}
+    etag = patient.get("/registry/catalog", headers=headers).headers["ETag"]
 
-    assert patient.get("/registry/catalog", headers={"If-None-Match": etag}).status_code == 304
+    assert patient.get("/registry/catalog", headers={**headers, "If-None-Match": etag}).status_code == 304
 
 
 def test_an_import_changes_the_etag_of_the_catalog(run_import, patient):
