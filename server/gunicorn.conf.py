@@ -8,6 +8,8 @@ worker_class = "gevent"
 worker_connections = 5000
 # Longer than a proxy's idle timeout of 60 seconds, so that the proxy closes a connection first.
 keepalive = 75
+# Every gunicorn of one user would use the same path.
+control_socket_disable = True
 
 
 def post_worker_init(worker: object) -> None:

@@ -46,6 +46,10 @@ def configure_logging() -> None:
     handler = logging.StreamHandler()
     handler.setFormatter(JsonFormatter())
     logging.basicConfig(level=logging.INFO, handlers=[handler], force=True)
+    # gunicorn's own handler would write an unhandled exception's message and the request's query string.
+    gunicorn_logger = logging.getLogger("gunicorn.error")
+    gunicorn_logger.handlers.clear()
+    gunicorn_logger.propagate = True
 
 
 def start_request() -> None:

@@ -2,8 +2,9 @@ import json
 import logging
 
 import pytest
+from gunicorn import config, glogging
 
-from semblante.logs import JsonFormatter
+from semblante.logs import JsonFormatter, configure_logging
 from tests.accounts_client import request_email
 
 
@@ -37,3 +38,15 @@ def test_exception_is_logged_without_its_message(read_log):
 
     (entry,) = read_log()
     assert (entry["exception"], "private" in json.dumps(entry)) == ("ValueError", False)
+
+
+def test_error_that_reaches_gunicorn_is_logged_without_the_query_string(capsys, monkeypatch):
+    monkeypatch.setattr(logging.root, "handlers", [])
+    monkeypatch.setattr(logging.root, "level", logging.root.level)
+    gunicorn_logger = glogging.Logger(config.Config())
+    configure_logging()
+
+    gunicorn_logger.error("Error handling request %s %s", "GET", "/link?token=private", exc_info=ValueError("private"))
+
+    output = capsys.readouterr().err
+    assert (json.loads(output)["exception"], "private" in output) == ("ValueError", False)
