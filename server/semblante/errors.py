@@ -8,7 +8,8 @@ from flask import Flask, Response, current_app, jsonify
 from kombu.exceptions import OperationalError as BrokerError
 from marshmallow import fields
 from redis import RedisError
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import OperationalError as DatabaseError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException, MethodNotAllowed
 
 from semblante.schemas import Schema
@@ -103,6 +104,5 @@ def handle_unavailable_service(error: Exception) -> Response:
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, create_error_response)
     app.register_error_handler(HTTPException, handle_http_exception)
-    app.register_error_handler(OperationalError, handle_unavailable_service)
-    app.register_error_handler(BrokerError, handle_unavailable_service)
-    app.register_error_handler(RedisError, handle_unavailable_service)
+    for error_class in (DatabaseError, PoolTimeoutError, BrokerError, RedisError):
+        app.register_error_handler(error_class, handle_unavailable_service)

@@ -1,8 +1,24 @@
+from unittest.mock import Mock
+
 import pytest
+from sqlalchemy import exc
+
+from semblante.extensions import db
 
 
 def test_health_answers_when_the_database_answers(client):
     assert client.get("/health").json == {"status": "ok"}
+
+
+@pytest.mark.parametrize(
+    "error", [exc.OperationalError(None, None, OSError()), exc.TimeoutError()], ids=["down", "pool"]
+)
+def test_unavailable_database_answers_503(client, error):
+    with pytest.MonkeyPatch.context() as patch:
+        patch.setattr(db.session, "execute", Mock(side_effect=error))
+        response = client.get("/health")
+
+    assert (response.status_code, response.json["code"]) == (503, "service_unavailable")
 
 
 def test_unknown_path_has_the_error_shape(client):
@@ -12,7 +28,9 @@ def test_unknown_path_has_the_error_shape(client):
 
 
 @pytest.mark.parametrize(
-    "body", [b"{", b"\xff\xfe", b'{"email": "\\ud800"}', b"[]", b"null", b"[" * 100_000], ids=range(6)
+    "body",
+    [b"{", b"\xff\xfe", b'{"email": "\\ud800"}', b"[]", b"null", b"[" * 100_000],
+    ids=["truncated", "not UTF-8", "unpaired surrogate", "array", "null", "deeply nested"],
 )
 def test_malformed_json_is_a_client_error(client, body):
     response = client.post("/auth/magic", data=body, content_type="application/json")
