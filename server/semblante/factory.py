@@ -67,7 +67,6 @@ def create_app(config: Mapping[str, Any]) -> Flask:
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=min(proxy_count, 1))  # type: ignore[method-assign]
     register_request_logging(app)
     app.after_request(add_response_headers)
-    app.cli.add_command(sync_commands)
 
     Compress(app)
     db.init_app(app)
@@ -79,6 +78,7 @@ def create_app(config: Mapping[str, Any]) -> Flask:
     socketio.on_event("connect", authenticate_socket)
     app.extensions["celery"] = create_celery(app)
     app.cli.add_command(registry_commands)
+    app.cli.add_command(sync_commands)
 
     api = SemblanteApi(app, spec_kwargs=deepcopy(OPENAPI_OPTIONS))
     register_record_schemas(api.spec)

@@ -6,6 +6,13 @@ from celery import Celery, Task
 from celery.schedules import crontab
 from flask import Flask
 
+TASK_MODULES = (
+    "semblante.accounts.tasks",
+    "semblante.clinics.tasks",
+    "semblante.privacy.tasks",
+    "semblante.registry.tasks",
+)
+
 # Times are in UTC.
 BEAT_SCHEDULE = {
     "deliver-emails": {"task": "semblante.accounts.tasks.deliver_emails", "schedule": crontab()},
@@ -33,7 +40,6 @@ def create_celery(app: Flask) -> Celery:
                 return self.run(*args, **kwargs)
 
     celery: Celery[Any] = Celery(app.name, task_cls=AppContextTask)
-    celery.conf.update(app.config["CELERY"], beat_schedule=BEAT_SCHEDULE)
-    celery.autodiscover_tasks(["semblante.clinics"])
+    celery.conf.update(app.config["CELERY"], imports=TASK_MODULES, beat_schedule=BEAT_SCHEDULE)
     celery.set_default()
     return celery

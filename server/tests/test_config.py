@@ -24,6 +24,11 @@ def test_refuses_a_short_secret_key():
         load_config({**ENVIRONMENT, "SECRET_KEY": "short"})
 
 
+def test_refuses_a_proxy_count_that_is_not_a_number():
+    with pytest.raises(ConfigurationError, match="TRUSTED_PROXY_COUNT"):
+        load_config({**ENVIRONMENT, "TRUSTED_PROXY_COUNT": "one"})
+
+
 def test_accepts_a_plain_postgresql_url():
     assert load_config(ENVIRONMENT)["SQLALCHEMY_DATABASE_URI"].drivername == "postgresql+psycopg"
 

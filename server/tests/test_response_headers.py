@@ -6,9 +6,9 @@ def test_personal_data_is_not_cached(patient):
 
 
 def test_request_through_the_tls_proxy_gets_hsts(client):
-    assert (
-        "max-age" in client.get("/health", headers={"X-Forwarded-Proto": "https"}).headers["Strict-Transport-Security"]
-    )
+    response = client.get("/health", headers={"X-Forwarded-Proto": "https"})
+
+    assert "max-age" in response.headers["Strict-Transport-Security"]
 
 
 def test_large_response_is_compressed(patient):

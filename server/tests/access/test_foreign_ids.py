@@ -44,9 +44,8 @@ def test_push_cannot_add_an_item_to_a_visit(patient, other_patient, records):
 
     other_patient.push_changes(applications=[build_application(source="clinic", **foreign_ids)])
 
-    assert [(record["source"], record["visitId"]) for record in other_patient.pull_records("applications")] == [
-        ("self", None)
-    ]
+    (record,) = other_patient.pull_records("applications")
+    assert (record["source"], record["visitId"]) == ("self", None)
 
 
 @pytest.mark.parametrize("record_name", ["application", "pending_item", "corrected_item"])
