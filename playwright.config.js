@@ -1,10 +1,27 @@
 const {defineConfig} = require('@playwright/test');
-const {API_PORT, API_URL, createLaunchOptions, PREVIEW_PORT, PREVIEW_URL} = require('./e2e/support/environment');
+const {
+  API_PORT,
+  API_URL,
+  createLaunchOptions,
+  EXTERNAL_API_URL,
+  PREVIEW_PORT,
+  PREVIEW_URL,
+} = require('./e2e/support/environment');
 
 const serverOptions = {
-  env: {API_PORT, PREVIEW_PORT},
+  env: {API_PORT, PREVIEW_PORT, PREVIEW_API_URL: API_URL},
   timeout: 300000,
   gracefulShutdown: {signal: 'SIGTERM', timeout: 20000},
+};
+const apiServer = {
+  command: 'exec dev/scripts/python -m dev.server --temporary',
+  url: `${API_URL}/health`,
+  ...serverOptions,
+};
+const previewServer = {
+  command: 'exec webpack serve --mode production --config dev/preview/webpack.config.js',
+  url: PREVIEW_URL,
+  ...serverOptions,
 };
 
 module.exports = defineConfig({
@@ -25,14 +42,9 @@ module.exports = defineConfig({
     timezoneId: 'America/Sao_Paulo',
     actionTimeout: 15000,
     screenshot: 'only-on-failure',
+    // The proxy drill's certificate is self-signed.
+    ignoreHTTPSErrors: Boolean(EXTERNAL_API_URL),
     launchOptions: createLaunchOptions(),
   },
-  webServer: [
-    {command: 'exec dev/scripts/python -m dev.server --temporary', url: `${API_URL}/health`, ...serverOptions},
-    {
-      command: 'exec webpack serve --mode production --config dev/preview/webpack.config.js',
-      url: PREVIEW_URL,
-      ...serverOptions,
-    },
-  ],
+  webServer: EXTERNAL_API_URL ? [previewServer] : [apiServer, previewServer],
 });

@@ -11,6 +11,7 @@ from flask import Flask
 from werkzeug.serving import make_server
 
 from dev.server import backing_services
+from dev.server.clock import AdvanceableClock
 from dev.server.config import create_dev_config
 from dev.server.in_memory import create_in_memory_app
 from dev.server.mailbox import run_mailbox
@@ -53,7 +54,7 @@ def run_server() -> None:
             app = create_in_memory_app(mailbox.port, api_port)
         else:
             app = create_postgresql_app(stack, mailbox.port, api_port, is_temporary=arguments.temporary)
-        register_dev_routes(app, mailbox)
+        register_dev_routes(app, mailbox, AdvanceableClock())
         if not arguments.no_seed:
             with app.app_context():
                 seed_database()
@@ -63,14 +64,14 @@ def run_server() -> None:
         server.serve_forever()
 
 
-def interrupt_once(signal_number: int, frame: object) -> None:
+def raise_single_interrupt(signal_number: int, frame: object) -> None:
     """Raise KeyboardInterrupt, and ignore later signals so that they cannot abort the cleanup."""
     signal.signal(signal.SIGINT, signal.SIG_IGN)
     signal.signal(signal.SIGTERM, signal.SIG_IGN)
     raise KeyboardInterrupt
 
 
-signal.signal(signal.SIGINT, interrupt_once)
-signal.signal(signal.SIGTERM, interrupt_once)
+signal.signal(signal.SIGINT, raise_single_interrupt)
+signal.signal(signal.SIGTERM, raise_single_interrupt)
 with suppress(KeyboardInterrupt):
     run_server()

@@ -1,4 +1,4 @@
-"""Runs the production entry point under gunicorn, on loopback."""
+"""Runs gunicorn with server/gunicorn.conf.py, on loopback."""
 
 import os
 import subprocess
@@ -22,7 +22,9 @@ def is_healthy(api_url: str) -> bool:
 
 
 @contextmanager
-def run_gunicorn(environment: Mapping[str, str], port: int, worker_count: int, log_path: Path) -> Iterator[int]:
+def run_gunicorn(
+    environment: Mapping[str, str], port: int, worker_count: int, log_path: Path, entry_point: str = "wsgi:app"
+) -> Iterator[int]:
     """Yield the master's process id once the API answers on `port`."""
     command = [
         sys.executable,
@@ -31,6 +33,7 @@ def run_gunicorn(environment: Mapping[str, str], port: int, worker_count: int, l
         f"--bind=127.0.0.1:{port}",
         f"--workers={worker_count}",
         "--graceful-timeout=2",
+        entry_point,
     ]
     with (
         log_path.open("a") as log,

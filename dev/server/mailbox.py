@@ -21,7 +21,7 @@ class FakeMailbox:
         message = message_from_bytes(envelope.original_content or b"", policy=policy.default)
         body = message.get_body(("plain",)).get_content().replace("\r\n", "\n")
         for recipient in envelope.rcpt_tos:
-            self.messages.append(
+            self.store_message(
                 {
                     "to": recipient,
                     "subject": str(message["subject"]),
@@ -30,8 +30,11 @@ class FakeMailbox:
                     "link": find_line(r"https?://\S+", body),
                 }
             )
-            print(f"Mail to {recipient}: {message['subject']}\n{body}", flush=True)
         return "250 OK"
+
+    def store_message(self, message: dict[str, Any]) -> None:
+        self.messages.append(message)
+        print(f"Mail to {message['to']}: {message['subject']}\n{message['body']}", flush=True)
 
     def list_messages(self, recipient: str) -> list[dict[str, Any]]:
         """Return the messages to `recipient`, newest first."""
@@ -44,8 +47,8 @@ def find_line(pattern: str, body: str) -> str | None:
 
 
 @contextmanager
-def run_mailbox(port: int | None = None) -> Iterator[FakeMailbox]:
-    mailbox = FakeMailbox(port or find_free_port())
+def run_mailbox(mailbox: FakeMailbox | None = None) -> Iterator[FakeMailbox]:
+    mailbox = mailbox or FakeMailbox(find_free_port())
     controller = Controller(mailbox, hostname="127.0.0.1", port=mailbox.port, server_hostname="localhost")
     controller.start()
     try:

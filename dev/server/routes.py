@@ -20,9 +20,7 @@ OFFLINE_JOBS = (
 )
 
 
-def register_dev_routes(app: Flask, mailbox: FakeMailbox) -> None:
-    clock = AdvanceableClock()
-
+def register_dev_routes(app: Flask, mailbox: FakeMailbox, clock: AdvanceableClock) -> None:
     @app.get("/dev/mail")
     def list_mail() -> dict[str, Any]:
         return {"messages": mailbox.list_messages(request.args["to"])}

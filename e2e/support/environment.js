@@ -3,6 +3,8 @@ const path = require('node:path');
 
 const API_PORT = process.env.E2E_API_PORT ?? '8100';
 const PREVIEW_PORT = process.env.E2E_PREVIEW_PORT ?? '8180';
+// An API that is already running, such as the proxy drill's. It must have the development routes.
+const EXTERNAL_API_URL = process.env.E2E_API_URL;
 const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const MACOS_BROWSERS = [
   '/Applications/Chromium.app/Contents/MacOS/Chromium',
@@ -29,7 +31,8 @@ function createLaunchOptions({needsPdfViewer = false} = {}) {
 
 module.exports = {
   API_PORT,
-  API_URL: `http://127.0.0.1:${API_PORT}`,
+  API_URL: EXTERNAL_API_URL ?? `http://127.0.0.1:${API_PORT}`,
+  EXTERNAL_API_URL,
   PREVIEW_PORT,
   PREVIEW_URL: `http://127.0.0.1:${PREVIEW_PORT}`,
   createLaunchOptions,

@@ -1,1 +1,1 @@
-"""The fault drill: the production processes, on a PostgreSQL, Redis and SMTP server that it starts and stops."""
+"""The drills: the production processes, on a PostgreSQL, Redis and SMTP server that they start and stop."""

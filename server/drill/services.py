@@ -56,12 +56,12 @@ class RedisService:
 
 
 class SmtpService:
-    def __init__(self):
-        self.port = find_free_port()
+    def __init__(self, mailbox):
+        self.mailbox = mailbox
         self.stack = ExitStack()
 
     def start_server(self):
-        self.mailbox = self.stack.enter_context(run_mailbox(self.port))
+        self.stack.enter_context(run_mailbox(self.mailbox))
 
     def stop_server(self):
         self.stack.close()

@@ -7,6 +7,7 @@ from contextlib import contextmanager
 import requests
 
 from dev.server.polling import wait_until
+from drill.deployment import MAIL_TIMEOUT_SECONDS
 from tests.factories import build_application
 
 DEVICE_COUNT = 4
@@ -22,7 +23,7 @@ def stop_service(service):
         service.start_server()
 
 
-def push_during_fault(deployment, session, cause_fault):
+def push_applications_during_fault(deployment, session, cause_fault):
     """Push from several devices, each repeating a failed push. Return the acknowledged ids and the failure count."""
     acknowledged_ids, failures = [], []
 
@@ -36,13 +37,13 @@ def push_during_fault(deployment, session, cause_fault):
         acknowledged_ids.extend(result["id"] for result in response.json()["results"] if result["status"] == "applied")
         return True
 
-    def push_all():
+    def push_pages():
         for _ in range(PUSH_COUNT):
             applications = [build_application() for _ in range(20)]
             wait_until(lambda applications=applications: try_push(applications), "an acknowledged push")
 
     with ThreadPoolExecutor() as executor:
-        futures = [executor.submit(push_all) for _ in range(DEVICE_COUNT)]
+        futures = [executor.submit(push_pages) for _ in range(DEVICE_COUNT)]
         wait_until(lambda: acknowledged_ids, "the first push")
         cause_fault()
         for future in futures:
@@ -57,7 +58,7 @@ def test_killed_gunicorn_workers_lose_no_acknowledged_write(deployment):
 
     session = deployment.sign_up()
 
-    acknowledged_ids, failure_count = push_during_fault(deployment, session, kill_workers)
+    acknowledged_ids, failure_count = push_applications_during_fault(deployment, session, kill_workers)
 
     assert failure_count > 0
     assert sorted(deployment.pull_ids(session)) == sorted(acknowledged_ids)
@@ -70,7 +71,7 @@ def test_postgresql_crash_loses_no_acknowledged_write(deployment):
 
     session = deployment.sign_up()
 
-    acknowledged_ids, failure_count = push_during_fault(deployment, session, restart_postgresql)
+    acknowledged_ids, failure_count = push_applications_during_fault(deployment, session, restart_postgresql)
 
     assert failure_count > 0
     assert sorted(deployment.pull_ids(session)) == sorted(acknowledged_ids)
@@ -101,7 +102,11 @@ def test_redemption_fails_closed_without_redis(deployment):
 def test_mail_is_delivered_once_the_smtp_server_is_back(deployment):
     with stop_service(deployment.smtp):
         deployment.send_request("POST", "/auth/magic", json={"email": "outage@example.com"}).raise_for_status()
-        wait_until(lambda: "ConnectionRefusedError" in deployment.log_path.read_text(), "a failed delivery", 150)
+        wait_until(
+            lambda: "ConnectionRefusedError" in deployment.log_path.read_text(),
+            "a failed delivery",
+            MAIL_TIMEOUT_SECONDS,
+        )
 
     assert deployment.wait_for_mail("outage@example.com", 1)["code"]
 
