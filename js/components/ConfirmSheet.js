@@ -1,12 +1,16 @@
-import {useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from './Button';
 import {Notice} from './Notice';
 import {Sheet} from './Sheet';
 import {Text} from './Text';
+import {useToast} from './Toast';
 import {useFormatter} from './useFormatter';
 
-/** Asks before an action. When `onConfirm` rejects, the sheet stays open and shows the error. */
+/**
+ * Asks before an action. When `onConfirm` rejects, the sheet stays open and shows the error. If the user has closed it
+ * meanwhile, a toast shows the error.
+ */
 export function ConfirmSheet({
   title,
   message,
@@ -20,6 +24,15 @@ export function ConfirmSheet({
   const {t} = useTranslation();
   const {formatError} = useFormatter();
   const [{isRunning, error}, setState] = useState({isRunning: false, error: null});
+  const showToast = useToast();
+  const isOpenRef = useRef(false);
+
+  useEffect(() => {
+    isOpenRef.current = true;
+    return () => {
+      isOpenRef.current = false;
+    };
+  }, []);
 
   async function confirmAction() {
     setState({isRunning: true, error: null});
@@ -27,7 +40,11 @@ export function ConfirmSheet({
       await onConfirm();
       onDismiss();
     } catch (confirmError) {
-      setState({isRunning: false, error: confirmError});
+      if (isOpenRef.current) {
+        setState({isRunning: false, error: confirmError});
+      } else {
+        showToast(formatError(confirmError));
+      }
     }
   }
 
@@ -40,7 +57,7 @@ export function ConfirmSheet({
         isLoading={isRunning}
         onPress={confirmAction}
       />
-      <Button label={cancelLabel ?? t('common.cancel')} variant="text" onPress={onDismiss} />
+      <Button label={cancelLabel ?? t('common.cancel')} variant="text" disabled={isRunning} onPress={onDismiss} />
     </>
   );
   return (

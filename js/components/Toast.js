@@ -9,7 +9,7 @@ const MIN_DURATION_MS = 3000;
 const DURATION_PER_CHARACTER_MS = 60;
 
 const ToastContext = createContext(null);
-const ShowToastContext = createContext(null);
+const ShowToastContext = createContext(() => {});
 
 /** Holds the current toast, so that it outlives the screen that showed it. */
 export function ToastProvider({children}) {
