@@ -5,10 +5,6 @@ import {defineTour} from './defineTour';
 
 const LONG_NAME = 'Sérum antioxidante concentrado com vitamina C estabilizada, ácido ferúlico e niacinamida';
 
-function scrollTo(locator) {
-  return locator.evaluate((element) => element.scrollIntoView({block: 'center'}));
-}
-
 async function scanCode(page, t, value) {
   await page.getByRole('img', {name: t('scanner.viewfinder')}).waitFor();
   await page.evaluate((code) => window.services.scanner.emitCode(code), {format: 'ean-13', value});
@@ -40,7 +36,7 @@ defineTour('routine', async ({server, openDevice, t, capture}) => {
   await capture(page, 'archive');
   await pressButton(page, t('common.close'));
   await pressButton(page, t('common.edit'));
-  await capture(page, 'edit');
+  await capture(page, 'edit', page.getByRole('group', {name: t('homeProducts.weekdays')}));
 });
 
 defineTour('newRoutine', async ({server, openDevice, t, capture}) => {
@@ -65,9 +61,14 @@ defineTour('newRoutine', async ({server, openDevice, t, capture}) => {
   await fillFields(page, {[t('homeProducts.name')]: LONG_NAME});
   await page.getByRole('radio', {name: t('routine.categories.serum')}).click();
   await page.getByRole('checkbox', {name: t('routine.slots.morning'), exact: true}).click();
-  await capture(page, 'form-scanned');
+  await capture(page, 'form-scanned', getVisibleText(page, t('homeProducts.lookup.noMatch')));
   await pressButton(page, t('homeProducts.save'));
+  await getVisibleText(page, t('homeProducts.saved')).waitFor();
+  await capture(page, 'saved');
   await getVisibleText(page, t('homeProducts.saved')).waitFor({state: 'hidden'});
+  await page.getByRole('button', {name: LONG_NAME}).click();
+  await capture(page, 'long-name');
+  await pressButton(page, t('common.back'));
   await pressButton(page, t('common.back'));
 
   const startDate = addDays(getToday(), -9);
@@ -79,10 +80,22 @@ defineTour('newRoutine', async ({server, openDevice, t, capture}) => {
   await getVisibleText(page, sunscreen.name).waitFor();
   await page.context().setOffline(true);
   await page.getByRole('button', {name: t('routine.checkAll')}).click();
-  await scrollTo(getVisibleText(page, t('routine.allDoneToday')));
-  await capture(page, 'all-done-offline');
+  await capture(page, 'all-done-offline', getVisibleText(page, t('routine.allDoneToday')));
   await page.getByRole('radio').first().click();
-  await capture(page, 'optional-product');
+  await capture(page, 'optional-product', getVisibleText(page, t('routine.optionalExplanation')));
+});
+
+defineTour('inactiveRoutine', async ({server, openDevice, t, capture}) => {
+  const account = await server.createAccount();
+  const product = buildHomeProduct({startDate: addDays(getToday(), -9), archivedAt: addDays(getToday(), -2)});
+  await server.pushRecords(account, {
+    homeProducts: [product],
+    routineChecks: buildDailyChecks(product, product.startDate, 6),
+  });
+  const page = await openDevice(account);
+  await openTab(page, t('tabs.Routine'));
+  await getVisibleText(page, t('routine.nothingDue')).waitFor();
+  await capture(page, 'all-archived', getButton(page, t('homeProducts.add')));
 });
 
 defineTour('reminders', async ({server, openDevice, t, capture}) => {

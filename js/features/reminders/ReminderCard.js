@@ -15,9 +15,10 @@ export function ReminderCard({reminder: {slot, time, enabled, hasProducts}, onCh
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const title = t(`routine.slots.${slot}`);
 
+  // As in the phone's clock app, choosing a time turns the reminder on.
   function selectTime(date) {
     setIsPickerOpen(false);
-    onChange({time: formatReminderTime(date), enabled});
+    onChange({time: formatReminderTime(date), enabled: true});
   }
 
   const timeLabel = (

@@ -22,14 +22,14 @@ export function RemindersScreen() {
   const [isDenied, setIsDenied] = useState(false);
   const isBlocked = hasPermission === false && reminders.some(({enabled}) => enabled);
 
-  async function askForPermission() {
+  async function promptForPermission() {
     setIsDenied(!(await requestPermission().catch(() => false)));
   }
 
   // A reminder stays on after a denial: it fires on the other devices, and on this one once it is permitted.
   async function saveReminder({slot, enabled: wasEnabled}, {time, enabled}) {
     if (enabled && !wasEnabled && !hasPermission) {
-      await askForPermission();
+      await promptForPermission();
     }
     await store
       .saveRecord('reminderSettings', {id: createReminderId(user.id, slot), slot, time, enabled})
@@ -46,7 +46,7 @@ export function RemindersScreen() {
       {isDenied ? (
         <Button label={t('common.openSettings')} onPress={systemSettings.openSettings} />
       ) : (
-        <Button label={t('reminders.allow')} onPress={askForPermission} />
+        <Button label={t('reminders.allow')} onPress={promptForPermission} />
       )}
     </>
   );

@@ -21,7 +21,7 @@ export function RoutineScreen({navigation, route}) {
   const checks = useRecords('routineChecks');
   const [indexRoutine] = useState(createRoutineIndexer);
   const routine = useMemo(() => indexRoutine(products, checks), [indexRoutine, products, checks]);
-  const isEmpty = products.length === 0;
+  const hasActiveProducts = products.some((product) => !product.archivedAt);
 
   const productsButton = (
     <Chip
@@ -30,15 +30,27 @@ export function RoutineScreen({navigation, route}) {
       onPress={() => navigation.navigate('HomeProducts')}
     />
   );
+  const addButton = (
+    <Button label={t('homeProducts.add')} icon="plus" onPress={() => navigation.navigate('HomeProductForm')} />
+  );
+  const remindersButton = (
+    <Button
+      label={t('reminders.title')}
+      icon="bell-outline"
+      variant="text"
+      onPress={() => navigation.navigate('Reminders')}
+    />
+  );
   return (
     <Screen variant="tab" title={t('tabs.Routine')} actions={productsButton} refreshControl={refreshControl}>
       <SyncIndicator />
-      {isEmpty ? (
-        <NoProductsState>
-          <Button label={t('homeProducts.add')} icon="plus" onPress={() => navigation.navigate('HomeProductForm')} />
-        </NoProductsState>
+      {products.length === 0 ? (
+        <NoProductsState>{addButton}</NoProductsState>
       ) : (
-        <RoutineDays key={`${today}:${route.params?.openedAt}`} routine={routine} today={today} />
+        <>
+          <RoutineDays key={`${today}:${route.params?.openedAt}`} routine={routine} today={today} />
+          {hasActiveProducts ? remindersButton : addButton}
+        </>
       )}
     </Screen>
   );

@@ -25,6 +25,13 @@ async function turnOnAfternoonReminder() {
   await actor.press(screen.getByRole('switch', {name: /Tarde/}));
 }
 
+async function changeAfternoonTime(time) {
+  await pressButton(/Lembretes da rotina/);
+  await pressButton(/Mudar o horário: Tarde/);
+  await actor.paste(screen.getByLabelText('HH:mm'), time);
+  await pressButton('Concluir');
+}
+
 function waitForReminders(expectedReminders) {
   return waitFor(() => expect(services.notifications.listReminders()).toMatchObject(expectedReminders));
 }
@@ -94,10 +101,7 @@ describe('with the permission', () => {
 
   test('changing 16:00 to 17:50 leaves one reminder, also after a restart', async () => {
     await openProfile({reminderSettings: [setting]});
-    await pressButton(/Lembretes da rotina/);
-    await pressButton('Mudar o horário: Tarde, 16:00');
-    await actor.paste(screen.getByLabelText('HH:mm'), '17:50');
-    await pressButton('Concluir');
+    await changeAfternoonTime('17:50');
     await waitForReminders([{time: '17:50'}]);
 
     screen.unmount();
@@ -105,6 +109,14 @@ describe('with the permission', () => {
     await renderApp({services});
 
     await waitForReminders([{time: '17:50'}]);
+  });
+
+  test('choosing a time turns the reminder on', async () => {
+    await openProfile();
+
+    await changeAfternoonTime('14:15');
+
+    await waitForReminders([{id: 'afternoon', time: '14:15'}]);
   });
 
   test('closing the app keeps the reminders', async () => {

@@ -12,7 +12,7 @@ async function openRoutine(records) {
   return app;
 }
 
-function getCheckbox(product, isChecked) {
+function findCheckbox(product, isChecked) {
   return screen.findByRole('checkbox', {name: new RegExp(product.name), checked: isChecked});
 }
 
@@ -23,8 +23,8 @@ afterEach(() => jest.useRealTimers());
 test("a check at 21:30 belongs to the device's date", async () => {
   const {actor, readRecords} = await openRoutine({homeProducts: [serum]});
 
-  await actor.press(await getCheckbox(serum, false));
-  await getCheckbox(serum, true);
+  await actor.press(await findCheckbox(serum, false));
+  await findCheckbox(serum, true);
 
   expect(await readRecords('routineChecks')).toMatchObject([{day: '2026-06-10', slot: 'morning'}]);
 });
@@ -33,8 +33,8 @@ test('a second tap unchecks', async () => {
   const routineChecks = buildDailyChecks(serum, '2026-06-10', 1);
   const {actor, readRecords} = await openRoutine({homeProducts: [serum], routineChecks});
 
-  await actor.press(await getCheckbox(serum, true));
-  await getCheckbox(serum, false);
+  await actor.press(await findCheckbox(serum, true));
+  await findCheckbox(serum, false);
 
   expect(await readRecords('routineChecks')).toMatchObject([{doneAt: null}]);
 });
@@ -53,7 +53,7 @@ test('correcting a past day from the calendar repairs the streak', async () => {
   await actor.press(screen.getByRole('button', {name: 'Ver os últimos 30 dias'}));
 
   await actor.press(screen.getByRole('radio', {name: /, 2 de junho: 0 de 1/}));
-  await actor.press(await getCheckbox(serum, false));
+  await actor.press(await findCheckbox(serum, false));
 
   expect(await screen.findByText('10 dias')).toBeOnTheScreen();
 });
@@ -62,24 +62,38 @@ test('at midnight the screen moves to the new day, and yesterday is one tap away
   const {actor} = await openRoutine({homeProducts: [serum], routineChecks: buildDailyChecks(serum, '2026-06-10', 1)});
 
   await act(() => jest.advanceTimersByTimeAsync(2.5 * HOUR_MS));
-  await getCheckbox(serum, false);
+  await findCheckbox(serum, false);
   await actor.press(screen.getByRole('radio', {name: /10 de junho/}));
 
-  expect(await getCheckbox(serum, true)).toBeOnTheScreen();
+  expect(await findCheckbox(serum, true)).toBeOnTheScreen();
 });
 
 test('a failed save is reported, and the product stays unchecked', async () => {
   const {actor, services} = await openRoutine({homeProducts: [serum]});
   jest.spyOn(services.storage, 'setMany').mockRejectedValue(new Error('Disk full'));
 
-  await actor.press(await getCheckbox(serum, false));
+  await actor.press(await findCheckbox(serum, false));
 
   expect(await screen.findByText(/Não foi possível salvar/)).toBeOnTheScreen();
-  expect(await getCheckbox(serum, false)).toBeOnTheScreen();
+  expect(await findCheckbox(serum, false)).toBeOnTheScreen();
 });
 
 test('with nothing due in 30 days, the percentage is a dash', async () => {
   await openRoutine({homeProducts: [buildHomeProduct({archivedAt: '2026-01-01'})]});
 
   expect(screen.getByTestId('consistency')).toHaveTextContent(/^–/);
+});
+
+test('the routine leads to its reminders', async () => {
+  const {actor} = await openRoutine({homeProducts: [serum]});
+
+  await actor.press(screen.getByRole('button', {name: /Lembretes da rotina/}));
+
+  expect(await screen.findByRole('switch', {name: /Manhã/})).toBeOnTheScreen();
+});
+
+test('with every product archived, the routine offers to add one', async () => {
+  await openRoutine({homeProducts: [{...serum, archivedAt: '2026-06-05'}]});
+
+  expect(screen.getByRole('button', {name: /Adicionar produto/})).toBeOnTheScreen();
 });
