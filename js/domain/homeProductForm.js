@@ -57,8 +57,8 @@ export function buildNewProduct(values, today) {
 export function buildProductEdit(values, {product, checks, today}) {
   const content = buildContent(values);
   const [{firstDueDay}] = indexRoutine([product], checks);
-  const hasPast = firstDueDay < today || product.previousSchedules.length > 0;
-  return {id: product.id, ...content, ...(hasPast && changeSchedule(product, content, today))};
+  const hasPastSchedule = firstDueDay < today || product.previousSchedules.length > 0;
+  return {id: product.id, ...content, ...(hasPastSchedule && changeSchedule(product, content, today))};
 }
 
 /** Returns a `validation` key, or undefined. A product that has not started yet can be archived `today`. */

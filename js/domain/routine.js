@@ -64,7 +64,7 @@ function updateEntry(entry, changedChecks, checks) {
   if (ownChecks.length === 0) {
     return entry;
   }
-  // An uncheck can move the first due day forward again, to a day that only the other checks can tell.
+  // An uncheck can move the first due day forward again, to a day that depends on the other checks.
   if (firstDueDay < getStatedDueDay(product) && ownChecks.some(({day, doneAt}) => !doneAt && day === firstDueDay)) {
     return indexRoutine([product], checks)[0];
   }

@@ -17,14 +17,14 @@ const schedule = fc.record({
   slots: fc.subarray(SLOTS, {minLength: 1}),
   weekdays: fc.oneof(fc.constant(WEEKDAYS), fc.subarray(WEEKDAYS, {minLength: 1})),
 });
-const productNumber = fc.nat(5);
+const productIndex = fc.nat(5);
 const daysAgo = fc.oneof(fc.nat(2), fc.nat(29));
 const action = fc.oneof(
   fc.record({type: fc.constant('add'), schedule, startOffset: fc.integer({min: -20, max: 5})}),
-  fc.record({type: fc.constant('edit'), productNumber, schedule}),
-  fc.record({type: fc.constant('archive'), productNumber, daysAgo}),
-  fc.record({type: fc.constant('restore'), productNumber}),
-  fc.record({type: fc.constant('toggle'), productNumber, daysAgo, slot: fc.constantFrom(...SLOTS)}),
+  fc.record({type: fc.constant('edit'), productIndex, schedule}),
+  fc.record({type: fc.constant('archive'), productIndex, daysAgo}),
+  fc.record({type: fc.constant('restore'), productIndex}),
+  fc.record({type: fc.constant('toggle'), productIndex, daysAgo, slot: fc.constantFrom(...SLOTS)}),
 );
 const dayOfActions = fc.record({
   actions: fc.oneof({arbitrary: fc.constant([]), weight: 2}, fc.array(action, {maxLength: 3})),
@@ -102,7 +102,7 @@ function replayDay(items, {actions, isCompleted}, todayIndex) {
     if (dayAction.type === 'add') {
       items.push(createItem(dayAction, todayIndex));
     } else if (items.length > 0) {
-      ACTIONS[dayAction.type](items[dayAction.productNumber % items.length], dayAction, todayIndex);
+      ACTIONS[dayAction.type](items[dayAction.productIndex % items.length], dayAction, todayIndex);
     }
   }
   for (const item of items.filter((candidate) => isCompleted && findFirstDueIndex(candidate) <= todayIndex)) {
