@@ -1,6 +1,5 @@
 """Decides the outcome of each change to one collection."""
 
-from contextlib import suppress
 from datetime import timedelta
 from typing import Any
 from uuid import UUID
@@ -12,17 +11,14 @@ from semblante.database import get_current_time
 from semblante.errors import ApiError, InvalidFieldsError, NotFoundError
 from semblante.schemas import convert_to_camel_case
 from semblante.sync.bulk import Row
+from semblante.sync.changes import Change, get_text, load_timestamp, parse_ids
 from semblante.sync.collection import Collection
 from semblante.sync.pull import serialize_tombstone
 from semblante.sync.record_buffer import RecordBuffer
-from semblante.sync.schemas import ChangeHeaderSchema
 
 MAX_CLOCK_SKEW = timedelta(minutes=5)
 
-Change = dict[str, Any]
 Outcome = dict[str, Any]
-
-header_schema = ChangeHeaderSchema()
 
 
 class ClockAheadError(ApiError):
@@ -40,9 +36,10 @@ class CollectionWriter:
         self.collection = collection
         self.user_id = user_id
         self.revision = revision
-        self.buffer = RecordBuffer(collection, user_id, collect_ids(changes, "id"))
+        self.ids_by_text = parse_ids(changes, "id")
+        self.buffer = RecordBuffer(collection, user_id, set(self.ids_by_text.values()))
         if parent := collection.parent:
-            parent_ids = collect_ids(changes, convert_to_camel_case(parent.attribute))
+            parent_ids = set(parse_ids(changes, convert_to_camel_case(parent.attribute)).values())
             parent_ids |= {record[parent.attribute] for record in self.buffer.records.values()}
             self.parents = RecordBuffer(parent.collection, user_id, parent_ids)
             self.child_quota = collection.create_child_quota(set(self.parents.records))
@@ -56,8 +53,13 @@ class CollectionWriter:
             return {"status": "failed", "error": error.to_dict()}
 
     def resolve_change(self, change: Change) -> Outcome:
-        header = header_schema.load(change)
-        record_id, updated_at, is_deletion = header["id"], header["updated_at"], header["deleted_at"] is not None
+        record_id = self.ids_by_text.get(get_text(change, "id"))
+        if record_id is None:
+            raise ValidationError({"id": ["Must be a UUID."]})
+        updated_at = load_timestamp(change, "updatedAt")
+        is_deletion = change.get("deletedAt") is not None
+        if is_deletion:
+            load_timestamp(change, "deletedAt")
         if tombstone := self.buffer.tombstones.get(record_id):
             return self.resolve_deleted_record(tombstone, change, is_deletion)
 
@@ -117,12 +119,3 @@ class CollectionWriter:
     def allocate_revision(self) -> int:
         self.revision += 1
         return self.revision
-
-
-def collect_ids(changes: list[Change], key: str) -> set[UUID]:
-    """Return the valid UUIDs under `key`. Validation reports the invalid ones later."""
-    ids = set()
-    for text in {value for change in changes if isinstance(value := change.get(key), str)}:
-        with suppress(ValueError):
-            ids.add(UUID(text))
-    return ids

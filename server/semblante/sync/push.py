@@ -7,7 +7,8 @@ from semblante.accounts.events import emit_change_event
 from semblante.accounts.revisions import increment_revision
 from semblante.errors import NotFoundError
 from semblante.extensions import db
-from semblante.sync.collection_writer import Change, CollectionWriter, Outcome
+from semblante.sync.changes import Change, get_text
+from semblante.sync.collection_writer import CollectionWriter, Outcome
 from semblante.sync.collections import COLLECTIONS
 
 Result = dict[str, Any]
@@ -39,5 +40,4 @@ def push_changes(user_id: UUID, changes_by_collection: dict[str, list[Change]]) 
 
 
 def create_result(collection_name: str, change: Change, outcome: Outcome) -> Result:
-    change_id = change.get("id")
-    return {"collection": collection_name, "id": change_id if isinstance(change_id, str) else None, **outcome}
+    return {"collection": collection_name, "id": get_text(change, "id"), **outcome}

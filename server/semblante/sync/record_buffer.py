@@ -25,8 +25,8 @@ class RecordBuffer:
         if successor_ids:
             self.tombstones |= self.read_tombstones(successor_ids)
         self.records = self.read_records(record_ids | successor_ids)
-        self.stored_ids = set(self.records)
-        self.written_values: dict[UUID, Row] = {}
+        self.new_records: dict[UUID, Row] = {}
+        self.updated_values: dict[UUID, Row] = {}
         self.deleted_ids: set[UUID] = set()
 
     def read_tombstones(self, record_ids: set[UUID]) -> dict[UUID, Tombstone]:
@@ -50,9 +50,11 @@ class RecordBuffer:
         return record if record and record["user_id"] == self.user_id and record_id not in self.tombstones else None
 
     def write_record(self, record_id: UUID, values: Row) -> None:
-        keys = {"id": record_id, "user_id": self.user_id}
-        self.records.setdefault(record_id, {**keys}).update(values)
-        self.written_values.setdefault(record_id, keys).update(values)
+        if record := self.records.get(record_id):
+            record.update(values)
+            self.updated_values.setdefault(record_id, {"id": record_id}).update(values)
+        else:
+            self.records[record_id] = self.new_records[record_id] = {"id": record_id, "user_id": self.user_id, **values}
 
     def delete_record(self, record_id: UUID, revision: int) -> None:
         if self.records.pop(record_id, None):
@@ -67,11 +69,11 @@ class RecordBuffer:
         db.session.add(self.tombstones[record_id])
 
     def list_written_records(self) -> list[Row]:
-        return [self.records[record_id] for record_id in self.written_values.keys() - self.deleted_ids]
+        written_ids = self.new_records.keys() | self.updated_values.keys()
+        return [self.records[record_id] for record_id in written_ids - self.deleted_ids]
 
     def flush(self) -> None:
-        rows = self.written_values.values()
-        insert_rows(self.collection.model, [row for row in rows if row["id"] not in self.stored_ids])
-        update_rows(self.collection.model, [row for row in rows if row["id"] in self.stored_ids])
+        insert_rows(self.collection.model, self.new_records.values())
+        update_rows(self.collection.model, self.updated_values.values())
         if self.deleted_ids:
             self.collection.delete_records(self.deleted_ids)

@@ -12,14 +12,6 @@ from semblante.sync.collections import COLLECTIONS
 MAX_CHANGE_COUNT = 1000
 
 
-class ChangeHeaderSchema(Schema):
-    """The keys that every pushed record and tombstone has. Only a tombstone has `deletedAt`."""
-
-    id = fields.UUID(required=True)
-    updated_at = Timestamp(required=True)
-    deleted_at = Timestamp(load_default=None)
-
-
 class TombstoneSchema(Schema):
     id = fields.UUID(required=True)
     updated_at = Timestamp(required=True)

@@ -47,6 +47,24 @@ def test_invalid_change_blocks_no_other(patient):
     assert list_statuses(results) == ["failed", "failed", "applied"]
 
 
+@pytest.mark.parametrize(
+    ("key", "value"),
+    [("id", None), ("id", "7"), ("id", ["7"]), ("updatedAt", None), ("updatedAt", "2024-12-12"), ("deletedAt", False)],
+)
+def test_invalid_id_or_timestamp_fails_on_its_key(patient, key, value):
+    (result,) = patient.push_changes(applications=[build_application(**{key: value})])
+
+    assert list(result["error"]["fields"]) == [key]
+
+
+def test_id_in_upper_case_names_the_same_record(patient):
+    application = build_application()
+
+    patient.push_changes(applications=[application, build_edit(application, id=application["id"].upper(), batch="NEW")])
+
+    assert [record["batch"] for record in patient.pull_records("applications")] == ["NEW"]
+
+
 def test_omitted_key_keeps_its_value(patient):
     application = build_application(professional="Dra. Exemplo")
     patient.push_changes(applications=[application])
