@@ -3,6 +3,7 @@ import {useEffect, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppState} from 'react-native';
 import {fetchProfile, updateProfile} from '../api/accounts';
+import {PROFILE_QUERY_NAME} from './openSession';
 import {useCatalogPrefetch} from './registryHooks';
 import {SessionContext, useSessionManager} from './SessionContext';
 
@@ -18,7 +19,7 @@ function useProfileRefresh({client, queryClient}) {
     return user;
   }
 
-  useQuery({queryKey: ['profile', language], queryFn: refreshProfile, notifyOnChangeProps: []}, queryClient);
+  useQuery({queryKey: [PROFILE_QUERY_NAME, language], queryFn: refreshProfile, notifyOnChangeProps: []}, queryClient);
 }
 
 export function SessionProvider({session, user, children}) {

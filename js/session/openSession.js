@@ -9,6 +9,7 @@ import {connectLiveUpdates} from '../sync/connectLiveUpdates';
 import {createPhotoSync} from '../sync/createPhotoSync';
 import {createSyncEngine} from '../sync/createSyncEngine';
 
+export const PROFILE_QUERY_NAME = 'profile';
 const MAX_QUERY_RETRY_COUNT = 2;
 
 function createQueryClient(isOffline) {
@@ -40,12 +41,26 @@ export async function openSession({services, apiUrl, publicClient, connectivity,
   const syncEngine = createSyncEngine({client, store, isOffline});
   const photoSync = createPhotoSync({client, store, photoFiles, syncEngine, isOffline});
 
-  /** Syncs, and refetches the queries that are on screen. */
-  function refreshData() {
-    return Promise.all([isPatient && syncEngine.requestSync(), queryClient.invalidateQueries()]);
+  function refreshRecords() {
+    const predicate = ({queryKey}) => queryKey[0] !== PROFILE_QUERY_NAME;
+    return Promise.all([isPatient && syncEngine.requestSync(), queryClient.invalidateQueries({predicate})]);
   }
 
-  const liveUpdates = connectLiveUpdates({apiUrl, client, onChange: refreshData});
+  function refreshProfile() {
+    return queryClient.invalidateQueries({queryKey: [PROFILE_QUERY_NAME]});
+  }
+
+  /** Syncs, and refetches the profile and the queries that are on screen. */
+  function refreshData() {
+    return Promise.all([refreshRecords(), refreshProfile()]);
+  }
+
+  const liveUpdates = connectLiveUpdates({
+    apiUrl,
+    client,
+    onRecordChange: refreshRecords,
+    onAccountChange: refreshProfile,
+  });
   const unsubscribeFromConnectivity = connectivity.subscribe(() => {
     if (!isOffline()) {
       liveUpdates.reconnectSocket();

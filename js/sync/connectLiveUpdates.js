@@ -3,8 +3,11 @@ import {fetchProfile} from '../api/accounts';
 
 const REAUTHENTICATION_DELAY_MS = 5000;
 
-/** Calls `onChange` on every `changed` event, and on every connection, because events are not replayed. */
-export function connectLiveUpdates({apiUrl, client, onChange}) {
+/**
+ * Calls `onRecordChange` on a `changed` event, and `onAccountChange` on an `account_changed` event.
+ * Calls both on every connection, because events are not replayed.
+ */
+export function connectLiveUpdates({apiUrl, client, onRecordChange, onAccountChange}) {
   const socket = io(apiUrl, {
     transports: ['websocket'],
     forceNew: true,
@@ -22,8 +25,10 @@ export function connectLiveUpdates({apiUrl, client, onChange}) {
     }
   }
 
-  socket.on('connect', onChange);
-  socket.on('changed', onChange);
+  socket.on('connect', onRecordChange);
+  socket.on('connect', onAccountChange);
+  socket.on('changed', onRecordChange);
+  socket.on('account_changed', onAccountChange);
   socket.on('connect_error', () => {
     // Socket.IO reconnects by itself after a network failure, but not after the server has refused the token.
     if (!socket.active) {

@@ -28,11 +28,16 @@ def authenticate_socket(auth: Any = None) -> bool:
     return True
 
 
-def emit_change_event(user_id: UUID) -> None:
-    """Tell the user's connected devices to fetch again. Call it after the commit. The event carries no data."""
-    emit_to_sessions(list_session_ids(user_id))
+def emit_change_event(user_id: UUID, excluded_session_id: UUID | None = None) -> None:
+    """Tell the user's connected devices to fetch their records. Call it after the commit. The event carries no data."""
+    for session_id in list_session_ids(user_id):
+        if session_id != excluded_session_id:
+            socketio.emit("changed", to=str(session_id))
 
 
-def emit_to_sessions(session_ids: Iterable[UUID]) -> None:
+def emit_account_change_event(session_ids: Iterable[UUID]) -> None:
+    """Tell the devices of `session_ids` to fetch the profile. That request also reveals an ended session."""
     for session_id in session_ids:
+        socketio.emit("account_changed", to=str(session_id))
+        # Older versions of the app listen only to this event.
         socketio.emit("changed", to=str(session_id))

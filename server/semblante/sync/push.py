@@ -14,8 +14,13 @@ from semblante.sync.collections import COLLECTIONS
 Result = dict[str, Any]
 
 
-def push_changes(user_id: UUID, changes_by_collection: dict[str, list[Change]]) -> list[Result]:
-    """Apply the changes in one transaction. An invalid change fails alone."""
+def push_changes(
+    user_id: UUID, changes_by_collection: dict[str, list[Change]], session_id: UUID | None = None
+) -> list[Result]:
+    """Apply the changes in one transaction. An invalid change fails alone.
+
+    The pushing session, `session_id`, receives no change event, because its device pulls after every push.
+    """
     # Adding 0 takes the row lock and returns the current revision.
     start_revision = revision = increment_revision(user_id, 0)
     results: list[Result] = []
@@ -35,7 +40,7 @@ def push_changes(user_id: UUID, changes_by_collection: dict[str, list[Change]]) 
     db.session.commit()
     if revision > start_revision:
         for recipient_id in (user_id, *observer_ids):
-            emit_change_event(recipient_id)
+            emit_change_event(recipient_id, excluded_session_id=session_id)
     return results
 
 

@@ -4,7 +4,7 @@ from typing import Any
 
 from flask import Response, jsonify
 
-from semblante.accounts.authorization import get_current_user, require_role
+from semblante.accounts.authorization import get_current_session, get_current_user, require_role
 from semblante.blueprint import Blueprint
 from semblante.sync import schemas
 from semblante.sync.pull import pull_changes
@@ -28,4 +28,4 @@ def pull_page(query: dict[str, str]) -> Response:
 @blueprint.response(200, schemas.PushSchema)
 def push_page(body: dict[str, Any]) -> Response:
     """Apply a device's changes, and answer for each one."""
-    return jsonify(results=push_changes(get_current_user().id, body["changes"]))
+    return jsonify(results=push_changes(get_current_user().id, body["changes"], get_current_session().id))

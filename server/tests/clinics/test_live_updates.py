@@ -8,7 +8,7 @@ import requests
 from simple_websocket import Client
 
 from semblante.extensions import socketio
-from tests.accounts_client import create_bearer_header
+from tests.accounts_client import create_bearer_header, sign_in_second_device
 from tests.clinics import actions
 from tests.clinics.server_process import run_server_process
 from tests.factories import build_application, build_edit, build_tombstone, create_timestamp
@@ -39,9 +39,8 @@ PRIVATE_CHANGES = {
 def test_event_reaches_only_the_parties_that_see_the_change(app, patient, clinic, other_clinic, change_name):
     item = actions.add_reviewed_item(patient, clinic)
     actions.send_guideline(clinic, item["visitId"])
-    sockets = [
-        socketio.test_client(app, auth={"token": device.access_token}) for device in (patient, clinic, other_clinic)
-    ]
+    devices = (sign_in_second_device(patient), clinic, other_clinic)
+    sockets = [socketio.test_client(app, auth={"token": device.access_token}) for device in devices]
 
     (SHARED_CHANGES | PRIVATE_CHANGES)[change_name](patient, clinic, item)
 

@@ -56,7 +56,7 @@ def test_an_open_socket_is_told_to_contact_the_api(app, patient):
 
     patient.post("/me/deletion")
 
-    assert [event["name"] for event in socket.get_received()] == ["changed"]
+    assert [event["name"] for event in socket.get_received()] == ["account_changed", "changed"]
 
 
 def test_an_open_socket_receives_nothing_afterwards(app, patient):
