@@ -50,6 +50,9 @@ def configure_logging() -> None:
     gunicorn_logger = logging.getLogger("gunicorn.error")
     gunicorn_logger.handlers.clear()
     gunicorn_logger.propagate = True
+    # These libraries add a plain-text handler to a logger that has no level.
+    for name in ("socketio.server", "engineio.server"):
+        logging.getLogger(name).setLevel(logging.ERROR)
 
 
 def start_request() -> None:
