@@ -6,10 +6,7 @@ defineTour('appLock', async ({server, openDevice, t, capture}) => {
   const account = await server.createAccount();
   const page = await openDevice(account);
 
-  async function captureMessage(key, stateName) {
-    await getVisibleText(page, t(key)).scrollIntoViewIfNeeded();
-    await capture(page, stateName);
-  }
+  const captureMessage = (key, stateName) => capture(page, stateName, getVisibleText(page, t(key)));
 
   await openTab(page, t('tabs.Profile'));
   await setPromptResult(page, 'noPasscode');
@@ -17,7 +14,7 @@ defineTour('appLock', async ({server, openDevice, t, capture}) => {
   await captureMessage('appLock.needsPasscode', 'no-passcode');
   await setPromptResult(page, 'authenticated');
   await enableAppLock(page, t('appLock.title'));
-  await capture(page, 'enabled');
+  await captureMessage('appLock.description', 'enabled');
 
   await setPromptResult(page, 'canceled');
   await page.reload();

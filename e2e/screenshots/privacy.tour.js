@@ -5,12 +5,10 @@ import {defineTour} from './defineTour';
 defineTour('privacy', async ({server, openDevice, t, capture}) => {
   const page = await openDevice(await server.createAccount());
   await openTab(page, t('tabs.Profile'));
-  await getButton(page, t('privacy.deletion.title')).scrollIntoViewIfNeeded();
-  await capture(page, 'profile');
+  await capture(page, 'profile', getButton(page, t('privacy.import.title')));
   await pressButton(page, t('privacy.notice.title'));
   await capture(page, 'notice');
-  await getVisibleText(page, 'Semblante Exemplo Ltda.').scrollIntoViewIfNeeded();
-  await capture(page, 'notice-controller');
+  await capture(page, 'notice-controller', getVisibleText(page, 'Semblante Exemplo Ltda.'));
   await pressButton(page, t('common.back'));
 
   await pressButton(page, t('privacy.deletion.title'));
@@ -23,11 +21,8 @@ defineTour('privacy', async ({server, openDevice, t, capture}) => {
 
   await page.context().setOffline(true);
   await pressButton(page, t('auth.createAccount'));
-  await getButton(page, t('privacy.readNotice')).scrollIntoViewIfNeeded();
-  await capture(page, 'sign-up');
   await pressButton(page, t('privacy.readNotice'));
-  await getVisibleText(page, t('privacy.controllerUnavailable')).scrollIntoViewIfNeeded();
-  await capture(page, 'notice-offline');
+  await capture(page, 'notice-offline', getVisibleText(page, t('privacy.controllerUnavailable')));
 });
 
 defineTour('dataExport', async ({server, openDevice, t, capture}) => {
@@ -36,19 +31,18 @@ defineTour('dataExport', async ({server, openDevice, t, capture}) => {
   await pressButton(page, t('privacy.export.title'));
   await getButton(page, t('privacy.export.requestArchive')).click({trial: true});
   await capture(page, 'main');
+  await page.context().setOffline(true);
+  await capture(page, 'offline');
+  await page.context().setOffline(false);
   await pressButton(page, t('privacy.export.requestArchive'));
-  await getButton(page, t('privacy.export.shareArchive')).waitFor();
-  await capture(page, 'archive-ready');
+  await capture(page, 'archive-ready', getButton(page, t('privacy.export.shareArchive')));
 
   for (const [status, textKey] of Object.entries({pending: 'archivePending', failed: 'archiveFailed'})) {
     await page.route('**/me/export/archive', (route) => route.fulfill({json: {archive: {status}}}));
     await pressButton(page, t('common.back'));
     await pressButton(page, t('privacy.export.title'));
-    await getVisibleText(page, t(`privacy.export.${textKey}`)).waitFor();
-    await capture(page, `archive-${status}`);
+    await capture(page, `archive-${status}`, getVisibleText(page, t(`privacy.export.${textKey}`)));
   }
-  await page.context().setOffline(true);
-  await capture(page, 'offline');
 });
 
 defineTour('dataImport', async ({server, openDevice, t, capture}) => {
@@ -94,7 +88,7 @@ defineTour('publicPages', async ({server, openDevice, t, capture}) => {
   await page.getByRole('textbox').waitFor({state: 'detached'});
   await capture(page, 'email-sent');
   await page.goto((await server.waitForMail(email, 2)).link);
-  await capture(page, 'confirmation');
+  await capture(page, 'confirmation', page.getByRole('button'));
   await page.getByRole('button').click();
   await page.getByRole('button').waitFor({state: 'detached'});
   await capture(page, 'deletion-requested');

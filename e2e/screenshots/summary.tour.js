@@ -1,15 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import {buildApplication} from '../../dev/testing/factories';
-import {getVisibleText, openTab, pressButton} from '../support/actions';
+import {getButton, getVisibleText, openTab, pressButton} from '../support/actions';
 import {createLaunchOptions} from '../support/environment';
 import {expect, test} from '../support/fixtures';
 import {defineTour} from './defineTour';
 
 const LONG_NAME = 'Preenchedor de ácido hialurônico reticulado com lidocaína Exemplo Volume Intenso 2 × 1 mL';
-
-function scrollToText(page, text) {
-  return getVisibleText(page, text).evaluate((element) => element.scrollIntoView());
-}
 
 /** The browser's PDF viewer has no event for its first paint. Until then, its picture is one color and tiny. */
 function waitForPreview(page) {
@@ -38,13 +34,11 @@ defineTour('summary', async ({server, openDevice, t, capture}) => {
   await pressButton(page, t('summary.exportJson'));
   await capture(page, 'json');
   await pressButton(page, t('common.cancel'));
-  await scrollToText(page, t('summary.products'));
-  await capture(page, 'products');
+  await capture(page, 'products', getButton(page, /Juvéderm Voluma/));
   await pressButton(page, /Restylane Kysse/);
   await capture(page, 'product');
   await pressButton(page, t('common.close'));
-  await scrollToText(page, t('summary.homeRoutine'));
-  await capture(page, 'routine');
+  await capture(page, 'routine', getVisibleText(page, 'Ácido glicólico'));
 
   await holdNextWrite(page);
   await pressButton(page, t('summary.exportPdf'));
@@ -69,9 +63,7 @@ defineTour('summary', async ({server, openDevice, t, capture}) => {
   const [{id: applicationId, createdAt, updatedAt}] = applications;
   const photos = [{id: randomUUID(), applicationId, kind: 'before', createdAt, updatedAt}];
   await server.pushRecords(account, {applications, photos});
-  await getVisibleText(otherPage, LONG_NAME).waitFor();
-  await scrollToText(otherPage, t('summary.products'));
-  await capture(otherPage, 'long');
+  await capture(otherPage, 'long', getButton(otherPage, new RegExp(LONG_NAME)));
   await pressButton(otherPage, t('summary.exportPdf'));
   await otherPage.getByRole('checkbox', {name: t('summary.includePhotos', {count: 1})}).click();
   await getVisibleText(otherPage, t('summary.missingPhotos', {count: 1})).waitFor();

@@ -18,11 +18,15 @@ const BENEFIT_ICONS = {
   privacy: 'shield-lock-outline',
   noAdvice: 'information-outline',
 };
+// Below this window height, the full-size layout pushes the disclaimer under the buttons.
+const MIN_FULL_SIZE_WINDOW_HEIGHT = 720;
 const ILLUSTRATION_LEVELS = {forehead: 1, glabella: 3, lips_upper: 2, lips_lower: 2, cheek_left: 1, cheek_right: 1};
 
 export function WelcomeScreen({navigation}) {
   const {t} = useTranslation();
   const {height} = useWindowDimensions();
+  const isCompact = height < MIN_FULL_SIZE_WINDOW_HEIGHT;
+  const textVariant = isCompact ? 'caption' : 'body';
   const endReason = useStore(useSessionManager().state, (state) => state.endReason);
   // This screen stays mounted below all the other signed-out screens.
   useDeepLink('signIn', (token) => navigation.push('VerifyLink', {token}));
@@ -36,12 +40,12 @@ export function WelcomeScreen({navigation}) {
   );
   return (
     <Screen footer={footer}>
-      <Column gap="small" style={styles.hero}>
-        <FaceIllustration size={Math.min(220, height / 4)} levels={ILLUSTRATION_LEVELS} />
-        <Text role="heading" variant="screenTitle" style={styles.name}>
+      <Column gap="small" style={[styles.hero, !isCompact && styles.fullSizeHero]}>
+        <FaceIllustration size={isCompact ? height / 5 : Math.min(220, height / 4)} levels={ILLUSTRATION_LEVELS} />
+        <Text role="heading" variant="screenTitle">
           Semblante
         </Text>
-        <Text color="secondaryText" isCentered>
+        <Text variant={textVariant} color="secondaryText" isCentered>
           {t('auth.tagline')}
         </Text>
       </Column>
@@ -50,7 +54,7 @@ export function WelcomeScreen({navigation}) {
           <Row key={name} style={styles.benefit}>
             <Icon name={icon} />
             <Fill>
-              <Text>{t(`auth.benefits.${name}`)}</Text>
+              <Text variant={textVariant}>{t(`auth.benefits.${name}`)}</Text>
             </Fill>
           </Row>
         ))}
@@ -60,7 +64,7 @@ export function WelcomeScreen({navigation}) {
 }
 
 const styles = StyleSheet.create({
-  hero: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: spacing.gap},
-  name: {marginTop: spacing.gap},
+  hero: {flexGrow: 1, alignItems: 'center', justifyContent: 'center'},
+  fullSizeHero: {paddingVertical: spacing.gap, gap: spacing.gap},
   benefit: {alignItems: 'flex-start'},
 });

@@ -34,18 +34,6 @@ export function AccountDeletionScreen({navigation}) {
   return (
     <Screen title={t('privacy.deletion.title')} footer={footer}>
       <OfflineNotice />
-      <Section title={t('privacy.deletion.effectsSection')}>
-        <ListCard>
-          {Object.entries(effectIcons).map(([name, icon]) => (
-            <ListRow
-              key={name}
-              icon={icon}
-              title={t(`privacy.deletion.effects.${name}.title`)}
-              description={t(`privacy.deletion.effects.${name}.message`, {email: user.email})}
-            />
-          ))}
-        </ListCard>
-      </Section>
       <Section title={t('privacy.deletion.beforeSection')}>
         <ListCard>
           <ListRow
@@ -54,6 +42,18 @@ export function AccountDeletionScreen({navigation}) {
             description={t('privacy.deletion.exportHint')}
             onPress={() => navigation.navigate('DataExport')}
           />
+        </ListCard>
+      </Section>
+      <Section title={t('privacy.deletion.effectsSection')}>
+        <ListCard>
+          {Object.entries(effectIcons).map(([name, icon]) => (
+            <ListRow
+              key={name}
+              icon={icon}
+              title={t(`privacy.deletion.effects.${name}.title`)}
+              description={t(`privacy.deletion.effects.${name}.message`)}
+            />
+          ))}
         </ListCard>
       </Section>
       {isConfirming ? (

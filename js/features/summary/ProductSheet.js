@@ -31,10 +31,10 @@ export function ProductSheet({product: {applications}, onDismiss}) {
 
   return (
     <Sheet title={formatProductName(applications[0])} onDismiss={onDismiss}>
-      <PagedListCard items={applications} renderItem={renderApplication} />
       {applications.some(hasPrivateNotes) ? (
         <Footnote icon="eye-off-outline" message={t('summary.notesHidden')} />
       ) : null}
+      <PagedListCard items={applications} renderItem={renderApplication} />
     </Sheet>
   );
 }

@@ -5,6 +5,7 @@ import {FaceDiagram} from '../../components/face/FaceDiagram';
 import {Column} from '../../components/layout';
 import {Text} from '../../components/Text';
 import {useFormatter} from '../../components/useFormatter';
+import {useIsLargeText} from '../../components/useIsLargeText';
 import {calculateShadingLevels, groupByRegion} from '../../domain/faceMap';
 import {UNKNOWN_REGION_ID} from '../../domain/regions';
 import {radius, spacing} from '../../theme/tokens';
@@ -21,6 +22,7 @@ export function SummaryBanner({history, batchCount}) {
   // In the dark theme, `primary` is too bright for a large area.
   const [backgroundColor, textColor] = dark ? [colors.primaryContainer, 'text'] : [colors.primary, 'onPrimary'];
   const {width} = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const regions = useMemo(() => groupByRegion(history), [history]);
   const regionCount = regions.filter(({id}) => id !== UNKNOWN_REGION_ID).length;
   const counts = [
@@ -42,11 +44,13 @@ export function SummaryBanner({history, batchCount}) {
           {history.length > 0 ? details.filter(Boolean).join('\n') : t('summary.emptyMessage')}
         </Text>
       </Column>
-      <FaceDiagram
-        height={Math.min(MAX_FACE_HEIGHT, width * FACE_HEIGHT_TO_WINDOW_WIDTH_RATIO)}
-        levels={calculateShadingLevels(regions)}
-        isMinimal
-      />
+      {isLargeText ? null : (
+        <FaceDiagram
+          height={Math.min(MAX_FACE_HEIGHT, width * FACE_HEIGHT_TO_WINDOW_WIDTH_RATIO)}
+          levels={calculateShadingLevels(regions)}
+          isMinimal
+        />
+      )}
     </View>
   );
 }

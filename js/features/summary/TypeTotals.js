@@ -5,6 +5,7 @@ import {Icon} from '../../components/Icon';
 import {Fill, Row} from '../../components/layout';
 import {Text} from '../../components/Text';
 import {useFormatter} from '../../components/useFormatter';
+import {useIsLargeText} from '../../components/useIsLargeText';
 import {APPLICATION_TYPE_ICONS} from '../../theme/tokens';
 import {useTheme} from '../../theme/useTheme';
 import {Bar} from './Bar';
@@ -14,6 +15,7 @@ export function TypeTotals({types}) {
   const {t} = useTranslation();
   const {applicationTypes} = useTheme().colors;
   const {formatApplicationDate} = useFormatter();
+  const isLargeText = useIsLargeText();
   const maxCount = types[0].applications.length;
   return (
     <Card>
@@ -26,7 +28,9 @@ export function TypeTotals({types}) {
               {t('summary.latest', {date: formatApplicationDate(applications[0], 'short')})}
             </Text>
           </Fill>
-          <Bar fraction={applications.length / maxCount} color={applicationTypes[type].color} style={styles.bar} />
+          {isLargeText ? null : (
+            <Bar fraction={applications.length / maxCount} color={applicationTypes[type].color} style={styles.bar} />
+          )}
           <Text variant="cardTitle" style={styles.count}>
             {applications.length}
           </Text>

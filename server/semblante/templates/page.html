@@ -24,12 +24,13 @@
       li + li { margin-top: 0.5rem; }
       label { display: block; margin-bottom: 0.25rem; font-weight: 600; }
       input { width: 100%; margin-bottom: 1rem; padding: 0.8rem 1rem; border: 1px solid var(--secondary-text); border-radius: 0.875rem; background: var(--surface); color: inherit; font: inherit; }
-      nav { display: flex; flex-wrap: wrap; gap: 0 1.5rem; margin-top: 1.5rem; }
-      nav a { padding: 0.65rem 0; }
+      :focus-visible { outline: 2px solid var(--primary); outline-offset: 2px; }
+      nav { display: flex; flex-wrap: wrap; gap: 0 1.25rem; margin-top: 1rem; font-size: 0.875rem; }
+      nav a { padding: 0.75rem 0; }
       .card { margin: 0.75rem 0; padding: 1rem; border: 1px solid var(--outline); border-radius: 1.25rem; background: var(--surface); }
       .card > :last-child { margin-bottom: 0; }
       .secondary { color: var(--secondary-text); }
-      .error { color: var(--error); font-weight: 600; }
+      .error { margin-top: 0; color: var(--error); font-weight: 600; }
       .button { display: inline-block; padding: 0.9rem 2rem; border: 0; border-radius: 2rem; background: var(--primary); color: var(--on-primary); font: inherit; font-weight: 600; text-decoration: none; cursor: pointer; }
       @media (max-width: 30rem) {
         .button { width: 100%; text-align: center; }

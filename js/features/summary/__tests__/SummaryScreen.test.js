@@ -110,7 +110,7 @@ test('a failed export can be repeated', async () => {
   jest.spyOn(services.exportFiles, 'writeFile').mockRejectedValueOnce(new Error('ENOSPC'));
   await renderSummary({}, services);
   pressControl('Exportar PDF');
-  await screen.findByText('Não foi possível criar o PDF');
+  await screen.findByText('O PDF não foi criado');
 
   pressControl('Tentar de novo');
 

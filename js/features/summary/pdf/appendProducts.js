@@ -21,7 +21,8 @@ export async function appendProducts(context, products) {
         ],
         [
           [texts.batches.join(', '), 'mono'],
-          [[texts.earlierBatches, texts.withoutBatch].filter(Boolean).join(' · '), 'secondary'],
+          [texts.earlierBatches, 'secondary'],
+          [texts.withoutBatch, 'secondary'],
           [texts.afterExpiry, 'warning'],
         ],
       ],
