@@ -1,6 +1,7 @@
 import {createVisitParties} from '../dev/testing/createVisitDriver';
 import {buildApplication} from '../dev/testing/factories';
 import {fillFields, getButton, getVisibleText, openTab, pressButton} from './support/actions';
+import {openReview} from './support/clinic';
 import {expect, test as baseTest} from './support/fixtures';
 
 const test = baseTest.extend({
@@ -14,10 +15,6 @@ async function addConfirmedItem(parties) {
 
 function redeemCode(server, clinic, code) {
   return server.sendRequest('POST', '/clinic/codes/redeem', {account: clinic, body: {code}});
-}
-
-function openReview(page) {
-  return page.getByRole('button', {name: /para revisar/}).click();
 }
 
 function getTimelineCards(page) {
@@ -117,6 +114,20 @@ test.describe('an item that duplicates a self-entered application', () => {
 
     await expect(getTimelineCards(page)).toHaveCount(2);
   });
+});
+
+test('accepting the correction of a rejected item can replace a duplicate', async ({server, parties, openDevice}) => {
+  await server.pushRecords(parties.patient, {applications: [buildApplication({date: '2024-12-13'})]});
+  const {items} = await parties.startVisit({items: [{}]});
+  await parties.correctItem(await parties.reviewItem(items[0], {status: 'rejected'}), {date: '2024-12-13', amount: 2});
+  const page = await openDevice(parties.patient);
+
+  await openReview(page);
+  await pressButton(page, 'Aceitar correção');
+  await pressButton(page, 'Substituir meu registro');
+  await pressButton(page, 'Ver histórico');
+
+  await expect(getTimelineCards(page)).toHaveText([/2 mL/]);
 });
 
 test('a guideline read offline from its application is later read for the clinic', async ({parties, openDevice}) => {

@@ -1,17 +1,13 @@
 // A patient and a clinic, each on their own device.
 import {createVisitParties} from '../dev/testing/createVisitDriver';
 import {fillApplication, fillFields, getButton, getVisibleText, openTab, pressButton} from './support/actions';
-import {chooseChip, enterCode, FILLER, getItemCard, getVisitCard, TOXIN} from './support/clinic';
+import {chooseChip, enterCode, FILLER, getItemCard, getVisitCard, openReview, TOXIN} from './support/clinic';
 import {readShadedRegions} from './support/faceMap';
 import {expect, test} from './support/fixtures';
 
 async function generateCode(patientPage) {
   await pressButton(patientPage, 'Gerar código para a clínica');
   return patientPage.getByTestId('appointment-code').textContent();
-}
-
-function openReview(patientPage) {
-  return patientPage.getByRole('button', {name: /para revisar/}).click();
 }
 
 test('acceptance check 5: a code expires after 15 minutes', async ({server, openDevice}) => {
@@ -48,7 +44,7 @@ test('acceptance check 6: two submitted items wait for the review', async ({serv
   await expect(getVisibleText(patientPage, 'Nenhuma aplicação ainda')).toBeVisible();
   await openReview(patientPage);
   await pressButton(getItemCard(patientPage, 'Hialurônico Lips'), 'Confirmar');
-  await expect(getItemCard(clinicPage, 'Hialurônico Lips')).toContainText('Confirmado');
+  await expect(getVisitCard(clinicPage)).toContainText(/Hialurônico Lips.*Confirmado/);
   await pressButton(patientPage, 'Voltar');
   await expect(patientPage.getByRole('button', {name: /^Hialurônico Lips/})).toBeVisible();
 });

@@ -72,7 +72,7 @@ test('a lockout shows the time left, and blocks the button until it ends', async
 
   await enterCode(page, 'AAAAA6');
 
-  await expect(getVisibleText(page, /Tente de novo em (10|9) min \d+ s/)).toBeVisible();
+  await expect(getVisibleText(page, /Tente de novo em (10|9)\smin\s\d+\ss/)).toBeVisible();
   await expect(getButton(page, 'Iniciar')).toBeDisabled();
   await page.clock.setSystemTime(Date.now() + 10 * 60 * 1000);
   await expect(getButton(page, 'Iniciar')).toBeEnabled();
@@ -132,7 +132,7 @@ test('a draft written offline is sent after reconnecting', async ({server, openD
   await page.context().setOffline(false);
   await pressButton(page, 'Enviar 1 item');
 
-  await expect(getItemCard(page, 'Hialurônico Lips')).toContainText('Pendente');
+  await expect(getVisitCard(page)).toContainText(/Hialurônico Lips.*Pendente/);
   expect(await readItems()).toHaveLength(1);
 });
 
@@ -154,7 +154,7 @@ test('the draft of a closed visit moves to a new visit', async ({server, openDev
   await getVisitCard(page.getByRole('dialog')).click();
   await pressButton(page, 'Enviar 1 item');
 
-  await expect(getItemCard(page, 'Hialurônico Lips')).toContainText('Pendente');
+  await expect(getVisitCard(page)).toContainText(/Hialurônico Lips.*Pendente/);
 });
 
 test('a batch search sends a guideline to every visit with exactly that batch', async ({server, openDevice}) => {
@@ -169,7 +169,7 @@ test('a batch search sends a guideline to every visit with exactly that batch', 
   await fillFields(page, {Lote: 'l 2291'});
   await pressButton(page, 'Buscar');
   await getVisibleText(page, '3 atendimentos encontrados').waitFor();
-  await pressButton(page, 'Orientar todos do lote L 2291');
+  await pressButton(page, 'Orientar todos: L 2291');
   await fillFields(page, {Orientação: 'Este lote foi recolhido. Ligue para a clínica.'});
   await pressButton(page, 'Enviar 2 orientações');
 

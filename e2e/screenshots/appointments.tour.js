@@ -17,7 +17,7 @@ const TOXIN = {
 const GUIDELINE =
   'Obrigada pela visita!\n\nSiga os cuidados que combinamos na consulta e, se notar algo diferente, fale conosco.';
 
-function pressMatch(page, name) {
+function pressMatchingButton(page, name) {
   return page.getByRole('button', {name}).first().click();
 }
 
@@ -57,19 +57,19 @@ defineTour('review', async ({server, openDevice, t, capture}) => {
   const visit = await parties.startVisit({items: [{productName: 'Hialurônico Lips', expiryDate: '2024-11-30'}, TOXIN]});
   const [filler] = visit.items;
   const page = await openDevice(patient);
-  const pressInCard = (name, label) => getButton(page.getByRole('group', {name, exact: true}), label).click();
+  const pressCardButton = (name, label) => getButton(page.getByRole('group', {name, exact: true}), label).click();
   await getVisibleText(page, t('review.bannerTitle', {count: 2})).waitFor();
   await capture(page, 'banner');
-  await pressMatch(page, t('review.sentBy', {count: 2, sender: 'Clínica Aurora'}));
+  await pressMatchingButton(page, t('review.sentBy', {count: 2, sender: 'Clínica Aurora'}));
   await capture(page, 'items');
-  await pressInCard(TOXIN.productName, t('patientNote.action'));
+  await pressCardButton(TOXIN.productName, t('patientNote.action'));
   await capture(page, 'note');
   await pressButton(page, t('common.close'));
-  await pressInCard(TOXIN.productName, t('review.reject'));
+  await pressCardButton(TOXIN.productName, t('review.reject'));
   await fillFields(page, {[t('review.rejectReason')]: 'Não fiz toxina neste dia.'});
   await capture(page, 'reject');
   await pressButton(page, t('review.rejectItem'));
-  await pressInCard(filler.productName, t('review.confirm'));
+  await pressCardButton(filler.productName, t('review.confirm'));
   await page.getByText(t('review.rejectedToast'), {exact: true}).waitFor({state: 'hidden'});
   await capture(page, 'duplicate');
   await pressButton(page, t('review.duplicate.replace'));
@@ -89,9 +89,15 @@ defineTour('review', async ({server, openDevice, t, capture}) => {
   await capture(page, 'offline');
   await page.context().setOffline(false);
   await pressButton(page, t('common.back'));
-  await pressMatch(page, filler.productName);
+  await pressMatchingButton(page, filler.productName);
   await getVisibleText(page, t('guidelines.ofVisit')).waitFor();
   await capture(page, 'detail');
+  await pressMatchingButton(page, t('review.correction.title'));
+  await pressButton(page, t('review.reject'));
+  await capture(page, 'decline');
+  await pressButton(page, t('review.correction.decline'));
+  await getVisibleText(page, t('review.emptyTitle')).waitFor();
+  await capture(page, 'unread-guideline');
 });
 
 defineTour('guidelines', async ({server, openDevice, t, capture}) => {
@@ -103,7 +109,7 @@ defineTour('guidelines', async ({server, openDevice, t, capture}) => {
     const parties = await createVisitParties(server, {patient, clinic: await server.createClinic(name)});
     await parties.sendGuideline((await parties.startVisit()).id, GUIDELINE);
   }
-  await pressMatch(page, LONG_CLINIC_NAME);
+  await pressMatchingButton(page, LONG_CLINIC_NAME);
   await capture(page, 'visit');
   await pressButton(page, t('common.back'));
   await capture(page, 'list');
@@ -116,7 +122,7 @@ defineTour('clinicLinks', async ({server, openDevice, t, capture}) => {
   await pressButton(page, t('review.rejected.title'));
   await capture(page, 'no-rejected-items');
   await pressButton(page, t('common.back'));
-  await pressMatch(page, t('clinicLinks.title'));
+  await pressMatchingButton(page, t('clinicLinks.title'));
   await capture(page, 'empty');
   for (const name of ['Clínica Aurora', LONG_CLINIC_NAME]) {
     const parties = await createVisitParties(server, {patient, clinic: await server.createClinic(name)});

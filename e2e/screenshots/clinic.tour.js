@@ -1,6 +1,8 @@
 import {createVisitParties} from '../../dev/testing/createVisitDriver';
+import {getToday} from '../../js/domain/calendarDates';
 import {fillFields, getField, getVisibleText, openTab, pressButton} from '../support/actions';
 import {chooseChip, FILLER, getItemCard, getVisitCard, scanQrCode, selectRegion, TOXIN} from '../support/clinic';
+import {setCameraAccess} from '../support/scanner';
 import {defineTour} from './defineTour';
 
 const DAY_SECONDS = 24 * 60 * 60;
@@ -40,14 +42,14 @@ defineTour('clinicCode', async ({server, openDevice, t, capture}) => {
   await scanQrCode(page, 'https://example.com');
   await capture(page, 'foreign-qr');
   await pressButton(page, t('clinic.code.type'));
-  await page.evaluate(() => window.services.scanner.setAccess('denied'));
+  await setCameraAccess(page, 'denied');
   await pressButton(page, t('clinic.code.scan'));
   await capture(page, 'camera-denied');
   await pressButton(page, t('clinic.code.type'));
   for (const digit of '2345') {
     await enterCode(`K7M4X${digit}`, t('errors.code_not_found'));
   }
-  await enterCode('K7M4X6', /\d+ min \d+ s/);
+  await enterCode('K7M4X6', /\d+\smin\s\d+\ss/);
   await capture(page, 'lockout');
   await openTab(page, t('tabs.ClinicVisits'));
   await waitForText(page, t('clinic.visits.emptyTitle'));
@@ -65,7 +67,9 @@ defineTour('clinicCode', async ({server, openDevice, t, capture}) => {
 
 defineTour('clinicDraft', async ({server, openDevice, t, capture}) => {
   const {clinic, startVisit, setLinkRevoked} = await createVisitParties(server);
-  await (await addPatient(server, clinic, 'Beatriz Exemplo')).startVisit({items: [FILLER, TOXIN], reference: '1093'});
+  const other = await addPatient(server, clinic, 'Beatriz Exemplo');
+  const otherVisit = await other.startVisit({items: [FILLER, {...TOXIN, date: getToday()}], reference: '1093'});
+  await other.sendGuideline(otherVisit.id, GUIDELINE);
   await startVisit();
   const page = await openDevice(clinic);
 
@@ -77,8 +81,7 @@ defineTour('clinicDraft', async ({server, openDevice, t, capture}) => {
   await capture(page, 'reference');
   await pressButton(page, t('common.close'));
   await pressButton(page, t('clinic.visit.addItem'));
-  await chooseChip(page, TOXIN.productName);
-  await chooseChip(page, TOXIN.batch);
+  await chooseChip(page, `${TOXIN.productName} · ${TOXIN.batch}`);
   await capture(page, 'form');
   await fillFields(page, {[t('application.amount')]: '36'});
   await selectRegion(page, 'forehead');
@@ -90,8 +93,10 @@ defineTour('clinicDraft', async ({server, openDevice, t, capture}) => {
   await pressButton(page, t('common.back'));
   await waitForToastToClose(page);
   await capture(page, 'summary');
+  await page.getByRole('checkbox').click();
+  await capture(page, 'summary-guideline');
   await page.context().setOffline(true);
-  await pressButton(page, t('clinic.draft.send', {count: 1}));
+  await pressButton(page, t('clinic.draft.sendWithGuidelines', {count: 1}));
   await waitForText(page, t('clinic.draft.kept'));
   await capture(page, 'send-offline');
   await page.context().setOffline(false);
@@ -144,7 +149,7 @@ defineTour('clinicSearch', async ({server, openDevice, t, capture}) => {
   await server.sendRequest('POST', '/me/deletion', {account: deleted.patient});
   await server.advanceClock(8 * DAY_SECONDS);
   const page = await openDevice(await server.signIn(clinic.email));
-  async function search(batch, expectedText) {
+  async function searchBatch(batch, expectedText) {
     await getField(page, t('application.batch')).fill(batch);
     await pressButton(page, t('clinic.search.submit'));
     await waitForText(page, expectedText);
@@ -153,9 +158,9 @@ defineTour('clinicSearch', async ({server, openDevice, t, capture}) => {
   await openTab(page, t('tabs.ClinicVisits'));
   await pressButton(page, t('clinic.search.title'));
   await capture(page, 'intro');
-  await search('X999', t('clinic.search.noResultTitle'));
+  await searchBatch('X999', t('clinic.search.noResultTitle'));
   await capture(page, 'no-result');
-  await search('L2291', t('clinic.search.count', {count: 3}));
+  await searchBatch('L2291', t('clinic.search.count', {count: 3}));
   await capture(page, 'results');
   await pressButton(page, t('clinic.search.writeToAll', {batch: 'L2291'}));
   await waitForText(page, t('clinic.guideline.recipients', {count: 2}));

@@ -1,4 +1,5 @@
 import {fillFields, pressButton} from './actions';
+import {showCode} from './scanner';
 
 /** Overrides for `buildItemContent`. */
 export const TOXIN = {
@@ -36,7 +37,11 @@ export async function enterCode(page, code) {
 }
 
 /** Reports a QR to the open scanner. */
-export async function scanQrCode(page, value) {
-  await page.waitForFunction(() => window.services.scanner.camera);
-  await page.evaluate((code) => window.services.scanner.emitCode(code), {format: 'qr-code', value});
+export function scanQrCode(page, value) {
+  return showCode(page, {format: 'qr-code', value});
+}
+
+/** Opens the review on a patient's device. */
+export function openReview(page) {
+  return page.getByRole('button', {name: /para revisar/}).click();
 }

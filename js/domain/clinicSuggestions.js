@@ -2,6 +2,8 @@
 import {formatNumericDate} from './calendarDates';
 import {cleanText, normalizeSearchText} from './text';
 
+const MAX_GUIDELINE_OPTION_COUNT = 3;
+
 function normalizeName(name) {
   return normalizeSearchText(cleanText(name));
 }
@@ -28,25 +30,49 @@ export function listProductOptions(products) {
   return options.filter((option, index) => options.findIndex(({label}) => label === option.label) === index);
 }
 
-export function listUnexpiredBatches(product, today) {
-  return product.batches.filter(({expiryDate}) => !expiryDate || expiryDate >= today);
+function isUnexpired({expiryDate}, today) {
+  return !expiryDate || expiryDate >= today;
 }
 
-/** Returns the form values with `product`. The batch, expiry and amounts of a different product are cleared. */
+export function listUnexpiredBatches(product, today) {
+  return product.batches.filter((batch) => isUnexpired(batch, today));
+}
+
+/** Returns the first of the item `contents` for each product and unexpired batch that was applied `today`. */
+export function listTodaysBatches(contents, today) {
+  const batches = contents.filter((content) => content.date === today && content.batch && isUnexpired(content, today));
+  const keys = batches.map(({productName, batch}) => `${normalizeName(productName)}\n${batch}`);
+  return batches.filter((_, index) => keys.indexOf(keys[index]) === index);
+}
+
+export function findSelectedBatch(contents, values) {
+  return contents.find((content) => content.batch === values.batch && isProductInForm(content, values));
+}
+
+/** Returns the first of `recentBodies` that the visit has not received, and any later one among `checkedBodies`. */
+export function listGuidelineOptions(recentBodies, sentGuidelines, checkedBodies) {
+  return recentBodies
+    .filter((body) => !sentGuidelines.some((guideline) => guideline.body === body))
+    .filter((body, index) => index < MAX_GUIDELINE_OPTION_COUNT || checkedBodies.includes(body));
+}
+
+/**
+ * Returns the form values with `product`. The GTIN, batch, expiry and amounts of a different product are cleared.
+ * The GTIN of `product` is not copied, because it identifies an earlier package, which may have had another size.
+ */
 export function applyProduct(values, product) {
-  const {type, productId, productName, brand, registrationNumber, gtin, unit, unitLabel} = product;
+  const {type, productId, productName, brand, registrationNumber, unit, unitLabel} = product;
   const isReplacing = values.productName.trim() !== '' && !isProductInForm(product, values);
   const hasAmount = !isReplacing && (values.amount !== '' || values.hasRegionAmounts);
   return {
     ...values,
-    ...(isReplacing && {batch: '', expiryDate: '', amount: '', hasRegionAmounts: false, regionAmounts: {}}),
+    ...(isReplacing && {gtin: null, batch: '', expiryDate: '', amount: '', hasRegionAmounts: false, regionAmounts: {}}),
     ...(!hasAmount && {unit, unitLabel: unitLabel ?? ''}),
     type,
     productId,
     productName,
     brand,
     registrationNumber,
-    gtin,
   };
 }
 

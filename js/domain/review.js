@@ -7,11 +7,18 @@ function getStatedDate({date, datePrecision = 'day'}) {
   return date.slice(0, DATE_PREFIX_LENGTHS[datePrecision]);
 }
 
-/** Returns the self-entered applications of the type of `item` whose day, month or year holds its date, exact first. */
+/**
+ * Returns the self-entered applications that accepting `item`, or its correction, may duplicate: those of its type
+ * whose day, month or year holds its date, exact first. A confirmed item is already in `history`, and has none.
+ */
 export function findDuplicates(item, history) {
+  if (item.status === 'confirmed') {
+    return [];
+  }
+  const {type, date} = item.correction ?? item;
   return history
-    .filter(({source, type}) => source === 'self' && type === item.type)
-    .filter((application) => item.date.startsWith(getStatedDate(application)))
+    .filter((application) => application.source === 'self' && application.type === type)
+    .filter((application) => date.startsWith(getStatedDate(application)))
     .sort((first, second) => getStatedDate(second).length - getStatedDate(first).length);
 }
 
@@ -19,7 +26,9 @@ export function findDuplicates(item, history) {
 export function groupByVisit(records) {
   const recordsByVisitId = new Map();
   for (const record of records) {
-    recordsByVisitId.set(record.visitId, [...(recordsByVisitId.get(record.visitId) ?? []), record]);
+    const visitRecords = recordsByVisitId.get(record.visitId) ?? [];
+    visitRecords.push(record);
+    recordsByVisitId.set(record.visitId, visitRecords);
   }
   return [...recordsByVisitId.values()];
 }

@@ -3,7 +3,9 @@ import {
   applyBatch,
   applyProduct,
   findSelectedProduct,
+  listGuidelineOptions,
   listProductOptions,
+  listTodaysBatches,
   listUnexpiredBatches,
 } from '../clinicSuggestions';
 
@@ -32,6 +34,15 @@ test('replacing the product clears the batch, expiry and amount of the previous 
   const values = buildValues({productName: 'Lips', batch: 'L2291', expiryDate: '01/03/2027', amount: '1'});
 
   expect(applyProduct(values, TOXIN)).toMatchObject({batch: '', expiryDate: '', amount: ''});
+});
+
+test.each([
+  ['an empty form', {}, null],
+  ['a scanned package without a name', {gtin: 'scanned'}, 'scanned'],
+  ['a scanned package of the same product', {productName: 'Toxina A', gtin: 'scanned'}, 'scanned'],
+  ['a scanned package of another product', {productName: 'Lips', gtin: 'scanned'}, null],
+])('a product does not put the GTIN of an earlier package in %s', (_, fields, expectedGtin) => {
+  expect(applyProduct(buildValues(fields), {...TOXIN, gtin: 'earlier'}).gtin).toBe(expectedGtin);
 });
 
 test('a batch and an amount typed before the product are kept, with their unit', () => {
@@ -68,4 +79,30 @@ test('a batch is offered through its expiry date, and not after it', () => {
   ];
 
   expect(listUnexpiredBatches({batches}, '2026-06-10').map(({batch}) => batch)).toEqual(['C2', 'C3']);
+});
+
+describe('listTodaysBatches', () => {
+  const content = {...TOXIN, date: '2026-06-10', batch: 'C1', expiryDate: '2026-06-10'};
+
+  test.each([{date: '2026-06-09'}, {batch: null}, {expiryDate: '2026-06-09'}])('omits an item with %j', (fields) => {
+    expect(listTodaysBatches([{...content, ...fields}], '2026-06-10')).toEqual([]);
+  });
+
+  test('lists each batch of each product once', () => {
+    const distinctContents = [content, {...content, batch: 'C2'}, {...content, productName: 'Lips'}];
+
+    expect(listTodaysBatches([...distinctContents, {...content}], '2026-06-10')).toEqual(distinctContents);
+  });
+});
+
+describe('listGuidelineOptions', () => {
+  const bodies = ['A', 'B', 'C', 'D', 'E'];
+
+  test('offers the three newest texts that the visit has not received', () => {
+    expect(listGuidelineOptions(bodies, [{body: 'B'}], [])).toEqual(['A', 'C', 'D']);
+  });
+
+  test('keeps a checked text when newer ones arrive', () => {
+    expect(listGuidelineOptions(bodies, [], ['E'])).toEqual(['A', 'B', 'C', 'E']);
+  });
 });

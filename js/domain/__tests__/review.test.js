@@ -24,6 +24,15 @@ test('a duplicate with the exact date precedes an approximate one', () => {
   expect(findDuplicates(item, [approximate, exact])).toEqual([exact, approximate]);
 });
 
+test.each([
+  ['rejected', 1],
+  ['confirmed', 0],
+])('the correction of a %s item gives %i duplicates on its corrected date', (status, expectedCount) => {
+  const correctedItem = {...item, status, correction: {...item, date: '2024-12-13'}};
+
+  expect(findDuplicates(correctedItem, [buildApplication({date: '2024-12-13'})])).toHaveLength(expectedCount);
+});
+
 test('a rejected item with a pending correction counts as pending, not as rejected', () => {
   const items = [buildApplication({status: 'rejected', correctionStatus: 'pending'})];
 

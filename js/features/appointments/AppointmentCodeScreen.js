@@ -19,13 +19,24 @@ export function AppointmentCodeScreen({navigation}) {
   const {t} = useTranslation();
   const {formatError} = useFormatter();
   const isOffline = useIsOffline();
-  const {code, state, remainingSeconds, loadError, reload, actionError, runningAction, create, cancel} =
-    useAppointmentCode();
+  const {
+    code,
+    state,
+    remainingSeconds,
+    loadError,
+    reloadCode,
+    actionError,
+    runningAction,
+    generateCode,
+    cancelActiveCode,
+  } = useAppointmentCode();
   const title = t('appointmentCode.title');
 
   if (!code) {
     return (
-      <Screen title={title}>{loadError ? <ErrorState error={loadError} onRetry={reload} /> : <LoadingState />}</Screen>
+      <Screen title={title}>
+        {loadError ? <ErrorState error={loadError} onRetry={reloadCode} /> : <LoadingState />}
+      </Screen>
     );
   }
 
@@ -33,7 +44,7 @@ export function AppointmentCodeScreen({navigation}) {
     icon: 'refresh',
     disabled: runningAction !== null,
     isLoading: runningAction === 'create',
-    onPress: create,
+    onPress: generateCode,
   };
   const footer = (
     <>
@@ -46,7 +57,7 @@ export function AppointmentCodeScreen({navigation}) {
             variant="text"
             disabled={runningAction !== null}
             isLoading={runningAction === 'cancel'}
-            onPress={cancel}
+            onPress={cancelActiveCode}
           />
           <Button label={t('appointmentCode.regenerate')} variant="outlined" {...createProps} />
         </Row>

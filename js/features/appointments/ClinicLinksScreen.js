@@ -19,15 +19,15 @@ import {useSyncedRequest} from './useSyncedRequest';
 function ClinicLinkCard({link}) {
   const {t} = useTranslation();
   const {formatDate} = useFormatter();
-  const send = useSyncedRequest();
-  const [askedAction, setAskedAction] = useState(null);
+  const sendSyncedRequest = useSyncedRequest();
+  const [requestedAction, setRequestedAction] = useState(null);
   const {clinicId, clinicName, createdAt, revokedAt} = link;
   const action = revokedAt ? 'allow' : 'revoke';
 
   function confirmAction() {
-    return send(
-      (client) => setLinkRevoked(client, clinicId, askedAction === 'revoke'),
-      t(`clinicLinks.${askedAction}.done`),
+    return sendSyncedRequest(
+      (client) => setLinkRevoked(client, clinicId, requestedAction === 'revoke'),
+      t(`clinicLinks.${requestedAction}.done`),
     );
   }
 
@@ -47,17 +47,17 @@ function ClinicLinkCard({link}) {
           variant={revokedAt ? 'text' : 'dangerText'}
           isCompact
           style={styles.actionButton}
-          onPress={() => setAskedAction(action)}
+          onPress={() => setRequestedAction(action)}
         />
       </Row>
-      {askedAction ? (
+      {requestedAction ? (
         <ConfirmSheet
-          title={t(`clinicLinks.${askedAction}.title`)}
-          message={t(`clinicLinks.${askedAction}.message`, {clinicName})}
-          confirmLabel={t(`clinicLinks.${askedAction}.confirm`)}
-          isDestructive={askedAction === 'revoke'}
+          title={t(`clinicLinks.${requestedAction}.title`)}
+          message={t(`clinicLinks.${requestedAction}.message`, {clinicName})}
+          confirmLabel={t(`clinicLinks.${requestedAction}.confirm`)}
+          isDestructive={requestedAction === 'revoke'}
           onConfirm={confirmAction}
-          onDismiss={() => setAskedAction(null)}
+          onDismiss={() => setRequestedAction(null)}
         />
       ) : null}
     </Card>

@@ -16,12 +16,12 @@ export function DuplicateSheet({item, duplicates, onKeepBoth, onDismiss}) {
   const {t} = useTranslation();
   const {syncEngine} = useSession();
   const {formatError} = useFormatter();
-  const send = useSyncedRequest();
+  const sendSyncedRequest = useSyncedRequest();
 
   async function replaceOwnRecord(duplicateId) {
     // The duplicate itself may still be queued.
     await syncEngine.requestSync();
-    await send((client) => replaceDuplicate(client, item, duplicateId), t('review.duplicate.replaced'));
+    await sendSyncedRequest((client) => replaceDuplicate(client, item, duplicateId), t('review.duplicate.replaced'));
   }
 
   const choice = useMutation({

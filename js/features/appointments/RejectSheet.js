@@ -30,12 +30,12 @@ function ReasonField({reasonRef}) {
 
 export function RejectSheet({item, onDismiss}) {
   const {t} = useTranslation();
-  const send = useSyncedRequest();
+  const sendSyncedRequest = useSyncedRequest();
   const reasonRef = useRef('');
 
   function submitRejection() {
     const answer = {status: 'rejected', rejectReason: cleanText(reasonRef.current)};
-    return send((client) => reviewItem(client, item, answer), t('review.rejectedToast'));
+    return sendSyncedRequest((client) => reviewItem(client, item, answer), t('review.rejectedToast'));
   }
 
   return (

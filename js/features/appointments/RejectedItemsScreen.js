@@ -6,18 +6,18 @@ import {Button} from '../../components/Button';
 import {Footnote} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {EmptyState} from '../../components/states';
-import {useRefreshControl} from '../../components/useRefreshControl';
 import {selectRejectedItems} from '../../domain/applications';
 import {useRecords} from '../../session/storeHooks';
 import {ItemCard} from './ItemCard';
+import {ItemList} from './ItemList';
 import {useSyncedRequest} from './useSyncedRequest';
-import {VisitGroups} from './VisitGroups';
 
 function RejectedItemCard({item, onUndone}) {
   const {t} = useTranslation();
-  const send = useSyncedRequest();
-  const undo = useMutation({
-    mutationFn: () => send((client) => reviewItem(client, item, {status: 'pending'}), t('review.rejected.undone')),
+  const sendSyncedRequest = useSyncedRequest();
+  const undoMutation = useMutation({
+    mutationFn: () =>
+      sendSyncedRequest((client) => reviewItem(client, item, {status: 'pending'}), t('review.rejected.undone')),
     onSuccess: onUndone,
   });
   const undoButton = (
@@ -26,12 +26,12 @@ function RejectedItemCard({item, onUndone}) {
       icon="undo"
       variant="outlined"
       isCompact
-      isLoading={undo.isPending}
-      onPress={undo.mutate}
+      isLoading={undoMutation.isPending}
+      onPress={undoMutation.mutate}
     />
   );
   return (
-    <ItemCard item={item} error={undo.error} actions={undoButton}>
+    <ItemCard item={item} error={undoMutation.error} actions={undoButton}>
       <ApplicationFacts application={item} />
       {item.rejectReason ? <Fact label={t('review.rejected.reason')} value={item.rejectReason} isWide /> : null}
     </ItemCard>
@@ -40,7 +40,6 @@ function RejectedItemCard({item, onUndone}) {
 
 export function RejectedItemsScreen({navigation}) {
   const {t} = useTranslation();
-  const refreshControl = useRefreshControl();
   const items = selectRejectedItems(useRecords('applications'));
 
   function openReview() {
@@ -50,17 +49,19 @@ export function RejectedItemsScreen({navigation}) {
   }
 
   return (
-    <Screen title={t('review.rejected.title')} refreshControl={refreshControl}>
-      {items.length > 0 ? (
-        <Footnote message={t('review.rejected.explanation')} />
-      ) : (
-        <EmptyState
-          icon="close-circle-outline"
-          title={t('review.rejected.emptyTitle')}
-          message={t('review.rejected.emptyMessage')}
-        />
-      )}
-      <VisitGroups items={items} renderItem={(item) => <RejectedItemCard item={item} onUndone={openReview} />} />
+    <Screen title={t('review.rejected.title')} isScrollable={false}>
+      <ItemList
+        items={items}
+        renderItem={(item) => <RejectedItemCard item={item} onUndone={openReview} />}
+        header={items.length > 0 ? <Footnote message={t('review.rejected.explanation')} /> : null}
+        emptyState={
+          <EmptyState
+            icon="close-circle-outline"
+            title={t('review.rejected.emptyTitle')}
+            message={t('review.rejected.emptyMessage')}
+          />
+        }
+      />
     </Screen>
   );
 }

@@ -3,18 +3,49 @@ import {Button} from '../../components/Button';
 import {Footnote, Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {EmptyState} from '../../components/states';
-import {useRefreshControl} from '../../components/useRefreshControl';
 import {selectPendingItems, selectRejectedItems} from '../../domain/applications';
-import {findDuplicates} from '../../domain/review';
+import {selectUnreadGuidelines} from '../../domain/guidelines';
+import {findDuplicates, groupByVisit} from '../../domain/review';
 import {useIsOffline} from '../../session/SessionContext';
 import {useHistory, useRecords} from '../../session/storeHooks';
 import {CorrectionCard} from './CorrectionCard';
+import {ItemList} from './ItemList';
 import {PendingItemCard} from './PendingItemCard';
-import {VisitGroups} from './VisitGroups';
+
+/** Leads to the unread guidelines, which usually arrive with the items, or else to the timeline. */
+function ReviewedState({navigation}) {
+  const {t} = useTranslation();
+  const unreadGuidelines = selectUnreadGuidelines(useRecords('guidelines'));
+  const hasUnread = unreadGuidelines.length > 0;
+
+  function openTimeline() {
+    navigation.popTo('Tabs', {screen: 'Timeline'});
+  }
+
+  function openGuidelines() {
+    if (groupByVisit(unreadGuidelines).length === 1) {
+      navigation.navigate('VisitGuidelines', {visitId: unreadGuidelines[0].visitId});
+    } else {
+      navigation.navigate('Guidelines');
+    }
+  }
+
+  return (
+    <EmptyState icon="check-all" title={t('review.emptyTitle')} message={t('review.emptyMessage')}>
+      {hasUnread ? (
+        <Button
+          label={t('review.openGuidelines', {count: unreadGuidelines.length})}
+          icon="message-text-outline"
+          onPress={openGuidelines}
+        />
+      ) : null}
+      <Button label={t('review.openTimeline')} variant={hasUnread ? 'outlined' : 'filled'} onPress={openTimeline} />
+    </EmptyState>
+  );
+}
 
 export function ReviewScreen({navigation}) {
   const {t} = useTranslation();
-  const refreshControl = useRefreshControl();
   const isOffline = useIsOffline();
   const history = useHistory();
   const applications = useRecords('applications');
@@ -22,33 +53,32 @@ export function ReviewScreen({navigation}) {
   const rejectedCount = selectRejectedItems(applications).length;
 
   function renderItem(item) {
-    return item.status === 'pending' ? (
-      <PendingItemCard item={item} duplicates={findDuplicates(item, history)} />
-    ) : (
-      <CorrectionCard item={item} />
-    );
+    const ReviewCard = item.status === 'pending' ? PendingItemCard : CorrectionCard;
+    return <ReviewCard item={item} duplicates={findDuplicates(item, history)} />;
   }
 
+  const header = (
+    <>
+      <Notice icon="cloud-off-outline" message={isOffline && t('review.offline')} />
+      <Footnote icon="shield-check-outline" message={t('review.promise')} />
+    </>
+  );
+  const rejectedButton = (
+    <Button
+      label={t('review.rejected.open', {count: rejectedCount})}
+      variant="text"
+      onPress={() => navigation.navigate('RejectedItems')}
+    />
+  );
   return (
-    <Screen title={t('review.title')} refreshControl={refreshControl}>
-      {items.length > 0 ? (
-        <>
-          <Notice icon="cloud-off-outline" message={isOffline && t('review.offline')} />
-          <Footnote icon="shield-check-outline" message={t('review.promise')} />
-          <VisitGroups items={items} renderItem={renderItem} />
-        </>
-      ) : (
-        <EmptyState icon="check-all" title={t('review.emptyTitle')} message={t('review.emptyMessage')}>
-          <Button label={t('review.openTimeline')} onPress={() => navigation.popTo('Tabs', {screen: 'Timeline'})} />
-        </EmptyState>
-      )}
-      {rejectedCount > 0 ? (
-        <Button
-          label={t('review.rejected.open', {count: rejectedCount})}
-          variant="text"
-          onPress={() => navigation.navigate('RejectedItems')}
-        />
-      ) : null}
+    <Screen title={t('review.title')} isScrollable={false}>
+      <ItemList
+        items={items}
+        renderItem={renderItem}
+        header={items.length > 0 ? header : null}
+        footer={rejectedCount > 0 ? rejectedButton : null}
+        emptyState={<ReviewedState navigation={navigation} />}
+      />
     </Screen>
   );
 }

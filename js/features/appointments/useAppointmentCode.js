@@ -48,10 +48,10 @@ export function useAppointmentCode() {
     state: code?.state === 'active' && remainingSeconds === 0 ? 'expired' : code?.state,
     remainingSeconds,
     loadError: query.error,
-    reload: query.refetch,
+    reloadCode: query.refetch,
     actionError: action.error,
     runningAction: action.isPending ? action.variables : null,
-    create: () => action.mutate('create'),
-    cancel: () => action.mutate('cancel'),
+    generateCode: () => action.mutate('create'),
+    cancelActiveCode: () => action.mutate('cancel'),
   };
 }

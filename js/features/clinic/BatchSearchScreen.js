@@ -49,7 +49,7 @@ function SearchResults({batch, navigation}) {
   const canWriteToAll = selectRecallRecipients(visits, batch).length > (hasNextPage ? 0 : 1);
 
   const header = (
-    <Column gap="small" style={styles.summary}>
+    <Column gap="small">
       <ConnectionNotice isStale={query.isRefetchError} />
       <Text aria-live="polite" variant="caption" color="secondaryText">
         {t(hasNextPage ? 'clinic.search.partialCount' : 'clinic.search.count', {count: visits.length})}
@@ -91,7 +91,7 @@ export function BatchSearchScreen({navigation}) {
     setBatch(cleanText(text));
   }
 
-  // Results leave with their query, so that they are never read as the answer to another batch.
+  // Editing the text clears the results, so that they are never read as those of another batch.
   function changeText(newText) {
     setText(newText);
     setBatch('');
@@ -127,5 +127,4 @@ export function BatchSearchScreen({navigation}) {
 
 const styles = StyleSheet.create({
   field: {paddingHorizontal: spacing.screen, paddingBottom: spacing.tiny},
-  summary: {paddingTop: spacing.small},
 });

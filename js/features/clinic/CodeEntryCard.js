@@ -19,10 +19,13 @@ export function CodeEntryCard() {
   const styles = useStyles();
   const navigation = useNavigation();
   const [text, setText] = useState('');
-  const redemption = useCodeRedemption((visitId) => {
-    setText('');
-    Keyboard.dismiss();
-    navigation.navigate('ClinicVisit', {visitId});
+  const redemption = useCodeRedemption({
+    onRedeemed(visitId) {
+      setText('');
+      Keyboard.dismiss();
+      navigation.navigate('ClinicVisit', {visitId});
+    },
+    onCodeEnded: () => setText(''),
   });
 
   function changeText(newText) {
@@ -47,7 +50,7 @@ export function CodeEntryCard() {
         aria-label={t('clinic.code.label')}
         value={text}
         onChangeText={changeText}
-        onSubmitEditing={() => redemption.redeem(text)}
+        onSubmitEditing={() => redemption.submitCode(text)}
         placeholder="······"
         placeholderTextColor={colors.secondaryText}
         cursorColor={colors.primary}
@@ -73,7 +76,7 @@ export function CodeEntryCard() {
           label={t('clinic.code.submit')}
           isLoading={redemption.isRedeeming}
           disabled={redemption.isBlocked}
-          onPress={() => redemption.redeem(text)}
+          onPress={() => redemption.submitCode(text)}
           style={styles.button}
         />
       </Row>

@@ -95,10 +95,10 @@ export function DraftItemScreen({navigation, route}) {
   function renderFooter({status: error, dirty, isSubmitting, submitForm}) {
     function submitItem(isAddingAnother) {
       isAddingAnotherRef.current = isAddingAnother;
-      // After one "add another" too many, the untouched form must not stand between the user and the summary.
+      // An untouched form that follows other items is skipped, so its validation does not block the summary.
       const items = draftStore.listItems(visit.id);
-      const isSpare = !dirty && items.length > 0 && !items.some(({id}) => id === item.id);
-      if (isSpare && !isAddingAnother) {
+      const isUnusedExtraItem = !dirty && items.length > 0 && !items.some(({id}) => id === item.id);
+      if (isUnusedExtraItem && !isAddingAnother) {
         navigation.goBack();
       } else {
         submitForm();

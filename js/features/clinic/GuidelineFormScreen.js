@@ -1,7 +1,6 @@
 import {useFormikContext} from 'formik';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {v4 as createUuid} from 'uuid';
 import {Card, ListCard} from '../../components/Card';
 import {DiscardGuard} from '../../components/form/DiscardGuard';
@@ -12,11 +11,10 @@ import {Screen} from '../../components/Screen';
 import {Section} from '../../components/Section';
 import {Text} from '../../components/Text';
 import {useToast} from '../../components/Toast';
-import {Touchable} from '../../components/Touchable';
 import {cleanText, MAX_NOTE_LENGTH, omitEmptyErrors, validateText} from '../../domain/text';
 import {useSuggestions} from '../../session/useSuggestions';
-import {sizes, spacing} from '../../theme/tokens';
 import {sendGuidelines} from './guidelineActions';
+import {GuidelineRow} from './GuidelineOptions';
 import {useClinicAction} from './queries';
 import {VisitHeading} from './VisitHeading';
 
@@ -51,12 +49,12 @@ function EarlierGuidelines() {
     <Section title={t('clinic.guideline.earlier')}>
       <ListCard>
         {guidelines.map((body) => (
-          <Touchable key={body} onPress={() => setFieldValue('body', body)} style={styles.earlierGuideline}>
-            <Text numberOfLines={3} style={styles.earlierText}>
-              {body}
-            </Text>
-            <Icon name="arrow-top-left" />
-          </Touchable>
+          <GuidelineRow
+            key={body}
+            body={body}
+            trailing={<Icon name="arrow-top-left" />}
+            onPress={() => setFieldValue('body', body)}
+          />
         ))}
       </ListCard>
     </Section>
@@ -67,12 +65,12 @@ function EarlierGuidelines() {
 export function GuidelineFormScreen({navigation, route}) {
   const {t} = useTranslation();
   const showToast = useToast();
-  const send = useClinicAction(sendGuidelines);
+  const sendToVisits = useClinicAction(sendGuidelines);
   const [formId] = useState(() => createUuid());
   const {visits} = route.params;
 
   async function submitGuideline({body}) {
-    const sentCount = await send({formId, visitIds: visits.map(({id}) => id), body: cleanText(body)});
+    const sentCount = await sendToVisits({formId, visitIds: visits.map(({id}) => id), body: cleanText(body)});
     showToast(t('clinic.guideline.sent', {count: visits.length, sentCount}));
     navigation.goBack();
   }
@@ -94,14 +92,3 @@ export function GuidelineFormScreen({navigation, route}) {
     </Form>
   );
 }
-
-const styles = StyleSheet.create({
-  earlierGuideline: {
-    minHeight: sizes.button,
-    paddingVertical: spacing.gap,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.gap,
-  },
-  earlierText: {flex: 1},
-});

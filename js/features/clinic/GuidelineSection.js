@@ -23,7 +23,8 @@ export function WriteGuidelineButton({visit, ...props}) {
   );
 }
 
-export function GuidelineSection({visit}) {
+/** The sent guidelines of `visit`, then the children, then the button for a new one. */
+export function GuidelineSection({visit, children}) {
   const {t} = useTranslation();
   const {formatTimestamp} = useVisitText();
   if (visit.guidelines.length === 0 && !visit.isLinkActive) {
@@ -42,6 +43,7 @@ export function GuidelineSection({visit}) {
           </Row>
         </Card>
       ))}
+      {children}
       {visit.isLinkActive ? <WriteGuidelineButton visit={visit} /> : null}
     </Section>
   );

@@ -14,6 +14,7 @@ import {
 } from '../../domain/clinicSuggestions';
 import {useSuggestions} from '../../session/useSuggestions';
 import {SuggestionRow} from './SuggestionRow';
+import {TodaysBatchRow} from './TodaysBatchRow';
 
 /** A Form with the rules of a clinic's item. `onSubmit` receives the item's content. */
 export function ItemForm({onSubmit, ...props}) {
@@ -41,12 +42,15 @@ export function ItemFields() {
 
   const suggestions = {
     product: (
-      <SuggestionRow
-        label={t('clinic.form.recentProducts')}
-        options={listProductOptions(products)}
-        value={selectedProduct}
-        onChange={(product) => setValues(applyProduct(values, product))}
-      />
+      <>
+        <TodaysBatchRow />
+        <SuggestionRow
+          label={t('clinic.form.recentProducts')}
+          options={listProductOptions(products)}
+          value={selectedProduct}
+          onChange={(product) => setValues(applyProduct(values, product))}
+        />
+      </>
     ),
     batch: (
       <SuggestionRow

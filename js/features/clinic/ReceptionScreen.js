@@ -1,11 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {Column} from '../../components/layout';
 import {Footnote} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
-import {SectionTitle} from '../../components/Section';
+import {Section, SectionTitle} from '../../components/Section';
 import {useDrafts} from '../../session/storeHooks';
-import {spacing} from '../../theme/tokens';
 import {CodeEntryCard} from './CodeEntryCard';
 import {ConnectionNotice} from './ConnectionNotice';
 import {useVisit, useVisitPages} from './queries';
@@ -25,19 +22,18 @@ export function ReceptionScreen() {
   const unlistedDraftIds = Object.keys(useDrafts()).filter((id) => !query.data?.some((visit) => visit.id === id));
 
   const header = (
-    <Column style={styles.header}>
+    <>
       <ConnectionNotice isStale={query.isRefetchError} />
       <CodeEntryCard />
       {unlistedDraftIds.length > 0 ? (
-        <View>
-          <SectionTitle>{t('clinic.reception.drafts')}</SectionTitle>
+        <Section title={t('clinic.reception.drafts')}>
           {unlistedDraftIds.map((id) => (
             <DraftVisitCard key={id} visitId={id} />
           ))}
-        </View>
+        </Section>
       ) : null}
       <SectionTitle>{t('clinic.reception.openVisits')}</SectionTitle>
-    </Column>
+    </>
   );
   return (
     <Screen variant="tab" title={t('tabs.Reception')} isScrollable={false}>
@@ -50,7 +46,3 @@ export function ReceptionScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {paddingTop: spacing.tiny},
-});

@@ -8,12 +8,12 @@ import {useCodeRedemption} from './useCodeRedemption';
 
 export function ScanCodeScreen({navigation}) {
   const {t} = useTranslation();
-  const redemption = useCodeRedemption((visitId) => navigation.replace('ClinicVisit', {visitId}));
+  const redemption = useCodeRedemption({onRedeemed: (visitId) => navigation.replace('ClinicVisit', {visitId})});
 
   function handleScan({value}) {
     const code = parseAppointmentLink(value);
     if (code) {
-      redemption.redeem(code);
+      redemption.submitCode(code);
     } else {
       redemption.setErrorMessage(t('clinic.code.foreignQrCode'));
     }

@@ -26,7 +26,7 @@ function WithdrawalSheet({item, onDismiss}) {
   const showToast = useToast();
   // The request concerns what the user saw, even when the patient answers while the sheet is open.
   const [isItemPending] = useState(item.status === 'pending');
-  const withdraw = useClinicAction(isItemPending ? withdrawItem : withdrawCorrection);
+  const sendWithdrawal = useClinicAction(isItemPending ? withdrawItem : withdrawCorrection);
   const textKey = isItemPending ? 'clinic.item' : 'clinic.correction';
   return (
     <ConfirmSheet
@@ -34,7 +34,7 @@ function WithdrawalSheet({item, onDismiss}) {
       message={t(`${textKey}.withdrawMessage`, {productName: item.productName})}
       confirmLabel={t(`${textKey}.withdraw`)}
       cancelLabel={t('clinic.item.keep')}
-      onConfirm={() => withdraw(item.id).then(() => showToast(t(`${textKey}.withdrawn`)))}
+      onConfirm={() => sendWithdrawal(item.id).then(() => showToast(t(`${textKey}.withdrawn`)))}
       onDismiss={onDismiss}
     />
   );

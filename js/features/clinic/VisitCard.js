@@ -84,7 +84,7 @@ export function VisitCard({visit, action}) {
 }
 
 const styles = StyleSheet.create({
-  card: {padding: 0, gap: 0, marginTop: spacing.gap},
+  card: {padding: 0, gap: 0},
   content: {padding: spacing.card, gap: spacing.gap},
   itemRow: {alignItems: 'flex-start'},
   action: {padding: spacing.card, paddingTop: 0},

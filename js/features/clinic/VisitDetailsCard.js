@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {Chip, ChipGroup} from '../../components/Chip';
+import {IconButton} from '../../components/IconButton';
 import {Footnote, Notice} from '../../components/Notice';
 import {getVisitState} from '../../domain/visitState';
 import {ReferenceSheet} from './ReferenceSheet';
@@ -15,8 +16,11 @@ const STATE_ICONS = {
   anonymized: 'shield-lock-outline',
 };
 
-/** Who the visit is with, and what it still accepts. With `isDraftBlocked`, the state is a warning. */
-export function VisitDetailsCard({visit, isDraftBlocked}) {
+/**
+ * Who the visit is with, and what it still accepts. With `isDraftBlocked`, the state is a warning.
+ * With `isDraftReady`, the card is one row, which leaves the screen to the draft.
+ */
+export function VisitDetailsCard({visit, isDraftBlocked, isDraftReady}) {
   const {t} = useTranslation();
   const {formatTimestamp} = useVisitText();
   const [isEditingReference, setIsEditingReference] = useState(false);
@@ -26,22 +30,29 @@ export function VisitDetailsCard({visit, isDraftBlocked}) {
   let explanation = null;
   if (isDraftBlocked) {
     explanation = <Notice tone="warning" icon={icon} message={t(`clinic.draft.blocked.${state}`)} />;
-  } else if (visit.openUntil) {
+  } else if (visit.openUntil && !isDraftReady) {
     const time = formatTimestamp(visit.openUntil);
     explanation = <Footnote icon={icon} message={t(`clinic.visit.state.${state}`, {time})} />;
   }
 
+  const referenceProps = {
+    label: t(visit.reference ? 'clinic.reference.edit' : 'clinic.reference.add'),
+    onPress: () => setIsEditingReference(true),
+  };
   return (
     <Card>
-      <VisitHeading visit={visit} />
+      <VisitHeading
+        visit={visit}
+        trailing={
+          visit.isLinkActive && isDraftReady ? (
+            <IconButton icon="card-account-details-outline" {...referenceProps} />
+          ) : null
+        }
+      />
       {explanation}
-      {visit.isLinkActive ? (
+      {visit.isLinkActive && !isDraftReady ? (
         <ChipGroup>
-          <Chip
-            icon={visit.reference ? 'pencil-outline' : 'plus'}
-            label={t(visit.reference ? 'clinic.reference.edit' : 'clinic.reference.add')}
-            onPress={() => setIsEditingReference(true)}
-          />
+          <Chip icon={visit.reference ? 'pencil-outline' : 'plus'} {...referenceProps} />
         </ChipGroup>
       ) : null}
       {isEditingReference ? <ReferenceSheet visit={visit} onDismiss={() => setIsEditingReference(false)} /> : null}

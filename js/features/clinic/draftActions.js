@@ -1,15 +1,20 @@
 import {v5 as deriveUuid} from 'uuid';
 import {correctItem, submitItems} from '../../api/clinic';
 import {isItemDelivered, putDraftItem, selectFinishedItems, selectNewItems} from '../../domain/visitDraft';
+import {sendGuidelines} from './guidelineActions';
 
 const MAX_SUBMISSION_ITEM_COUNT = 50;
 
 /**
- * Sends the finished items of the draft of `visitId`, and removes them from it. A failure leaves the draft as it was,
- * and a repeated call makes no duplicates, because each item keeps its id. `onStored` receives the server's visit.
+ * Sends `guidelineBodies` and the finished items of the draft of `visitId`, and removes the items from it. A failure
+ * leaves the draft as it was, and a repeated call makes no duplicates. `onStored` receives the server's visit.
  */
-export async function sendDraft(client, {draftStore, visitId, onStored}) {
+export async function sendDraft(client, {draftStore, visitId, guidelineBodies = [], onStored}) {
   const items = selectFinishedItems(draftStore.listItems(visitId)).slice(0, MAX_SUBMISSION_ITEM_COUNT);
+  // The guidelines go first, so that after any failure the draft remains and sending it again completes the request.
+  for (const body of guidelineBodies) {
+    await sendGuidelines(client, {formId: visitId, visitIds: [visitId], body});
+  }
   const visit = await submitItems(client, {visitId, items: items.map(({id, content}) => ({id, ...content}))});
 
   // A submission never changes an item that has been corrected since it first arrived.

@@ -11,23 +11,31 @@ import {sendDraft} from './draftActions';
 import {MoveDraftSheet} from './MoveDraftSheet';
 import {getVisitKey, useClinicAction} from './queries';
 
-export function SendDraftButton({visit, itemCount}) {
+/** Sends the draft with `guidelineBodies`, and leaves the screen unless something is left in the draft. */
+export function SendDraftButton({visit, itemCount, guidelineBodies}) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const {formatError} = useFormatter();
   const {draftStore, queryClient} = useSession();
   const showToast = useToast();
-  const send = useClinicAction(sendDraft);
+  const submitDraft = useClinicAction(sendDraft);
   const onStored = (storedVisit) => queryClient.setQueryData(getVisitKey(visit.id), storedVisit);
   const {mutate, error, isPending} = useMutation({
-    mutationFn: () => send({draftStore, visitId: visit.id, onStored}),
-    onSuccess: (count) => showToast(t('clinic.draft.sent', {count, name: visit.patientName})),
+    mutationFn: () => submitDraft({draftStore, visitId: visit.id, guidelineBodies, onStored}),
+    onSuccess(count) {
+      showToast(t('clinic.draft.sent', {count, name: visit.patientName}));
+      if (navigation.isFocused() && draftStore.listItems(visit.id).length === 0) {
+        navigation.goBack();
+      }
+    },
   });
+  const hasGuidelines = guidelineBodies.length > 0;
   return (
     <>
       <Notice tone="error" message={error && `${formatError(error)} ${t('clinic.draft.kept')}`} />
       <Button
-        label={t('clinic.draft.send', {count: itemCount})}
-        icon="send-outline"
+        label={t(hasGuidelines ? 'clinic.draft.sendWithGuidelines' : 'clinic.draft.send', {count: itemCount})}
+        icon={hasGuidelines ? undefined : 'send-outline'}
         isLoading={isPending}
         onPress={mutate}
       />

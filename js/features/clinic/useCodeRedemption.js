@@ -7,8 +7,13 @@ import {useFormatter} from '../../components/useFormatter';
 import {parseAppointmentCode} from '../../domain/appointmentCodeEntry';
 import {useClinicAction} from './queries';
 
-/** `redeem(text)` passes the id of the new visit to `onRedeemed`, or sets `errorMessage` to the cause of the failure. */
-export function useCodeRedemption(onRedeemed) {
+const ENDED_CODE_ERRORS = ['code_expired', 'code_used', 'code_cancelled'];
+
+/**
+ * `submitCode(text)` passes the id of the new visit to `onRedeemed`, or sets `errorMessage` to the cause of the failure.
+ * `onCodeEnded` is called when the code exists but can never be redeemed.
+ */
+export function useCodeRedemption({onRedeemed, onCodeEnded}) {
   const {t} = useTranslation();
   const {formatError} = useFormatter();
   const [errorMessage, setErrorMessage] = useState(null);
@@ -25,16 +30,19 @@ export function useCodeRedemption(onRedeemed) {
   });
   const isBlocked = isPending || lockoutSeconds > 0;
 
-  function redeem(text) {
+  function submitCode(text) {
     if (isBlocked) {
       return;
     }
     const {code, error} = parseAppointmentCode(text);
     setErrorMessage(error && t(`validation.${error}`));
     if (code) {
-      mutate(code, {onSuccess: ({visitId}) => onRedeemed(visitId)});
+      mutate(code, {
+        onSuccess: ({visitId}) => onRedeemed(visitId),
+        onError: (failure) => ENDED_CODE_ERRORS.includes(failure.code) && onCodeEnded?.(),
+      });
     }
   }
 
-  return {redeem, isRedeeming: isPending, isBlocked, lockoutSeconds, errorMessage, setErrorMessage};
+  return {submitCode, isRedeeming: isPending, isBlocked, lockoutSeconds, errorMessage, setErrorMessage};
 }

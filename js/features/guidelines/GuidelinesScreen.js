@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
+import {CardList} from '../../components/clinics/CardList';
 import {ClinicIdentity} from '../../components/clinics/ClinicIdentity';
 import {Icon} from '../../components/Icon';
 import {Fill, Row} from '../../components/layout';
@@ -7,7 +8,6 @@ import {Screen} from '../../components/Screen';
 import {EmptyState} from '../../components/states';
 import {Tag} from '../../components/Tag';
 import {Text} from '../../components/Text';
-import {useRefreshControl} from '../../components/useRefreshControl';
 import {selectGuidelines, selectUnreadGuidelines} from '../../domain/guidelines';
 import {groupByVisit} from '../../domain/review';
 import {useRecords} from '../../session/storeHooks';
@@ -34,24 +34,26 @@ function VisitCard({guidelines, onPress}) {
 
 export function GuidelinesScreen({navigation}) {
   const {t} = useTranslation();
-  const refreshControl = useRefreshControl();
   const groups = groupByVisit(selectGuidelines(useRecords('guidelines')));
   return (
-    <Screen title={t('guidelines.title')} refreshControl={refreshControl}>
-      {groups.length === 0 ? (
-        <EmptyState
-          icon="message-text-outline"
-          title={t('guidelines.emptyTitle')}
-          message={t('guidelines.emptyMessage')}
-        />
-      ) : null}
-      {groups.map((guidelines) => (
-        <VisitCard
-          key={guidelines[0].visitId}
-          guidelines={guidelines}
-          onPress={() => navigation.navigate('VisitGuidelines', {visitId: guidelines[0].visitId})}
-        />
-      ))}
+    <Screen title={t('guidelines.title')} isScrollable={false}>
+      <CardList
+        items={groups}
+        getKey={([{visitId}]) => visitId}
+        renderCard={(guidelines) => (
+          <VisitCard
+            guidelines={guidelines}
+            onPress={() => navigation.navigate('VisitGuidelines', {visitId: guidelines[0].visitId})}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            icon="message-text-outline"
+            title={t('guidelines.emptyTitle')}
+            message={t('guidelines.emptyMessage')}
+          />
+        }
+      />
     </Screen>
   );
 }

@@ -48,7 +48,7 @@ export function VisitGuidelinesScreen({route}) {
 
   return (
     <Screen title={t('guidelines.title')} refreshControl={refreshControl}>
-      <ClinicIdentity record={guidelines[0]} />
+      {guidelines.length > 0 ? <ClinicIdentity record={guidelines[0]} /> : null}
       <Notice tone="error" message={saveError && formatError(saveError)} />
       {guidelines.map((guideline) => (
         <GuidelineCard

@@ -10,7 +10,7 @@ import {CorrectionCard} from '../CorrectionCard';
 jest.mock('../useSyncedRequest');
 
 function ObservedCard({itemState}) {
-  return <CorrectionCard item={useStore(itemState)} />;
+  return <CorrectionCard item={useStore(itemState)} duplicates={[]} />;
 }
 
 test('the question about declining closes when the clinic replaces the correction', async () => {

@@ -29,6 +29,12 @@ test('a reject reason typed for one item does not appear for another', async () 
   expect(screen.getByLabelText('Motivo (a clínica verá)')).toHaveDisplayValue('');
 });
 
+test('a long review mounts only its first cards', async () => {
+  await openReview(200);
+
+  expect(screen.getAllByRole('button', {name: 'Confirmar'}).length).toBeLessThan(50);
+});
+
 test('offline, the review says that it needs a connection', async () => {
   await openReview(1);
 

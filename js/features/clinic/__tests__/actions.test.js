@@ -17,15 +17,15 @@ beforeAll(async () => {
 afterEach(() => server.resetClock());
 afterAll(() => server.stopServer());
 
-/** Opens a clinic's device with one visit. `interceptNext(interceptRequest)` wraps the device's next request. */
+/** Opens a clinic's device with one visit. `interceptNextRequest(interceptRequest)` wraps the device's next request. */
 async function openClinicDevice() {
   const parties = await createVisitParties(server);
   const visit = await parties.startVisit();
-  const intercepts = [];
+  const interceptors = [];
   const {client, storage} = await createDevice({
     apiUrl: server.apiUrl,
     account: parties.clinic,
-    interceptRequest: (_, send) => (intercepts.length > 0 ? intercepts.shift()(send) : send()),
+    interceptRequest: (_, sendRequest) => (interceptors.length > 0 ? interceptors.shift()(sendRequest) : sendRequest()),
   });
   const draftStore = await createDraftStore({accountStorage: createAccountStorage(storage, parties.clinic.user.id)});
   const id = randomUUID();
@@ -34,24 +34,24 @@ async function openClinicDevice() {
     visit,
     client,
     draftStore,
-    interceptNext: (interceptRequest) => intercepts.push(interceptRequest),
+    interceptNextRequest: (interceptRequest) => interceptors.push(interceptRequest),
     saveItem: (batch, fields) =>
       draftStore.updateItems(visit, (items) =>
         putDraftItem(items, {id, content: buildItemContent({batch}), ...fields}),
       ),
-    send: () => sendDraft(client, {draftStore, visitId: visit.id}),
+    sendDraft: (guidelineBodies) => sendDraft(client, {draftStore, visitId: visit.id, guidelineBodies}),
     readBatches: async () => (await parties.readVisit(visit.id)).items.map((item) => item.batch),
   };
 }
 
-async function loseResponse(send) {
-  await send();
+async function loseResponse(sendRequest) {
+  await sendRequest();
   throw new Error('The connection was reset.');
 }
 
 async function sendWithLostResponse(device) {
-  device.interceptNext(loseResponse);
-  await expect(device.send()).rejects.toMatchObject({code: 'network'});
+  device.interceptNextRequest(loseResponse);
+  await expect(device.sendDraft()).rejects.toMatchObject({code: 'network'});
 }
 
 describe('sendDraft', () => {
@@ -61,7 +61,7 @@ describe('sendDraft', () => {
     await device.saveItem('A1');
     await device.saveItem(null, halfFilledItem);
 
-    await device.send();
+    await device.sendDraft();
 
     expect(device.draftStore.listItems(device.visit.id)).toEqual([halfFilledItem]);
   });
@@ -71,9 +71,23 @@ describe('sendDraft', () => {
     await device.saveItem('A1');
     await sendWithLostResponse(device);
 
-    await device.send();
+    await device.sendDraft();
 
     expect(await device.readBatches()).toEqual(['A1']);
+  });
+
+  test('sends a guideline once after its response was lost', async () => {
+    const device = await openClinicDevice();
+    await device.saveItem('A1');
+    device.interceptNextRequest(loseResponse);
+    await expect(device.sendDraft(['Ligue.'])).rejects.toMatchObject({code: 'network'});
+
+    await device.sendDraft(['Ligue.']);
+
+    expect(await device.readVisit(device.visit.id)).toMatchObject({
+      items: [{batch: 'A1'}],
+      guidelines: [{body: 'Ligue.'}],
+    });
   });
 
   test('delivers the last edit after two lost responses', async () => {
@@ -84,7 +98,7 @@ describe('sendDraft', () => {
     await sendWithLostResponse(device);
     await device.saveItem('A3', {isEdited: true});
 
-    await device.send();
+    await device.sendDraft();
 
     expect(await device.readBatches()).toEqual(['A3']);
   });
@@ -96,7 +110,7 @@ describe('sendDraft', () => {
     await device.reviewItem((await device.readVisit(device.visit.id)).items[0], {status: 'confirmed'});
     await device.saveItem('A2', {isEdited: true});
 
-    await device.send();
+    await device.sendDraft();
 
     expect((await device.readVisit(device.visit.id)).items).toMatchObject([{batch: 'A1', correction: {batch: 'A2'}}]);
   });
@@ -107,7 +121,7 @@ describe('sendDraft', () => {
     await sendWithLostResponse(device);
     await device.correctItem((await device.readVisit(device.visit.id)).items[0], {batch: 'B1'});
 
-    await device.send();
+    await device.sendDraft();
 
     expect(await device.readBatches()).toEqual(['B1']);
   });
@@ -115,9 +129,9 @@ describe('sendDraft', () => {
   test('keeps an edit that was made during the request', async () => {
     const device = await openClinicDevice();
     await device.saveItem('A1');
-    device.interceptNext((send) => device.saveItem('A2', {isEdited: true}).then(send));
+    device.interceptNextRequest((sendRequest) => device.saveItem('A2', {isEdited: true}).then(sendRequest));
 
-    await device.send();
+    await device.sendDraft();
 
     expect(device.draftStore.listItems(device.visit.id)).toMatchObject([{content: {batch: 'A2'}}]);
   });
@@ -130,7 +144,7 @@ describe('sendDraft', () => {
     await device.saveItem('A1');
     await blockVisit(device);
 
-    await expect(device.send()).rejects.toMatchObject({code});
+    await expect(device.sendDraft()).rejects.toMatchObject({code});
 
     expect(device.draftStore.listItems(device.visit.id)).toHaveLength(1);
   });
@@ -163,7 +177,7 @@ describe('sendGuidelines', () => {
   test('repeats nothing after a lost response', async () => {
     const device = await openClinicDevice();
     const form = {formId: randomUUID(), visitIds: [device.visit.id, (await device.startVisit()).id], body: 'Ligue.'};
-    device.interceptNext(loseResponse);
+    device.interceptNextRequest(loseResponse);
     await expect(sendGuidelines(device.client, form)).rejects.toMatchObject({code: 'network'});
 
     await sendGuidelines(device.client, form);
@@ -171,7 +185,7 @@ describe('sendGuidelines', () => {
     expect((await device.listVisits()).map((visit) => visit.guidelines.length)).toEqual([1, 1]);
   });
 
-  test('goes on past a revoked link, and counts only the other visits', async () => {
+  test('skips a revoked link, and counts only the other visits', async () => {
     const device = await openClinicDevice();
     const otherVisit = await (await createVisitParties(server, {clinic: device.clinic})).startVisit();
     await device.setLinkRevoked(true);

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {notifyManager} from '@tanstack/react-query';
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {createFakeServices} from '../../../../dev/fakes/createFakeServices';
@@ -6,28 +7,35 @@ import {buildUser} from '../../../../dev/testing/factories';
 import {renderApp} from '../../../../dev/testing/renderApp';
 import {ApiError} from '../../../api/ApiError';
 import * as clinicApi from '../../../api/clinic';
+import {getToday} from '../../../domain/calendarDates';
 import {createAccountStorage} from '../../../store/createAccountStorage';
 import {createDraftStore} from '../../../store/createDraftStore';
 
 jest.mock('../../../api/clinic');
 
+const VISIT_ID = randomUUID();
 const CLINIC_USER = buildUser({role: 'clinic', clinic: {id: 'clinic', name: 'Clínica Exemplo', registryNumber: '1'}});
 
 function buildVisit(overrides = {}) {
   const createdAt = new Date().toISOString();
   const state = {createdAt, openUntil: createdAt, isOpen: true, isLinkActive: true};
-  return {id: 'visit-1', patientName: 'Marina E.', reference: null, ...state, items: [], guidelines: [], ...overrides};
+  return {id: VISIT_ID, patientName: 'Marina E.', reference: null, ...state, items: [], guidelines: [], ...overrides};
 }
 
 function openDraftStore(services) {
   return createDraftStore({accountStorage: createAccountStorage(services.storage, CLINIC_USER.id)});
 }
 
-/** Renders clinic mode for a server that has only `visit`. */
-async function renderClinic({visit = buildVisit(), draftItems = [], services = createFakeServices()} = {}) {
+/** Renders clinic mode for a server that has only `visit`, and suggests the texts in `guidelines`. */
+async function renderClinic({
+  visit = buildVisit(),
+  draftItems = [],
+  guidelines = [],
+  services = createFakeServices(),
+} = {}) {
   clinicApi.fetchVisit.mockResolvedValue(visit);
   clinicApi.fetchVisitPage.mockResolvedValue({visits: visit.isOpen ? [visit] : [], nextCursor: null});
-  clinicApi.fetchSuggestions.mockResolvedValue({products: [], professionals: [], guidelines: []});
+  clinicApi.fetchSuggestions.mockResolvedValue({products: [], packages: [], professionals: [], guidelines});
   clinicApi.redeemCode.mockResolvedValue({visitId: visit.id});
   await (await openDraftStore(services)).updateItems({...visit, patientName: 'Marina E.'}, () => draftItems);
   services.network.setOffline(true);
@@ -93,13 +101,26 @@ describe('code entry', () => {
     expect(await screen.findByText(message)).toBeOnTheScreen();
   });
 
+  test.each([
+    ['code_expired', ''],
+    ['code_not_found', 'K7M4XP'],
+  ])('after %s the field holds %j', async (code, expectedText) => {
+    const app = await renderClinic();
+    clinicApi.redeemCode.mockRejectedValue(new ApiError({code}));
+
+    await submitCode(app, 'K7M4XP');
+
+    await screen.findByText(/^Código (expirado|não encontrado)/);
+    expect(screen.getByLabelText('Código de atendimento')).toHaveDisplayValue(expectedText);
+  });
+
   test('the unknown code that starts a lockout shows the time left', async () => {
     const app = await renderClinic();
     clinicApi.redeemCode.mockRejectedValue(new ApiError({code: 'code_not_found', retryAfterSeconds: 600}));
 
     await submitCode(app, 'K7M4XP');
 
-    expect(await screen.findByText(/Tente de novo em \d+ min/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Tente de novo em \d+\smin/)).toBeOnTheScreen();
   });
 
   test('a link at launch fills the code, and waits for the user', async () => {
@@ -128,7 +149,7 @@ describe('a draft', () => {
   test('is not offered to an open visit of another patient with the same name', async () => {
     const {pressButton} = await renderClinic({visit: buildVisit({isOpen: false}), draftItems: [draftItem]});
     clinicApi.fetchVisitPage.mockImplementation(async (_, {samePatientVisitId}) => ({
-      visits: samePatientVisitId === 'visit-1' ? [] : [buildVisit({id: 'visit-2'})],
+      visits: samePatientVisitId === VISIT_ID ? [] : [buildVisit({id: 'visit-2'})],
       nextCursor: null,
     }));
     await pressButton(/1 item não enviado/);
@@ -182,7 +203,7 @@ describe('a draft', () => {
     await pressButton('Editar');
     await pressButton('Voltar');
 
-    expect((await readDrafts())['visit-1'].items).toEqual([draftItem]);
+    expect((await readDrafts())[VISIT_ID].items).toEqual([draftItem]);
   });
 
   test('can be reviewed from an untouched extra form', async () => {
@@ -207,9 +228,92 @@ describe('a draft', () => {
   });
 });
 
+describe("today's batches", () => {
+  const content = buildItemContent({date: getToday(), batch: 'C8842', expiryDate: '2099-11-30'});
+  const sentItem = {id: 'item-1', ...content, status: 'confirmed'};
+
+  async function openItemForm(options) {
+    const app = await renderClinic(options);
+    await app.pressButton(/Marina E\./);
+    await app.pressButton('Registrar produto');
+    return app;
+  }
+
+  test.each([
+    ['a sent item', {visit: buildVisit({items: [sentItem]})}],
+    ['an unsent item', {draftItems: [{id: 'item-1', content}]}],
+  ])('the chip of %s fills the batch and expiry, and no amount', async (_, options) => {
+    const {actor} = await openItemForm(options);
+
+    await actor.press(await screen.findByRole('radio', {name: 'Example Filler · C8842'}));
+
+    expect(screen.getByLabelText('Lote')).toHaveDisplayValue('C8842');
+    expect(screen.getByLabelText('Validade')).toHaveDisplayValue('30/11/2099');
+    expect(screen.getByLabelText('Quantidade')).toHaveDisplayValue('');
+  });
+
+  test('a corrected batch replaces the wrong one', async () => {
+    const correctedItem = {...sentItem, correctionStatus: 'pending', correction: {...content, batch: 'C8824'}};
+
+    await openItemForm({visit: buildVisit({items: [correctedItem]})});
+
+    expect(await screen.findByRole('radio', {name: /Example Filler/})).toHaveTextContent(/C8824/);
+  });
+});
+
+describe('sending a draft', () => {
+  const draftItem = {id: 'item-1', content: buildItemContent()};
+
+  async function openSummary(draftItems = [draftItem]) {
+    const app = await renderClinic({draftItems, guidelines: ['Primeiro texto', 'Segundo texto']});
+    clinicApi.submitItems.mockResolvedValue(buildVisit());
+    await app.pressButton(/Marina E\./);
+    await screen.findByRole('checkbox', {name: /Primeiro texto/});
+    return app;
+  }
+
+  test('sends no guideline unless one is checked', async () => {
+    const {pressButton} = await openSummary();
+
+    await pressButton('Enviar 1 item');
+
+    await screen.findByText('1 item enviado para Marina E.');
+    expect(clinicApi.sendGuideline).not.toHaveBeenCalled();
+  });
+
+  test('sends the checked guideline', async () => {
+    const {actor, pressButton} = await openSummary();
+    await actor.press(screen.getByRole('checkbox', {name: /Segundo texto/}));
+
+    await pressButton('Enviar 1 item e orientações');
+
+    await screen.findByText('1 item enviado para Marina E.');
+    expect(clinicApi.sendGuideline.mock.calls).toMatchObject([
+      [expect.anything(), {visitId: VISIT_ID, body: 'Segundo texto'}],
+    ]);
+  });
+
+  test('returns to the code entry', async () => {
+    const {pressButton} = await openSummary();
+
+    await pressButton('Enviar 1 item');
+
+    expect(await screen.findByRole('button', {name: 'Iniciar'})).toBeOnTheScreen();
+  });
+
+  test('stays in the visit while an item is half-filled', async () => {
+    const {pressButton} = await openSummary([draftItem, {id: 'item-2', values: {productName: 'Toxi'}}]);
+
+    await pressButton('Enviar 1 item');
+
+    await screen.findByText('1 item enviado para Marina E.');
+    expect(screen.getByRole('button', {name: 'Continuar'})).toBeOnTheScreen();
+  });
+});
+
 describe('a correction that conflicts with another device', () => {
   async function submitConflictingCorrection() {
-    const item = {id: 'item-1', visitId: 'visit-1', ...buildItemContent(), status: 'pending', version: 1};
+    const item = {id: 'item-1', visitId: VISIT_ID, ...buildItemContent(), status: 'pending', version: 1};
     const app = await renderClinic({visit: buildVisit({items: [item]})});
     await app.pressButton(/Marina E\./);
     await app.pressButton('Corrigir');

@@ -1,0 +1,67 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {ListCard} from '../../components/Card';
+import {Icon} from '../../components/Icon';
+import {Column} from '../../components/layout';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import {sizes, spacing} from '../../theme/tokens';
+
+/** A row of a ListCard with the text of a guideline, which is truncated unless `isExpanded`. */
+export function GuidelineRow({body, isExpanded, leading, trailing, ...props}) {
+  return (
+    <Touchable style={styles.row} {...props}>
+      {leading}
+      <Text numberOfLines={isExpanded ? undefined : 3} style={styles.body}>
+        {body}
+      </Text>
+      {trailing}
+    </Touchable>
+  );
+}
+
+/** Earlier guidelines to send with the draft. A checked one shows in full, because it cannot be changed afterwards. */
+export function GuidelineOptions({bodies, checkedBodies, onChange}) {
+  const {t} = useTranslation();
+
+  function renderOption(body) {
+    const isChecked = checkedBodies.includes(body);
+    return (
+      <GuidelineRow
+        key={body}
+        role="checkbox"
+        aria-checked={isChecked}
+        body={body}
+        isExpanded={isChecked}
+        leading={
+          <Icon
+            name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+            size={24}
+            color={isChecked ? 'primary' : 'secondaryText'}
+          />
+        }
+        onPress={() => onChange(isChecked ? checkedBodies.filter((other) => other !== body) : [...checkedBodies, body])}
+      />
+    );
+  }
+
+  return (
+    <Column gap="small">
+      <Text variant="caption" color="secondaryText">
+        {t('clinic.guideline.attach')}
+      </Text>
+      <ListCard>{bodies.map(renderOption)}</ListCard>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.button,
+    paddingVertical: spacing.gap,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gap,
+  },
+  body: {flex: 1},
+});
