@@ -1,14 +1,10 @@
 import {buildDailyChecks, buildHomeProduct} from '../../dev/testing/routineFactories';
 import {addDays, getToday} from '../../js/domain/calendarDates';
 import {fillFields, getButton, getVisibleText, openTab, pressButton} from '../support/actions';
+import {showCode} from '../support/scanner';
 import {defineTour} from './defineTour';
 
 const LONG_NAME = 'Sérum antioxidante concentrado com vitamina C estabilizada, ácido ferúlico e niacinamida';
-
-async function scanCode(page, t, value) {
-  await page.getByRole('img', {name: t('scanner.viewfinder')}).waitFor();
-  await page.evaluate((code) => window.services.scanner.emitCode(code), {format: 'ean-13', value});
-}
 
 defineTour('routine', async ({server, openDevice, t, capture}) => {
   const page = await openDevice(await server.signIn('marina@semblante.test', 'semblante-dev'));
@@ -54,9 +50,9 @@ defineTour('newRoutine', async ({server, openDevice, t, capture}) => {
   await pressButton(page, t('homeProducts.save'));
   await capture(page, 'form-errors');
   await pressButton(page, t('homeProducts.scan'));
-  await scanCode(page, t, '7890000000018');
+  await showCode(page, {format: 'ean-13', value: '7890000000018'});
   await capture(page, 'scan-error');
-  await scanCode(page, t, '7891234567895');
+  await showCode(page, {format: 'ean-13', value: '7891234567895'});
   await getVisibleText(page, t('homeProducts.lookup.noMatch')).waitFor();
   await fillFields(page, {[t('homeProducts.name')]: LONG_NAME});
   await page.getByRole('radio', {name: t('routine.categories.serum')}).click();
@@ -98,11 +94,27 @@ defineTour('inactiveRoutine', async ({server, openDevice, t, capture}) => {
   await capture(page, 'all-archived', getButton(page, t('homeProducts.add')));
 });
 
+defineTour('routineFirstPull', async ({server, openDevice, t, capture}) => {
+  const account = await server.createAccount();
+  const page = await openDevice(account);
+  await getVisibleText(page, t('timeline.emptyTitle')).waitFor();
+  // Without its cursor, the store waits for a first pull, which never gets a response.
+  await page.route('**/sync?*', () => {});
+  await page.evaluate((key) => localStorage.setItem(key, '{}'), `storage:account/${account.user.id}/store/metadata`);
+  await page.reload();
+  await openTab(page, t('tabs.Routine'));
+  await getVisibleText(page, t('routine.loading')).waitFor();
+  await capture(page, 'loading');
+  await page.context().setOffline(true);
+  await getVisibleText(page, t('routine.notLoadedTitle')).waitFor();
+  await capture(page, 'offline');
+});
+
 defineTour('reminders', async ({server, openDevice, t, capture}) => {
   const seededPage = await openDevice(await server.signIn('marina@semblante.test', 'semblante-dev'));
   await openTab(seededPage, t('tabs.Profile'));
   await getVisibleText(seededPage, t('reminders.blocked')).waitFor();
-  await capture(seededPage, 'profile-row');
+  await capture(seededPage, 'profile-row', getVisibleText(seededPage, t('reminders.blocked')));
   await seededPage.getByRole('button', {name: t('reminders.title')}).click();
   await capture(seededPage, 'permission-missing');
   await pressButton(seededPage, t('reminders.allow'));

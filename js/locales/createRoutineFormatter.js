@@ -8,6 +8,11 @@ export function createRoutineFormatter(t) {
     return HOME_PRODUCT_CATEGORIES.includes(category) ? t(`routine.categories.${category}`) : category;
   }
 
+  /** Removes the padding of a 14-digit `gtin`, which leaves the 8, 12 or 13 digits that the package shows. */
+  function formatBarcode(gtin) {
+    return gtin.replace(/^(0{6}|0{1,2})/, '');
+  }
+
   function formatSlots(slots) {
     return SLOTS.filter((slot) => slots.includes(slot))
       .map((slot) => t(`routine.slots.${slot}`))
@@ -38,5 +43,5 @@ export function createRoutineFormatter(t) {
     return labels.length > 0 ? labels : [t('routine.archivedOn', {date: formatNumericDate(product.archivedAt)})];
   }
 
-  return {formatCategory, formatSchedule, formatSlots, formatWeekdays, listPeriodLabels};
+  return {formatBarcode, formatCategory, formatSchedule, formatSlots, formatWeekdays, listPeriodLabels};
 }

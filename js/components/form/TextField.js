@@ -44,7 +44,12 @@ export function TextField({
   return (
     <Column ref={ref} collapsable={false} gap="tiny">
       <View style={[styles.box, isFocused && styles.focused, error && styles.invalid]}>
-        <Pressable accessible={false} tabIndex={-1} onPress={() => textInputRef.current.focus()} style={styles.content}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={() => textInputRef.current.focus()}
+          style={[styles.content, trailing && styles.contentBeforeTrailing]}
+        >
           <Text aria-hidden variant="caption" color={error ? 'error' : 'secondaryText'}>
             {label}
           </Text>
@@ -93,7 +98,8 @@ const useStyles = createStylesHook((colors) => ({
   },
   focused: {borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}`},
   invalid: {borderColor: colors.error, boxShadow: 'none'},
-  content: {flex: 1, paddingLeft: 14, paddingRight: spacing.tiny, paddingVertical: 7, outlineWidth: 0},
+  content: {flex: 1, paddingHorizontal: 14, paddingVertical: 7, outlineWidth: 0},
+  contentBeforeTrailing: {paddingRight: spacing.tiny},
   // A line height makes iOS misplace the text of a single-line input.
   input: {
     fontFamily: typography.input.fontFamily,

@@ -9,6 +9,7 @@ import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
 import {IconButton} from '../../components/IconButton';
 import {Fill, Row} from '../../components/layout';
+import {useRoutineFormatter} from '../../components/routine/useRoutineFormatter';
 import {Text} from '../../components/Text';
 import {useSession} from '../../session/SessionContext';
 
@@ -33,6 +34,7 @@ export function BarcodeField() {
   const navigation = useNavigation();
   const scannedGtin = useRoute().params?.scannedGtin;
   const {values, setFieldValue, setValues} = useFormikContext();
+  const {formatBarcode} = useRoutineFormatter();
   const lookup = useProductLookup();
 
   function fillEmptyFields(match) {
@@ -77,7 +79,7 @@ export function BarcodeField() {
         <Icon name="barcode-scan" />
         <Fill>
           <Text variant="bodyStrong" isMono>
-            {values.gtin}
+            {formatBarcode(values.gtin)}
           </Text>
           <Text variant="caption" color="secondaryText" aria-live="polite">
             {lookup.isIdle ? t('homeProducts.barcode') : t(`homeProducts.lookup.${outcome}`)}

@@ -17,7 +17,7 @@ import {ProductHeading} from './ProductHeading';
 
 function ProductFacts({product}) {
   const {t} = useTranslation();
-  const {formatSchedule, listPeriodLabels} = useRoutineFormatter();
+  const {formatBarcode, formatSchedule, listPeriodLabels} = useRoutineFormatter();
   const periodLabels = listPeriodLabels(product);
   return (
     <Card>
@@ -25,7 +25,9 @@ function ProductFacts({product}) {
       <Divider />
       <Fact label={t('homeProducts.schedule')} value={formatSchedule(product)} isWide />
       <Fact label={t('homeProducts.periods', {count: periodLabels.length})} value={periodLabels.join('\n')} isWide />
-      {product.gtin ? <Fact label={t('homeProducts.barcode')} value={product.gtin} isMono isWide /> : null}
+      {product.gtin ? (
+        <Fact label={t('homeProducts.barcode')} value={formatBarcode(product.gtin)} isMono isWide />
+      ) : null}
     </Card>
   );
 }

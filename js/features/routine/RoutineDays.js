@@ -21,6 +21,7 @@ export function RoutineDays({routine, today}) {
   // A long streak takes longer than a frame to count, so the checklist shows a tap before the statistics do.
   const deferredRoutine = useDeferredValue(routine);
   const days = useMemo(() => listRecentDays(deferredRoutine, today), [deferredRoutine, today]);
+  const dayLabel = formatDate(selectedDay, 'weekdayAndDay');
 
   return (
     <>
@@ -29,7 +30,7 @@ export function RoutineDays({routine, today}) {
       {selectedDay === today ? null : (
         <Row isWrapping gap="tiny" style={styles.pastDay}>
           <Text role="heading" aria-level={2} variant="cardTitle">
-            {formatDate(selectedDay, 'weekdayAndDay')}
+            {dayLabel[0].toUpperCase() + dayLabel.slice(1)}
           </Text>
           <Button label={t('routine.backToToday')} variant="text" isCompact onPress={() => setSelectedDay(today)} />
         </Row>
