@@ -70,7 +70,7 @@ test('a pulled setting schedules a reminder, and an expired session cancels it',
   const page = await openDevice(account);
   await page.evaluate(() => window.services.notifications.setPermission(true));
 
-  await server.pushRecords(account, {
+  await server.pushRecords(await server.signIn(account.email), {
     homeProducts: [buildHomeProduct()],
     reminderSettings: [buildReminderSetting(account.user)],
   });

@@ -69,7 +69,7 @@ defineTour('newRoutine', async ({server, openDevice, t, capture}) => {
 
   const startDate = addDays(getToday(), -9);
   const sunscreen = buildHomeProduct({name: 'Protetor FPS 60', category: 'sunscreen', startDate});
-  await server.pushRecords(account, {
+  await server.pushRecords(await server.signIn(account.email), {
     homeProducts: [sunscreen],
     routineChecks: buildDailyChecks(sunscreen, startDate, 7),
   });
