@@ -62,6 +62,7 @@ defineTour('review', async ({server, openDevice, t, capture}) => {
   await capture(page, 'banner');
   await pressMatchingButton(page, t('review.sentBy', {count: 2, sender: 'Clínica Aurora'}));
   await capture(page, 'items');
+  await capture(page, 'answers', getButton(page, t('review.confirm')).first());
   await pressCardButton(TOXIN.productName, t('patientNote.action'));
   await capture(page, 'note');
   await pressButton(page, t('common.close'));
@@ -86,12 +87,12 @@ defineTour('review', async ({server, openDevice, t, capture}) => {
   await page.context().setOffline(true);
   await pressButton(page, t('review.correction.accept'));
   await page.getByRole('alert').waitFor();
-  await capture(page, 'offline');
+  await capture(page, 'offline', page.getByRole('alert'));
   await page.context().setOffline(false);
   await pressButton(page, t('common.back'));
   await pressMatchingButton(page, filler.productName);
   await getVisibleText(page, t('guidelines.ofVisit')).waitFor();
-  await capture(page, 'detail');
+  await capture(page, 'detail', getVisibleText(page, t('guidelines.ofVisit')));
   await pressMatchingButton(page, t('review.correction.title'));
   await pressButton(page, t('review.reject'));
   await capture(page, 'decline');

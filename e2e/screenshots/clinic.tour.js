@@ -1,6 +1,6 @@
 import {createVisitParties} from '../../dev/testing/createVisitDriver';
 import {getToday} from '../../js/domain/calendarDates';
-import {fillFields, getField, getVisibleText, openTab, pressButton} from '../support/actions';
+import {fillFields, getButton, getField, getVisibleText, openTab, pressButton} from '../support/actions';
 import {chooseChip, FILLER, getItemCard, getVisitCard, scanQrCode, selectRegion, TOXIN} from '../support/clinic';
 import {setCameraAccess} from '../support/scanner';
 import {defineTour} from './defineTour';
@@ -74,7 +74,7 @@ defineTour('clinicDraft', async ({server, openDevice, t, capture}) => {
   const page = await openDevice(clinic);
 
   await getVisitCard(page).waitFor();
-  await capture(page, 'open-visits');
+  await capture(page, 'open-visits', getVisitCard(page));
   await getVisitCard(page).click();
   await capture(page, 'new-visit');
   await pressButton(page, t('clinic.reference.add'));
@@ -86,7 +86,7 @@ defineTour('clinicDraft', async ({server, openDevice, t, capture}) => {
   await fillFields(page, {[t('application.amount')]: '36'});
   await selectRegion(page, 'forehead');
   await chooseChip(page, TOXIN.professional);
-  await capture(page, 'form-end');
+  await capture(page, 'form-end', getField(page, t('application.notes')));
   await pressButton(page, t('clinic.form.addAnotherLabel'));
   await page.getByRole('status').waitFor();
   await chooseChip(page, FILLER.productName);
@@ -94,7 +94,7 @@ defineTour('clinicDraft', async ({server, openDevice, t, capture}) => {
   await waitForToastToClose(page);
   await capture(page, 'summary');
   await page.getByRole('checkbox').click();
-  await capture(page, 'summary-guideline');
+  await capture(page, 'summary-guideline', page.getByRole('checkbox'));
   await page.context().setOffline(true);
   await pressButton(page, t('clinic.draft.sendWithGuidelines', {count: 1}));
   await waitForText(page, t('clinic.draft.kept'));
@@ -102,12 +102,12 @@ defineTour('clinicDraft', async ({server, openDevice, t, capture}) => {
   await page.context().setOffline(false);
   await setLinkRevoked(true);
   await waitForText(page, t('clinic.draft.blocked.revoked'));
-  await capture(page, 'revoked');
+  await capture(page, 'revoked', getVisibleText(page, t('clinic.draft.blocked.revoked')));
   await setLinkRevoked(false);
   await server.advanceClock(DAY_SECONDS + 60);
   await page.reload();
   await waitForText(page, t('clinic.reception.noOpenVisits'));
-  await capture(page, 'closed-draft');
+  await capture(page, 'closed-draft', getVisitCard(page));
   await getVisitCard(page).click();
   await pressButton(page, t('clinic.draft.move'));
   await capture(page, 'move');
@@ -134,8 +134,7 @@ defineTour('clinicRecords', async ({server, openDevice, t, capture}) => {
   await pressButton(getItemCard(page, FILLER.productName), t('clinic.item.correct'));
   await capture(page, 'correction');
   await pressButton(page, t('common.close'));
-  await page.getByRole('button', {name: t('clinic.guideline.write')}).scrollIntoViewIfNeeded();
-  await capture(page, 'visit-end');
+  await capture(page, 'visit-end', getButton(page, t('clinic.guideline.write')));
   await pressButton(page, t('clinic.guideline.write'));
   await capture(page, 'guideline');
 });

@@ -20,16 +20,6 @@ export function findSelectedProduct(products, values) {
   return products.find((product) => isProductInForm(product, values));
 }
 
-/** Returns `{value, label}` with distinct labels. The brand tells products of the same name apart. */
-export function listProductOptions(products) {
-  const options = products.map((product) => {
-    const {productName, brand} = product;
-    const isNameShared = products.some((other) => other.productName === productName && other.brand !== brand);
-    return {value: product, label: isNameShared && brand ? `${productName} · ${brand}` : productName};
-  });
-  return options.filter((option, index) => options.findIndex(({label}) => label === option.label) === index);
-}
-
 function isUnexpired({expiryDate}, today) {
   return !expiryDate || expiryDate >= today;
 }

@@ -34,7 +34,7 @@ export function ReviewBanner() {
       onPress={() => navigation.navigate('Review')}
     >
       <View style={styles.badge}>
-        <Text variant="sectionTitle" color="onPrimary">
+        <Text variant="sectionTitle" color="onPrimary" maxFontSizeMultiplier={1.2}>
           {count}
         </Text>
       </View>

@@ -1,19 +1,14 @@
 import {useFormikContext} from 'formik';
 import {useTranslation} from 'react-i18next';
 import {ApplicationFields} from '../../components/application/ApplicationFields';
+import {SuggestionRow} from '../../components/application/SuggestionRow';
 import {Form} from '../../components/form/Form';
 import {buildApplicationContent, validateApplication} from '../../domain/applicationForm';
 import {formatNumericDate, getToday} from '../../domain/calendarDates';
 import {pickItemContent} from '../../domain/clinicItems';
-import {
-  applyBatch,
-  applyProduct,
-  findSelectedProduct,
-  listProductOptions,
-  listUnexpiredBatches,
-} from '../../domain/clinicSuggestions';
+import {applyBatch, applyProduct, findSelectedProduct, listUnexpiredBatches} from '../../domain/clinicSuggestions';
+import {listProductOptions} from '../../domain/productChoices';
 import {useSuggestions} from '../../session/useSuggestions';
-import {SuggestionRow} from './SuggestionRow';
 import {TodaysBatchRow} from './TodaysBatchRow';
 
 /** A Form with the rules of a clinic's item. `onSubmit` receives the item's content. */

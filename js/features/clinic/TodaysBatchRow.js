@@ -1,11 +1,11 @@
 import {useFormikContext} from 'formik';
 import {useTranslation} from 'react-i18next';
+import {SuggestionRow} from '../../components/application/SuggestionRow';
 import {getToday} from '../../domain/calendarDates';
 import {applyBatch, applyProduct, findSelectedBatch, listTodaysBatches} from '../../domain/clinicSuggestions';
 import {selectFinishedItems} from '../../domain/visitDraft';
 import {useDrafts} from '../../session/storeHooks';
 import {useVisitPages} from './queries';
-import {SuggestionRow} from './SuggestionRow';
 
 /** Fills product, batch and expiry at once from today's sent or unsent items, because one vial serves several patients. */
 export function TodaysBatchRow() {

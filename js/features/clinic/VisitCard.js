@@ -8,6 +8,7 @@ import {Tag} from '../../components/Tag';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useFormatter} from '../../components/useFormatter';
+import {useIsLargeText} from '../../components/useIsLargeText';
 import {getVisitState} from '../../domain/visitState';
 import {spacing} from '../../theme/tokens';
 import {CorrectionTag, ReadTag, StatusTag} from './tags';
@@ -17,6 +18,7 @@ import {VisitHeading} from './VisitHeading';
 function ItemRow({item}) {
   const {t} = useTranslation();
   const {formatAmount} = useFormatter();
+  const isLargeText = useIsLargeText();
   const details = [formatAmount(item) || t(`types.${item.type}`), item.batch && `${t('application.batch')}\u00a0`];
   return (
     <Column gap="tiny">
@@ -32,8 +34,13 @@ function ItemRow({item}) {
             </Text>
           </Text>
         </Fill>
-        <StatusTag status={item.status} />
+        {isLargeText ? null : <StatusTag status={item.status} />}
       </Row>
+      {isLargeText ? (
+        <Row>
+          <StatusTag status={item.status} />
+        </Row>
+      ) : null}
       {item.rejectReason ? (
         <Text variant="caption" color="error" numberOfLines={3}>
           {t('clinic.item.rejectReason', {reason: item.rejectReason})}

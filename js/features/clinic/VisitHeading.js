@@ -26,7 +26,7 @@ export function VisitHeading({visit, trailing}) {
         <Text variant="cardTitle" color={initials ? 'text' : 'secondaryText'} numberOfLines={2}>
           {formatPatientName(visit)}
         </Text>
-        <Text variant="caption" color="secondaryText" numberOfLines={2}>
+        <Text variant="caption" color="secondaryText">
           {formatVisitCaption(visit)}
         </Text>
       </Fill>
