@@ -60,7 +60,7 @@ def redeem_code(clinic_id: UUID, typed_code: str, reference: str | None) -> Visi
 
     lock_user(code.user_id)
     db.session.refresh(code)
-    expire_if_overdue(code)
+    expire_overdue_code(code)
     patient = db.session.get_one(User, code.user_id)
     if code.state == "active" and patient.deletion_requested_at is not None:
         code.state = "cancelled"
@@ -102,7 +102,7 @@ def lock_latest_code(patient_id: UUID) -> AppointmentCode | None:
     newest_first = (AppointmentCode.state != "active", AppointmentCode.created_at.desc())
     code = db.session.scalar(select(AppointmentCode).filter_by(user_id=patient_id).order_by(*newest_first).limit(1))
     if code is not None:
-        expire_if_overdue(code)
+        expire_overdue_code(code)
     return code
 
 
@@ -113,7 +113,7 @@ def cancel_active_code(patient_id: UUID) -> None:
     db.session.flush()
 
 
-def expire_if_overdue(code: AppointmentCode) -> None:
+def expire_overdue_code(code: AppointmentCode) -> None:
     if code.state == "active" and code.expires_at <= get_current_time():
         code.state = "expired"
 

@@ -5,13 +5,11 @@ import socket
 import subprocess
 import sys
 from contextlib import contextmanager
-from pathlib import Path
 
 from dev.server.backing_services import TEST_REDIS_URL
 from dev.server.config import create_dev_config
+from dev.server.gunicorn_process import SERVER_DIRECTORY
 from semblante.factory import create_app
-
-SERVER_DIRECTORY = Path(__file__).parents[2]
 
 
 def create_process_app():

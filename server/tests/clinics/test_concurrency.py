@@ -9,20 +9,20 @@ from tests.clinics import actions
 from tests.factories import build_application
 
 
-def send_in_parallel(*send_functions):
+def send_parallel_requests(*send_functions):
     """Start all of `send_functions` together, and return the status codes of their responses."""
     barrier = Barrier(len(send_functions))
 
-    def send_after_barrier(send):
+    def send_request_after_barrier(send_request):
         barrier.wait()
-        return send().status_code
+        return send_request().status_code
 
     with ThreadPoolExecutor(len(send_functions)) as executor:
-        return list(executor.map(send_after_barrier, send_functions))
+        return list(executor.map(send_request_after_barrier, send_functions))
 
 
 def test_20_parallel_unknown_codes_are_evaluated_5_times(clinic):
-    statuses = send_in_parallel(*[partial(actions.redeem_code, clinic, "000000")] * 20)
+    statuses = send_parallel_requests(*[partial(actions.redeem_code, clinic, "000000")] * 20)
 
     assert Counter(statuses) == {404: 5, 429: 15}
 
@@ -30,13 +30,15 @@ def test_20_parallel_unknown_codes_are_evaluated_5_times(clinic):
 def test_two_clinics_that_redeem_one_code_get_one_visit(patient, clinic, other_clinic):
     code = actions.create_code(patient)
 
-    statuses = send_in_parallel(*(partial(actions.redeem_code, device, code) for device in (clinic, other_clinic)))
+    statuses = send_parallel_requests(
+        *(partial(actions.redeem_code, device, code) for device in (clinic, other_clinic))
+    )
 
     assert (sorted(statuses), len(patient.pull_records("visits"))) == ([201, 410], 1)
 
 
 def test_parallel_code_requests_leave_one_active_code(patient):
-    statuses = send_in_parallel(*[partial(patient.post, "/codes")] * 4)
+    statuses = send_parallel_requests(*[partial(patient.post, "/codes")] * 4)
 
     states = [code["state"] for code in patient.get("/me/export").json["appointmentCodes"]]
     assert (set(statuses), Counter(states)) == ({201}, {"active": 1, "cancelled": 3})
@@ -45,7 +47,7 @@ def test_parallel_code_requests_leave_one_active_code(patient):
 def test_submission_sent_twice_makes_its_items_once(patient, clinic):
     visit_id = actions.start_visit(patient, clinic)
 
-    statuses = send_in_parallel(
+    statuses = send_parallel_requests(
         *[partial(actions.submit_items, clinic, visit_id, build_application(), build_application())] * 2
     )
 
@@ -55,7 +57,7 @@ def test_submission_sent_twice_makes_its_items_once(patient, clinic):
 def test_change_that_races_a_confirmation_is_never_confirmed_unseen(patient, clinic):
     item = actions.add_pending_item(patient, clinic)
 
-    send_in_parallel(
+    send_parallel_requests(
         partial(actions.correct_item, clinic, item, batch="B2"),
         partial(actions.review_item, patient, item, status="confirmed"),
     )
@@ -67,7 +69,7 @@ def test_change_that_races_a_confirmation_is_never_confirmed_unseen(patient, cli
 def test_either_the_withdrawal_or_the_confirmation_succeeds(patient, clinic):
     item = actions.add_pending_item(patient, clinic)
 
-    statuses = send_in_parallel(
+    statuses = send_parallel_requests(
         partial(clinic.delete, f"/clinic/items/{item['id']}"),
         partial(actions.review_item, patient, item, status="confirmed"),
     )

@@ -31,6 +31,22 @@ def test_replacement_confirms_the_item_and_deletes_the_duplicate(patient, item, 
     assert read_statuses(patient) == {item["id"]: "confirmed", duplicate["id"]: None}
 
 
+def test_replacement_accepts_the_correction_of_a_rejected_item(patient, clinic, duplicate):
+    item = actions.correct_item(clinic, actions.add_reviewed_item(patient, clinic, "rejected"), batch="B2").json
+
+    response = actions.replace_duplicate(patient, item, duplicate)
+
+    assert (response.json["batch"], response.json["correctionStatus"]) == ("B2", "accepted")
+    assert read_statuses(patient) == {item["id"]: "confirmed", duplicate["id"]: None}
+
+
+@pytest.mark.parametrize("status", ["confirmed", "rejected"])
+def test_reviewed_item_without_a_correction_replaces_nothing(patient, clinic, duplicate, status):
+    item = actions.add_reviewed_item(patient, clinic, status)
+
+    assert get_error(actions.replace_duplicate(patient, item, duplicate)) == (409, "invalid_transition")
+
+
 def test_notes_join_the_private_note(patient, clinic, item, duplicate):
     actions.review_item(patient, item, patientNote="My note")
 
