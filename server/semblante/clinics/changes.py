@@ -9,7 +9,7 @@ from semblante.accounts.models import Clinic
 from semblante.extensions import db
 
 
-def commit_and_notify(patient_id: UUID, clinic_id: UUID | None) -> None:
+def commit_and_emit_events(patient_id: UUID, clinic_id: UUID | None) -> None:
     """Commit, then emit a change event to the patient and, unless `clinic_id` is None, to the clinic."""
     owner_user_id = db.session.scalar(select(Clinic.owner_user_id).where(Clinic.id == clinic_id))
     db.session.commit()

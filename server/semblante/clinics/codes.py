@@ -11,7 +11,7 @@ from sqlalchemy import select
 from semblante.accounts.models import User
 from semblante.accounts.revisions import increment_revision, lock_user
 from semblante.clinics import lockout
-from semblante.clinics.changes import commit_and_notify
+from semblante.clinics.changes import commit_and_emit_events
 from semblante.clinics.links import LinkRevokedError, find_link
 from semblante.clinics.models import AppointmentCode, ClinicLink, Visit
 from semblante.database import get_current_time
@@ -33,13 +33,13 @@ def create_code(patient_id: UUID) -> AppointmentCode:
         code=generate_unused_code(), user_id=patient_id, created_at=now, expires_at=now + CODE_LIFETIME
     )
     db.session.add(code)
-    commit_and_notify(patient_id, None)
+    commit_and_emit_events(patient_id, None)
     return code
 
 
 def cancel_code(patient_id: UUID) -> None:
     cancel_active_code(patient_id)
-    commit_and_notify(patient_id, None)
+    commit_and_emit_events(patient_id, None)
 
 
 def get_current_code(patient_id: UUID) -> AppointmentCode:
@@ -87,7 +87,7 @@ def redeem_code(clinic_id: UUID, typed_code: str, reference: str | None) -> Visi
         date=get_current_time().astimezone(VISIT_TIME_ZONE).date(),
     )
     db.session.add(visit)
-    commit_and_notify(patient.id, clinic_id)
+    commit_and_emit_events(patient.id, clinic_id)
     return visit
 
 

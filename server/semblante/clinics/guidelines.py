@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 
 from semblante.accounts.revisions import increment_revision
-from semblante.clinics.changes import commit_and_notify
+from semblante.clinics.changes import commit_and_emit_events
 from semblante.clinics.links import lock_linked_patient
 from semblante.clinics.models import Guideline
 from semblante.errors import ApiError, NotFoundError
@@ -27,7 +27,7 @@ def send_guideline(clinic_id: UUID, guideline_id: UUID, visit_id: UUID, body: st
             id=guideline_id, user_id=patient_id, revision=revision, visit_id=visit_id, clinic_id=clinic_id, body=body
         )
         db.session.add(guideline)
-        commit_and_notify(patient_id, clinic_id)
+        commit_and_emit_events(patient_id, clinic_id)
     elif guideline.visit_id != visit_id:
         raise NotFoundError("guideline")
     elif guideline.body != body:

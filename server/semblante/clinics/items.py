@@ -8,7 +8,7 @@ from sqlalchemy import func, select
 from semblante.accounts.revisions import Tombstone, increment_revision
 from semblante.applications.models import Application
 from semblante.applications.schemas import ApplicationContentSchema
-from semblante.clinics.changes import commit_and_notify
+from semblante.clinics.changes import commit_and_emit_events
 from semblante.clinics.clinic_schemas import MAX_ITEM_COUNT
 from semblante.clinics.links import lock_linked_patient
 from semblante.clinics.models import Visit
@@ -44,7 +44,7 @@ def submit_items(clinic_id: UUID, visit_id: UUID, items: list[Content]) -> None:
         Application(id=item_id, revision=revision, status="pending", **origin, **contents[item_id])
         for revision, item_id in enumerate(new_ids, start=first_revision)
     )
-    commit_and_notify(patient_id, clinic_id)
+    commit_and_emit_events(patient_id, clinic_id)
 
 
 def validate_new_items(visit: Visit, new_item_count: int) -> None:
@@ -61,7 +61,7 @@ def correct_item(clinic_id: UUID, item_id: UUID, expected_version: int, **conten
     if is_changed_by(item, content):
         validate_version(item, expected_version)
         revise_item(patient_id, item, content)
-        commit_and_notify(patient_id, clinic_id)
+        commit_and_emit_events(patient_id, clinic_id)
     return item
 
 
@@ -72,7 +72,7 @@ def withdraw_item(clinic_id: UUID, item_id: UUID) -> None:
     revision = increment_revision(patient_id)
     db.session.add(Tombstone(user_id=patient_id, collection="applications", record_id=item.id, revision=revision))
     db.session.delete(item)
-    commit_and_notify(patient_id, clinic_id)
+    commit_and_emit_events(patient_id, clinic_id)
 
 
 def withdraw_correction(clinic_id: UUID, item_id: UUID) -> None:
@@ -80,7 +80,7 @@ def withdraw_correction(clinic_id: UUID, item_id: UUID) -> None:
     if item.correction_status != "pending":
         raise ApiError(409, "item_reviewed", "The item has no pending correction.")
     revise_item(patient_id, item, get_content(item))
-    commit_and_notify(patient_id, clinic_id)
+    commit_and_emit_events(patient_id, clinic_id)
 
 
 def lock_item(clinic_id: UUID, item_id: UUID) -> tuple[Application, UUID]:

@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, select
 
 from semblante.accounts.models import User
 from semblante.accounts.revisions import increment_revision, lock_user
-from semblante.clinics.changes import commit_and_notify
+from semblante.clinics.changes import commit_and_emit_events
 from semblante.clinics.models import ClinicLink, Visit
 from semblante.database import get_current_time
 from semblante.errors import ApiError, NotFoundError
@@ -56,5 +56,5 @@ def set_link_revoked(patient_id: UUID, clinic_id: UUID, *, is_revoked: bool) -> 
     if is_revoked != (link.revoked_at is not None):
         link.revision = increment_revision(patient_id)
         link.revoked_at = get_current_time() if is_revoked else None
-        commit_and_notify(patient_id, clinic_id)
+        commit_and_emit_events(patient_id, clinic_id)
     return link

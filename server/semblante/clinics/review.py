@@ -7,7 +7,7 @@ from sqlalchemy import select
 
 from semblante.accounts.revisions import increment_revision, lock_user
 from semblante.applications.models import Application
-from semblante.clinics.changes import commit_and_notify
+from semblante.clinics.changes import commit_and_emit_events
 from semblante.clinics.items import assign_content, content_schema, validate_version
 from semblante.database import get_time_after
 from semblante.errors import ApiError, NotFoundError
@@ -33,7 +33,7 @@ def review_application(patient_id: UUID, application_id: UUID, values: dict[str,
         set_patient_note(item, values["patient_note"] or None)
     # An event would tell the clinic when the private note changes.
     is_visible_to_clinic = "status" in values or "correction_status" in values
-    commit_and_notify(patient_id, item.clinic_id if is_visible_to_clinic else None)
+    commit_and_emit_events(patient_id, item.clinic_id if is_visible_to_clinic else None)
     return item
 
 

@@ -9,7 +9,7 @@ from sqlalchemy import ColumnElement, SQLColumnExpression, func, or_, select, tu
 from sqlalchemy.orm import aliased
 
 from semblante.applications.models import Application
-from semblante.clinics.changes import commit_and_notify
+from semblante.clinics.changes import commit_and_emit_events
 from semblante.clinics.links import get_active_link_condition, lock_linked_patient
 from semblante.clinics.models import VISIT_DURATION, Guideline, Visit
 from semblante.database import get_current_time
@@ -72,7 +72,7 @@ def get_visit(clinic_id: UUID, visit_id: UUID) -> VisitDetails:
 def set_reference(clinic_id: UUID, visit_id: UUID, reference: str | None) -> None:
     visit, patient_id = lock_linked_patient(clinic_id, visit_id)
     visit.reference = reference or None
-    commit_and_notify(patient_id, clinic_id)
+    commit_and_emit_events(patient_id, clinic_id)
 
 
 def read_visits(clinic_id: UUID, conditions: Conditions, item_conditions: Conditions, limit: int) -> list[VisitDetails]:

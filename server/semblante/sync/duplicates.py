@@ -14,7 +14,7 @@ from semblante.applications.models import Application
 from semblante.applications.schemas import ApplicationSchema
 from semblante.blueprint import Blueprint
 from semblante.clinics import review
-from semblante.clinics.changes import commit_and_notify
+from semblante.clinics.changes import commit_and_emit_events
 from semblante.clinics.items import validate_version
 from semblante.extensions import db
 from semblante.photos.service import move_photos
@@ -65,5 +65,5 @@ def replace_duplicate(patient_id: UUID, item_id: UUID, duplicate_id: UUID, expec
         )
     )
     db.session.delete(duplicate)
-    commit_and_notify(patient_id, item.clinic_id)
+    commit_and_emit_events(patient_id, item.clinic_id)
     return item
