@@ -6,7 +6,7 @@ export const appSwitcher = {
     if (Platform.OS === 'android') {
       NativeModules.AppLock.setContentHidden(isHidden);
     } else {
-      // AppDelegate.swift reads this user default when the app becomes inactive.
+      // SceneDelegate.swift reads this user default when the app becomes inactive.
       Settings.set({isContentHiddenInAppSwitcher: isHidden});
     }
   },

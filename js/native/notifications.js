@@ -8,6 +8,7 @@ import notifee, {
   RepeatFrequency,
   TriggerType,
 } from '@notifee/react-native';
+import {createSerialQueue} from '../domain/createSerialQueue';
 import {getNextOccurrence} from '../domain/reminders';
 
 const CHANNEL_ID = 'routine';
@@ -53,15 +54,10 @@ async function replaceTriggers({channelName, reminders}) {
 
 /** Call it outside any component: Android delivers a press to a background handler before the app renders. */
 export function createNotifications() {
-  let lastOperation = Promise.resolve();
+  // An unfinished replacement must not add a trigger after a cancellation.
+  const enqueueOperation = createSerialQueue();
   let pressListener = null;
   let hasUnhandledPress = false;
-
-  /** Runs operations one at a time, so that an unfinished replacement cannot add a trigger after a cancellation. */
-  function enqueueOperation(operation) {
-    lastOperation = lastOperation.then(operation, operation);
-    return lastOperation;
-  }
 
   function reportPress() {
     hasUnhandledPress = !pressListener;

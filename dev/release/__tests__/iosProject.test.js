@@ -11,6 +11,7 @@ const project = xcode.project(resolveProjectPath('ios/Semblante.xcodeproj/projec
 const objectsById = Object.assign({}, ...Object.values(project.hash.project.objects));
 const info = plist.parse(readProjectFile('ios/Semblante/Info.plist'));
 const appDelegate = readProjectFile('ios/Semblante/AppDelegate.swift');
+const sceneDelegate = readProjectFile('ios/Semblante/SceneDelegate.swift');
 const fontFiles = Object.values(fontFamilies).map((family) => `${family}.ttf`);
 const usageKeys = Object.keys(info).filter((key) => key.endsWith('UsageDescription'));
 
@@ -66,7 +67,23 @@ test.each(['pt-BR', 'en'])('each permission has a text in %s', (language) => {
 
 test('semblante:// links reach React Native', () => {
   expect(info.CFBundleURLTypes[0].CFBundleURLSchemes).toEqual(['semblante']);
-  expect(appDelegate).toContain('RCTLinkingManager.application(app, open: url, options: options)');
+  expect(sceneDelegate).toContain('launchOptions[.url] = url');
+  expect(sceneDelegate).toContain('RCTLinkingManager.application(UIApplication.shared, open: context.url');
+});
+
+test('the scene manifest names SceneDelegate', () => {
+  const [configuration] = info.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+
+  expect(configuration.UISceneDelegateClassName).toBe('$(PRODUCT_MODULE_NAME).SceneDelegate');
+});
+
+test('every Swift file is compiled', () => {
+  const compiledPaths = project
+    .pbxSourcesBuildPhaseObj()
+    .files.map(({value}) => objectsById[objectsById[value].fileRef].path);
+  const swiftFiles = fs.readdirSync(resolveProjectPath('ios/Semblante')).filter((name) => name.endsWith('.swift'));
+
+  expect(compiledPaths).toEqual(swiftFiles.map((name) => `Semblante/${name}`));
 });
 
 test.each(['applicationSupportDirectory', 'documentDirectory'])('%s is excluded from backups', (directory) => {

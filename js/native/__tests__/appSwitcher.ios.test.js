@@ -4,9 +4,9 @@ import {appSwitcher} from '../appSwitcher';
 
 jest.mock('react-native/Libraries/Settings/Settings', () => ({default: {set: jest.fn()}}));
 
-test('hiding sets the user default that AppDelegate reads', () => {
+test('hiding sets the user default that SceneDelegate reads', () => {
   const [, key] = /UserDefaults\.standard\.bool\(forKey: "(\w+)"\)/.exec(
-    readProjectFile('ios/Semblante/AppDelegate.swift'),
+    readProjectFile('ios/Semblante/SceneDelegate.swift'),
   );
 
   appSwitcher.setContentHidden(true);
