@@ -1,6 +1,6 @@
 """Live updates over Socket.IO. Each socket joins the room of its session, so an ended session receives nothing."""
 
-from collections.abc import Iterable
+from collections.abc import Collection
 from typing import Any
 from uuid import UUID
 
@@ -30,14 +30,23 @@ def authenticate_socket(auth: Any = None) -> bool:
 
 def emit_change_event(user_id: UUID, excluded_session_id: UUID | None = None) -> None:
     """Tell the user's connected devices to fetch their records. Call it after the commit. The event carries no data."""
-    for session_id in list_session_ids(user_id):
-        if session_id != excluded_session_id:
-            socketio.emit("changed", to=str(session_id))
+    emit_event("changed", set(list_session_ids(user_id)) - {excluded_session_id})
 
 
-def emit_account_change_event(session_ids: Iterable[UUID]) -> None:
-    """Tell the devices of `session_ids` to fetch the profile. That request also reveals an ended session."""
-    for session_id in session_ids:
-        socketio.emit("account_changed", to=str(session_id))
-        # Older versions of the app listen only to this event.
-        socketio.emit("changed", to=str(session_id))
+def emit_profile_change_event(user_id: UUID) -> None:
+    """Tell the user's connected devices to fetch the profile. Call it after the commit."""
+    emit_event("account_changed", list_session_ids(user_id))
+
+
+def emit_session_end_event(session_ids: Collection[UUID]) -> None:
+    """Make the devices of the ended `session_ids` fetch the profile, whose error signs them out."""
+    emit_event("account_changed", session_ids)
+    # Older versions of the app listen only to this event.
+    emit_event("changed", session_ids)
+
+
+def emit_event(event_name: str, session_ids: Collection[UUID]) -> None:
+    """Publish once for all of `session_ids`, because each attempt can wait for Redis's timeout."""
+    # Without a room, Socket.IO would broadcast to every socket.
+    if session_ids:
+        socketio.emit(event_name, to=[str(session_id) for session_id in session_ids])

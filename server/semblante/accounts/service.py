@@ -9,9 +9,9 @@ from werkzeug.security import check_password_hash, generate_password_hash
 
 from semblante.accounts import challenges
 from semblante.accounts.emails import enqueue_email
-from semblante.accounts.events import emit_account_change_event
+from semblante.accounts.events import emit_profile_change_event, emit_session_end_event
 from semblante.accounts.models import AuthSession, Clinic, User
-from semblante.accounts.sessions import SessionTokens, list_session_ids, start_session
+from semblante.accounts.sessions import SessionTokens, start_session
 from semblante.database import get_current_time
 from semblante.errors import ApiError
 from semblante.extensions import db
@@ -77,8 +77,7 @@ def change_password(auth_session: AuthSession, password: str, current_password: 
     other_sessions = delete(AuthSession).where(AuthSession.user_id == user.id, AuthSession.id != auth_session.id)
     ended_session_ids = db.session.scalars(other_sessions.returning(AuthSession.id)).all()
     db.session.commit()
-    # The event makes each connected device send a request, whose 401 takes the history off its screen.
-    emit_account_change_event(ended_session_ids)
+    emit_session_end_event(ended_session_ids)
 
 
 def update_profile(user: User, values: dict[str, str]) -> User:
@@ -87,7 +86,7 @@ def update_profile(user: User, values: dict[str, str]) -> User:
     db.session.commit()
     # Each device sets `locale` to its own language after an event, so an event for it would make two devices loop.
     if "display_name" in values:
-        emit_account_change_event(list_session_ids(user.id))
+        emit_profile_change_event(user.id)
     return user
 
 

@@ -8,7 +8,7 @@ from sqlalchemy import delete, update
 
 from semblante.accounts import challenges
 from semblante.accounts.emails import enqueue_email
-from semblante.accounts.events import emit_account_change_event
+from semblante.accounts.events import emit_session_end_event
 from semblante.accounts.models import AuthSession, User, hash_user_id
 from semblante.accounts.service import find_user_by_email
 from semblante.database import get_current_time
@@ -34,7 +34,7 @@ def request_deletion(user_id: UUID) -> None:
     )
     enqueue_email(user.email, user.locale, "deletion_requested", role=user.role, **get_controller())
     # Each connected device then calls the API, receives `account_deleted` and erases its local data.
-    emit_account_change_event(session_ids)
+    emit_session_end_event(session_ids)
 
 
 def block_account(user_id: UUID, requested_at: datetime) -> tuple[User | None, list[UUID]]:

@@ -11,12 +11,12 @@ def list_event_names(socket):
     return [event["name"] for event in socket.get_received()]
 
 
-def test_push_notifies_the_other_devices(patient):
-    socket = connect_socket(sign_in_second_device(patient))
+def test_push_notifies_each_other_device(patient):
+    sockets = [connect_socket(sign_in_second_device(patient)) for _ in range(2)]
 
     patient.push_changes(applications=[build_application()])
 
-    assert list_event_names(socket) == ["changed"]
+    assert [list_event_names(socket) for socket in sockets] == [["changed"], ["changed"]]
 
 
 def test_push_does_not_notify_its_own_device(patient):
@@ -48,7 +48,7 @@ def test_new_name_notifies_the_other_devices(patient):
 
     patient.patch("/me", json={"displayName": "Marina Reis"})
 
-    assert list_event_names(socket) == ["account_changed", "changed"]
+    assert list_event_names(socket) == ["account_changed"]
 
 
 def test_new_locale_notifies_no_device(patient):

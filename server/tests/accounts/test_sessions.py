@@ -5,7 +5,7 @@ from tests.accounts_client import PASSWORD, create_bearer_header, sign_in_second
 NEW_PASSWORD = "a different password"
 
 
-def refresh_with(client, token):
+def send_refresh_request(client, token):
     return client.post("/auth/refresh", headers=create_bearer_header(token))
 
 
@@ -25,16 +25,16 @@ def test_access_token_expires_after_15_minutes(patient, clock):
 
 
 def test_refresh_token_survives_a_lost_response(client, patient):
-    refresh_with(client, patient.refresh_token)
+    send_refresh_request(client, patient.refresh_token)
 
-    assert refresh_with(client, patient.refresh_token).status_code == 200
+    assert send_refresh_request(client, patient.refresh_token).status_code == 200
 
 
 def test_refresh_token_ends_when_its_successor_is_used(client, patient):
-    successor = refresh_with(client, patient.refresh_token).json["refreshToken"]
-    refresh_with(client, successor)
+    successor = send_refresh_request(client, patient.refresh_token).json["refreshToken"]
+    send_refresh_request(client, successor)
 
-    assert refresh_with(client, patient.refresh_token).status_code == 401
+    assert send_refresh_request(client, patient.refresh_token).status_code == 401
 
 
 def test_sign_out_ends_the_access_token_at_once(client, patient):
