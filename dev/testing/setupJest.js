@@ -1,4 +1,4 @@
-import {notifyManager} from '@tanstack/react-query';
+import {notifyManager, timeoutManager} from '@tanstack/react-query';
 import {act, configure} from '@testing-library/react-native';
 import {NativeModules, ReactNativeVersion} from 'react-native';
 
@@ -21,5 +21,19 @@ NativeModules.NativeAnimatedModule.startAnimatingNode = (animationId, nodeTag, {
 
 // React Query notifies its observers from a timer.
 notifyManager.setNotifyFunction(act);
+
+// React Query never cancels the delay before a retry, and such a timer would keep Jest's worker from exiting.
+const queryTimers = [];
+timeoutManager.setTimeoutProvider({
+  setTimeout(callback, delayMs) {
+    const timer = setTimeout(callback, delayMs);
+    queryTimers.push(timer);
+    return timer;
+  },
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
+  clearInterval: (timer) => clearInterval(timer),
+});
+afterAll(() => queryTimers.forEach((timer) => clearTimeout(timer)));
 
 configure({asyncUtilTimeout: 10000});
