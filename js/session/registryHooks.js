@@ -76,6 +76,6 @@ export function useOwnProductRecords() {
   const suggestions = useSuggestions();
   return useMemo(() => {
     const draftItems = Object.values(drafts).flatMap(({items}) => selectFinishedItems(items).reverse());
-    return [...draftItems.map(({content}) => content), ...suggestions.products, ...history];
+    return [...draftItems.map(({content}) => content), ...suggestions.products, ...suggestions.packages, ...history];
   }, [drafts, suggestions, history]);
 }

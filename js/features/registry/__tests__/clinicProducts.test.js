@@ -24,7 +24,7 @@ async function openItemForm({recentProducts = [], unsentProducts = [], registryP
   const products = recentProducts.map((fields) => ({...buildItemContent(fields), batches: []}));
   clinicApi.fetchVisit.mockResolvedValue(visit);
   clinicApi.fetchVisitPage.mockResolvedValue({visits: [visit], nextCursor: null});
-  clinicApi.fetchSuggestions.mockResolvedValue({products, professionals: [], guidelines: []});
+  clinicApi.fetchSuggestions.mockResolvedValue({products, packages: [], professionals: [], guidelines: []});
   registryApi.fetchCatalog.mockResolvedValue(null);
   registryApi.searchRegistry.mockResolvedValue(registryProducts);
   const draftStore = await createDraftStore({accountStorage: createAccountStorage(services.storage, USER.id)});
