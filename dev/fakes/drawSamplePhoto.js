@@ -46,7 +46,7 @@ function drawLabel(context) {
   }
 }
 
-/** Draws an invented picture of the kind `before`, `after` or `label`, and returns it as a JPEG data URI. */
+/** Draws an invented image of the kind `before`, `after` or `label`, and returns it as a JPEG data URI. */
 export function drawSamplePhoto(kind) {
   const canvas = Object.assign(document.createElement('canvas'), {width: WIDTH * SCALE, height: HEIGHT * SCALE});
   const context = Object.assign(canvas.getContext('2d'), {lineWidth: 1.4, lineCap: 'round'});

@@ -7,12 +7,13 @@ import {createFakeStorage} from '../fakes/storage';
 
 /**
  * Assembles the app's real client, store and sync engine without any screen. It syncs only when `runSync` is called.
- * `interceptRequest(config, send)` wraps every request, so that a test can delay it, lose it or lose its response.
+ * `interceptRequest(config, sendRequest)` wraps every request, so that a test can delay it, lose it or lose its response.
  * Pass the `storage` of an earlier device to restart that device.
  */
 export async function createDevice({apiUrl, account, storage = createFakeStorage(), getTime, interceptRequest}) {
-  const send = axios.getAdapter(['http', 'fetch']);
-  const adapter = (config) => (interceptRequest ? interceptRequest(config, () => send(config)) : send(config));
+  const sendRequest = axios.getAdapter(['http', 'fetch']);
+  const adapter = (config) =>
+    interceptRequest ? interceptRequest(config, () => sendRequest(config)) : sendRequest(config);
   const sessionEndReasons = [];
   const client = createApiClient({
     publicClient: createPublicClient({apiUrl, adapter}),

@@ -7,7 +7,7 @@ export function buildItemContent(overrides = {}) {
 }
 
 /** Arranges what passes between `patient` and `clinic`, through the HTTP API of the server driver `server`. */
-export function createVisitDriver(server, {patient, clinic}) {
+function createVisitDriver(server, {patient, clinic}) {
   const requestAsPatient = (method, path, body) => server.sendRequest(method, path, {account: patient, body});
   const requestAsClinic = (method, path, body) => server.sendRequest(method, path, {account: clinic, body});
   const createCode = async () => (await requestAsPatient('POST', '/codes')).code;

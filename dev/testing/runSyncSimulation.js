@@ -8,21 +8,39 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 const CLOCK_OFFSETS_MS = [0, -2 * DAY_MS, 400 * DAY_MS];
 const STEP_COUNT = 150;
 // A repeated name is more likely.
-const ACTION_NAMES = ['create', 'edit', 'edit', 'edit', 'delete', 'addProduct', 'check', 'check', 'deleteProduct']
-  .concat(['sync', 'sync', 'sync', 'syncWhileEditing', 'loseRequest', 'loseResponse', 'toggleOffline', 'restart'])
-  .concat(['submitClinicItem', 'confirmClinicItem']);
+const ACTION_NAMES = [
+  'createApplication',
+  'editApplication',
+  'editApplication',
+  'editApplication',
+  'deleteApplication',
+  'addProduct',
+  'saveCheck',
+  'saveCheck',
+  'deleteProduct',
+  'runSync',
+  'runSync',
+  'runSync',
+  'syncWhileEditing',
+  'loseRequest',
+  'loseResponse',
+  'toggleOffline',
+  'restartApp',
+  'submitClinicItem',
+  'confirmClinicItem',
+];
 
 /** A device whose connection fails on demand. It appends each change that the server has answered to `answers`. */
 async function createFaultyDevice({server, account, clockOffsetMs, answers}) {
   const device = {isOffline: false, fault: null};
 
-  async function interceptRequest(config, send) {
+  async function interceptRequest(config, sendRequest) {
     const {fault} = device;
     device.fault = null;
     if (device.isOffline || fault === 'request') {
       throw new Error('The request was lost.');
     }
-    const response = await send();
+    const response = await sendRequest();
     if (config.url === '/sync' && config.method === 'post') {
       const {changes} = JSON.parse(config.data);
       for (const {collection, id, status} of JSON.parse(response.data).results) {
@@ -36,12 +54,12 @@ async function createFaultyDevice({server, account, clockOffsetMs, answers}) {
   }
 
   const getTime = () => Date.now() + clockOffsetMs;
-  device.restart = async () =>
+  device.restartApp = async () =>
     Object.assign(
       device,
       await createDevice({apiUrl: server.apiUrl, account, storage: device.storage, getTime, interceptRequest}),
     );
-  return device.restart();
+  return device.restartApp();
 }
 
 function selectRecord(device, collection, choice) {
@@ -51,7 +69,7 @@ function selectRecord(device, collection, choice) {
 
 /** Each action takes the device and a random number. Each edit has a unique `patientNote`, kept in `lastNotes`. */
 function createActions({server, account, clinic, visitId, lastNotes, clinicItemIds}) {
-  async function saveWithNote(device, application) {
+  async function saveApplicationWithNote(device, application) {
     const patientNote = randomUUID();
     await device.store.saveRecord('applications', {...application, patientNote});
     lastNotes.get(device).set(application.id, patientNote);
@@ -61,22 +79,22 @@ function createActions({server, account, clinic, visitId, lastNotes, clinicItemI
     const application = selectRecord(device, 'applications', choice);
     // A pull that runs beside this edit can delete the record first.
     const ignoreDeletion = (error) => (error.code === 'not_found' ? undefined : Promise.reject(error));
-    await (application && saveWithNote(device, {id: application.id}).catch(ignoreDeletion));
+    await (application && saveApplicationWithNote(device, {id: application.id}).catch(ignoreDeletion));
   }
 
-  function syncWithFault(fault) {
+  function createSyncAction(fault) {
     return (device) => Object.assign(device, {fault}).runSync();
   }
 
   return {
-    create: (device) => saveWithNote(device, buildApplication()),
-    edit: editApplication,
-    async delete(device, choice) {
+    createApplication: (device) => saveApplicationWithNote(device, buildApplication()),
+    editApplication,
+    async deleteApplication(device, choice) {
       const application = selectRecord(device, 'applications', choice);
       await (application?.status === 'confirmed' && device.store.deleteRecord('applications', application.id));
     },
     addProduct: (device) => device.store.saveRecord('homeProducts', buildHomeProduct()),
-    async check(device, choice) {
+    async saveCheck(device, choice) {
       const product = selectRecord(device, 'homeProducts', choice);
       const state = choice % 3 === 0 ? {doneAt: null} : {};
       await (product &&
@@ -86,13 +104,13 @@ function createActions({server, account, clinic, visitId, lastNotes, clinicItemI
       const product = choice % 2 === 0 && selectRecord(device, 'homeProducts', choice);
       await (product && device.store.deleteRecord('homeProducts', product.id));
     },
-    sync: syncWithFault(null),
+    runSync: createSyncAction(null),
     syncWhileEditing: (device, choice) =>
       Promise.all([device.runSync(), editApplication(device, choice).then(() => editApplication(device, choice))]),
-    loseRequest: syncWithFault('request'),
-    loseResponse: syncWithFault('response'),
+    loseRequest: createSyncAction('request'),
+    loseResponse: createSyncAction('response'),
     toggleOffline: (device) => (device.isOffline = !device.isOffline),
-    restart: (device) => device.restart(),
+    restartApp: (device) => device.restartApp(),
     async submitClinicItem() {
       const item = buildApplication();
       await server.sendRequest('POST', '/clinic/items', {account: clinic, body: {visitId, items: [item]}});

@@ -26,7 +26,7 @@ export function useUnsentPhoto(photo) {
 }
 
 /**
- * Returns `{uri, error, retry}`, and downloads `variant` when this device cannot show it. Without `uri` and `error`,
+ * Returns `{uri, error, retryDownload}`, and downloads `variant` when this device cannot show it. Without `uri` and `error`,
  * the download is running or another device has yet to upload the photo.
  */
 export function usePhotoFile(photo, variant) {
@@ -40,5 +40,5 @@ export function usePhotoFile(photo, variant) {
     queryFn: () => photoSync.downloadPhoto(photo.id, variant).then(() => null),
     enabled: !uri && Boolean(photo.uploadedAt),
   });
-  return {uri, error: isFetching ? null : error, retry: refetch};
+  return {uri, error: isFetching ? null : error, retryDownload: refetch};
 }

@@ -11,7 +11,7 @@ export function PhotoFileState({photo, file}) {
   return (
     <ScrollContent>
       {photo.uploadedAt ? (
-        <ErrorState error={file.error} onRetry={file.retry} />
+        <ErrorState error={file.error} onRetry={file.retryDownload} />
       ) : (
         <EmptyState
           icon="cloud-clock-outline"

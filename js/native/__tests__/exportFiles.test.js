@@ -13,13 +13,13 @@ const PDF = {fileName: 'codex.pdf', mimeType: 'application/pdf', content: 'JVBER
 const ARCHIVE = {fileName: 'a.zip', mimeType: 'application/zip', url: 'https://api.test/a', headers: {Accept: '*/*'}};
 const exportFiles = createExportFiles();
 
-/** `settle(resolve, reject)` decides the outcome of the download. Without it, the download stays pending. */
-function mockFetch(settle) {
+/** `settleDownload(resolve, reject)` decides the outcome of the download. Without it, the download stays pending. */
+function mockFetch(settleDownload) {
   const task = {progress: jest.fn()};
   const fetch = jest.fn(() => {
     const promise = new Promise((resolve, reject) => {
       task.cancel = jest.fn(() => reject(new Error('canceled')));
-      settle?.(resolve, reject);
+      settleDownload?.(resolve, reject);
     });
     return Object.assign(promise, task);
   });

@@ -1,5 +1,5 @@
 // The library's JavaScript runs unmocked, over a mock of its native module.
-function createStorageOver(nativeModule) {
+function createStorageWithModule(nativeModule) {
   jest.resetModules();
   require('react-native').NativeModules.RNAsyncStorage = nativeModule;
   return require('../storage').createStorage();
@@ -8,7 +8,7 @@ function createStorageOver(nativeModule) {
 test('several values are written to the semblante database in one native call', async () => {
   const setValues = jest.fn(async () => []);
 
-  await createStorageOver({setValues}).setMany({first: '1', second: '2'});
+  await createStorageWithModule({setValues}).setMany({first: '1', second: '2'});
 
   expect(setValues.mock.calls).toEqual([
     [
@@ -22,7 +22,7 @@ test('several values are written to the semblante database in one native call', 
 });
 
 test('values are read by key', async () => {
-  const storage = createStorageOver({
+  const storage = createStorageWithModule({
     getValues: async () => [
       {key: 'first', value: '1'},
       {key: 'second', value: null},

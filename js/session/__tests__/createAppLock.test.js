@@ -10,13 +10,13 @@ async function launchApp(storage = createFakeStorage()) {
   return {...appLock, biometrics, storage, getStatus: () => appLock.state.getState().status};
 }
 
-async function launchAndEnable() {
+async function launchAppWithLock() {
   const appLock = await launchApp();
   await appLock.setEnabled(true);
   return appLock;
 }
 
-function leaveAndReturn(appLock, durationMs, appState = 'background') {
+function simulateAppStatePeriod(appLock, durationMs, appState = 'background') {
   appLock.handleAppStateChange(appState);
   jest.setSystemTime(Date.now() + durationMs);
   appLock.handleAppStateChange('active');
@@ -30,13 +30,13 @@ test('the lock is disabled by default', async () => {
 });
 
 test('an enabled lock is locked on the next launch', async () => {
-  const {storage} = await launchAndEnable();
+  const {storage} = await launchAppWithLock();
 
   expect((await launchApp(storage)).getStatus()).toBe('locked');
 });
 
 test('a failed read of the setting does not disable the lock', async () => {
-  const {storage} = await launchAndEnable();
+  const {storage} = await launchAppWithLock();
   jest.spyOn(storage, 'getMany').mockRejectedValue(new Error('I/O error'));
 
   expect((await launchApp(storage)).getStatus()).toBe('unreadable');
@@ -47,9 +47,9 @@ test.each([
   [BACKGROUND_TIMEOUT_MS, 'locked'],
   [-1, 'locked'],
 ])('after %i ms in the background the app is %s', async (durationMs, expectedStatus) => {
-  const appLock = await launchAndEnable();
+  const appLock = await launchAppWithLock();
 
-  leaveAndReturn(appLock, durationMs);
+  simulateAppStatePeriod(appLock, durationMs);
 
   expect(appLock.getStatus()).toBe(expectedStatus);
 });
@@ -57,21 +57,21 @@ test.each([
 test('a disabled lock ignores the timeout', async () => {
   const appLock = await launchApp();
 
-  leaveAndReturn(appLock, BACKGROUND_TIMEOUT_MS);
+  simulateAppStatePeriod(appLock, BACKGROUND_TIMEOUT_MS);
 
   expect(appLock.getStatus()).toBe('disabled');
 });
 
 test('time behind an iOS system dialog does not count', async () => {
-  const appLock = await launchAndEnable();
+  const appLock = await launchAppWithLock();
 
-  leaveAndReturn(appLock, BACKGROUND_TIMEOUT_MS, 'inactive');
+  simulateAppStatePeriod(appLock, BACKGROUND_TIMEOUT_MS, 'inactive');
 
   expect(appLock.getStatus()).toBe('unlocked');
 });
 
 test('a slow prompt that backgrounds the app does not lock it again', async () => {
-  const appLock = await launchApp((await launchAndEnable()).storage);
+  const appLock = await launchApp((await launchAppWithLock()).storage);
   appLock.handleAppStateChange('background');
   jest.advanceTimersByTime(2 * BACKGROUND_TIMEOUT_MS);
 
@@ -84,7 +84,7 @@ test('a slow prompt that backgrounds the app does not lock it again', async () =
 test.each(['canceled', 'failed', 'invalidated', 'noPasscode'])(
   'the result %s leaves the app locked',
   async (result) => {
-    const appLock = await launchApp((await launchAndEnable()).storage);
+    const appLock = await launchApp((await launchAppWithLock()).storage);
     appLock.biometrics.setResult(result);
 
     await appLock.unlockApp();
@@ -94,7 +94,7 @@ test.each(['canceled', 'failed', 'invalidated', 'noPasscode'])(
 );
 
 test('disabling the lock needs authentication', async () => {
-  const appLock = await launchAndEnable();
+  const appLock = await launchAppWithLock();
   appLock.biometrics.setResult('canceled');
 
   await appLock.setEnabled(false);
