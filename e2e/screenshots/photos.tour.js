@@ -1,7 +1,7 @@
 import {buildApplication} from '../../dev/testing/factories';
 import {NOT_AN_IMAGE_DATA_URI} from '../../dev/testing/photos';
 import {getButton, getVisibleText, pressButton} from '../support/actions';
-import {addPhoto, queuePickerResult} from '../support/photos';
+import {addPhoto, queuePickerResult, waitForFadeIn} from '../support/photos';
 import {defineTour} from './defineTour';
 
 const FILLER = 'Hialurônico Lips';
@@ -41,14 +41,17 @@ defineTour('photos', async ({server, openDevice, t, capture}) => {
   await capture(page, 'section', page.getByRole('button', {name: t('photos.waiting')}));
 
   await openPhoto(page, 'after');
+  await waitForFadeIn(getButton(page, t('photos.zoomIn')));
   await capture(page, 'viewer');
   await page.getByRole('radio').nth(3).click();
   await pressButton(page, t('photos.zoomIn'));
   await capture(page, 'viewer-waiting');
   await page.getByRole('radio').nth(1).click();
   await pressButton(page, t('photos.compare'));
+  await waitForFadeIn(page.getByRole('slider'));
   await capture(page, 'comparison');
   await page.getByTestId('comparison-left').click();
+  await waitForFadeIn(page.getByRole('heading', {name: t('photos.choose.left')}));
   await capture(page, 'choice');
 
   await page.reload();
@@ -61,7 +64,7 @@ defineTour('photos', async ({server, openDevice, t, capture}) => {
   await otherDevice.route('**/photos/*/image', (route) => route.abort());
   await openApplication(otherDevice, FILLER);
   await openPhoto(otherDevice, 'before');
-  await getButton(otherDevice, t('common.retry')).waitFor();
+  await waitForFadeIn(getButton(otherDevice, t('common.retry')));
   await capture(otherDevice, 'viewer-offline');
   await otherDevice.getByRole('radio').nth(2).click();
   await capture(otherDevice, 'viewer-not-uploaded');

@@ -30,6 +30,7 @@ defineTour('productSearch', async ({t, capture, ...fixtures}) => {
   await capture(page, 'results');
   await searchProducts('dysport');
   await page.getByRole('checkbox', {name: t('registry.includeExpired')}).click();
+  await getVisibleText(page, t('registry.searching')).waitFor({state: 'hidden'});
   await capture(page, 'expired', getVisibleText(page, t('registry.notCurrent')));
   await searchProducts('fenol');
   await getVisibleText(page, t('registry.noResultTitle')).waitFor();

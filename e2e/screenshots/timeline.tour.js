@@ -7,7 +7,7 @@ defineTour('timeline', async ({server, openDevice, t, capture}) => {
   await getVisibleText(page, 'Radiesse').waitFor();
   await capture(page, 'full');
   await page.getByRole('radio', {name: t('types.other')}).click();
-  await capture(page, 'empty-filter');
+  await capture(page, 'empty-filter', page.getByRole('radio', {name: t('types.other')}));
   await pressButton(page, t('timeline.showAll'));
 
   await pressButton(page, t('timeline.search'));
@@ -39,6 +39,9 @@ defineTour('form', async ({server, openDevice, t, capture}) => {
   await pressButton(page, t('application.save'));
   await capture(page, 'errors', getVisibleText(page, t('validation.typeRequired')));
   await capture(page, 'errors-amount', getVisibleText(page, t('validation.ambiguousAmount')));
+  await page.getByRole('button', {name: t('application.unit')}).click();
+  await capture(page, 'unit');
+  await page.getByRole('radio', {name: t('units.long.mL')}).click();
   await pressButton(page, t('face.openList'));
   await page.getByRole('checkbox', {name: t('regions.chin'), exact: true}).click();
   await capture(page, 'region-list');
@@ -60,6 +63,9 @@ defineTour('form', async ({server, openDevice, t, capture}) => {
         date: '2021-03-01',
         datePrecision: 'month',
         type: 'toxin',
+        productName: 'Dysport',
+        amount: 120,
+        unit: 'U',
         regionIds: ['masseter', 'underarms'],
       }),
       buildApplication({
@@ -111,4 +117,6 @@ defineTour('pastTreatments', async ({server, openDevice, t, capture}) => {
   await pressButton(page, t('application.saveAndAddAnother'));
   await getButton(page, t('common.done')).waitFor();
   await capture(page, 'next');
+  await pressButton(page, t('common.done'));
+  await capture(page, 'added', getVisibleText(page, '2022'));
 });

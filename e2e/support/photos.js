@@ -1,5 +1,6 @@
 import {createI18n} from '../../js/locales/createI18n';
 import {pressButton} from './actions';
+import {expect} from './fixtures';
 
 const SAMPLES_BY_KIND = {Antes: 'before', Depois: 'after', Rótulo: 'label'};
 
@@ -20,4 +21,18 @@ export async function addPhoto(page, kind, pickerResult = {sample: SAMPLES_BY_KI
 /** Resolves with the names of the account's photo files on the device. */
 export function listPhotoFiles(page, account) {
   return page.evaluate((userId) => window.services.openPhotoDirectory(userId).listNames(), account.user.id);
+}
+
+function isOpaque(element) {
+  for (let ancestor = element; ancestor; ancestor = ancestor.parentElement) {
+    if (window.getComputedStyle(ancestor).opacity !== '1') {
+      return false;
+    }
+  }
+  return true;
+}
+
+/** Resolves when the photo screen that contains `locator` has faded in. */
+export function waitForFadeIn(locator) {
+  return expect.poll(() => locator.evaluate(isOpaque)).toBe(true);
 }

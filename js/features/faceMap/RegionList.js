@@ -23,7 +23,7 @@ export function RegionList({title, regions, onSelect}) {
             title={formatRegion(id)}
             description={t('faceMap.countAndLatestDate', {
               count: applications.length,
-              date: formatApplicationDate(applications[0], 'short'),
+              date: formatApplicationDate(applications[0], 'short').replace(/ /g, '\u00a0'),
             })}
             onPress={() => onSelect(id)}
           />

@@ -79,8 +79,8 @@ const useStyles = createStylesHook((colors) => ({
   tags: {
     position: 'absolute',
     top: spacing.gap,
-    left: spacing.gap,
-    right: spacing.gap,
+    left: spacing.large,
+    right: spacing.large,
     justifyContent: 'space-between',
   },
   divider: {

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {TypeIcon} from '../../components/application/TypeIcon';
 import {Card} from '../../components/Card';
 import {FaceDiagram, markRegions} from '../../components/face/FaceDiagram';
@@ -14,19 +14,17 @@ import {isAppliedAfterExpiry} from '../../domain/applications';
 import {spacing} from '../../theme/tokens';
 
 const MAX_REGION_TAG_COUNT = 2;
+const MIN_WINDOW_WIDTH_FOR_THUMBNAIL = 360;
 
 export const ApplicationCard = memo(function ApplicationCard({application, hasSyncFailure, isHighlighted}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {formatAmount, formatApplicationDate, formatProductName, listRegionLabels} = useFormatter();
   const isLargeText = useIsLargeText();
+  const hasThumbnail = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_THUMBNAIL && !isLargeText;
   const regionLabels = listRegionLabels(application.regionIds);
   const hiddenRegionCount = regionLabels.length - MAX_REGION_TAG_COUNT;
-  const summary = [
-    formatApplicationDate(application, 'dayAndMonth'),
-    formatAmount(application),
-    application.clinicName,
-  ];
+  const summary = [formatApplicationDate(application, 'dayAndMonth'), formatAmount(application)];
 
   return (
     <Card
@@ -47,6 +45,11 @@ export const ApplicationCard = memo(function ApplicationCard({application, hasSy
             {application.batch}
           </Text>
         </Text>
+        {application.clinicName ? (
+          <Text variant="caption" color="secondaryText" numberOfLines={isLargeText ? undefined : 1}>
+            {application.clinicName}
+          </Text>
+        ) : null}
         <Row isWrapping style={styles.tags}>
           {regionLabels.slice(0, MAX_REGION_TAG_COUNT).map((label) => (
             <Tag key={label} label={label} />
@@ -58,7 +61,7 @@ export const ApplicationCard = memo(function ApplicationCard({application, hasSy
           {hasSyncFailure ? <Tag tone="error" icon="cloud-alert" label={t('timeline.notSynced')} /> : null}
         </Row>
       </Fill>
-      {isLargeText ? null : <FaceDiagram height={68} levels={markRegions(application.regionIds)} isMinimal />}
+      {hasThumbnail ? <FaceDiagram height={68} levels={markRegions(application.regionIds)} isMinimal /> : null}
     </Card>
   );
 });

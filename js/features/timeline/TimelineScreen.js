@@ -23,7 +23,7 @@ export function TimelineScreen({navigation}) {
   const refreshControl = useRefreshControl();
   const [type, setType] = useState(null);
   const applications = useMemo(() => filterByType(history, type), [history, type]);
-  const {addedId, watchAdditions} = useAddedApplication(history);
+  const {addedId, watchAdditions} = useAddedApplication();
   const isEmpty = history.length === 0;
 
   // An active filter could hide the application that the user is about to save.

@@ -1,5 +1,6 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useMemo, useState} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useRef, useState} from 'react';
+import {useSession} from '../../session/SessionContext';
 
 const HIGHLIGHT_DURATION_MS = 4000;
 
@@ -13,22 +14,30 @@ function findLastAddedId(earlierHistory, history) {
 
 /**
  * Call `watchAdditions()` before opening the form. For a moment after the screen regains the focus, `addedId` is the id
- * of the last application that was added to `history` in between.
+ * of the last application that was added in between.
  */
-export function useAddedApplication(history) {
-  const isFocused = useIsFocused();
-  const [earlierHistory, setEarlierHistory] = useState(null);
+export function useAddedApplication() {
+  const {store} = useSession();
+  const earlierHistoryRef = useRef(null);
+  const [addedId, setAddedId] = useState();
 
-  useEffect(() => {
-    if (isFocused && earlierHistory) {
-      const timer = setTimeout(() => setEarlierHistory(null), HIGHLIGHT_DURATION_MS);
-      return () => clearTimeout(timer);
-    }
-  }, [isFocused, earlierHistory]);
-
-  const addedId = useMemo(
-    () => (isFocused && earlierHistory ? findLastAddedId(earlierHistory, history) : undefined),
-    [isFocused, earlierHistory, history],
+  useFocusEffect(
+    useCallback(() => {
+      const id = earlierHistoryRef.current
+        ? findLastAddedId(earlierHistoryRef.current, store.listHistory())
+        : undefined;
+      earlierHistoryRef.current = null;
+      setAddedId(id);
+      if (id) {
+        const timer = setTimeout(() => setAddedId(undefined), HIGHLIGHT_DURATION_MS);
+        return () => clearTimeout(timer);
+      }
+    }, [store]),
   );
-  return {addedId, watchAdditions: () => setEarlierHistory(history)};
+
+  function watchAdditions() {
+    earlierHistoryRef.current = store.listHistory();
+  }
+
+  return {addedId, watchAdditions};
 }
