@@ -27,7 +27,7 @@ defineTour('faceMap', async ({server, openDevice, t, capture}) => {
   await getVisibleText(otherPage, t('timeline.emptyTitle')).waitFor();
   await openTab(otherPage, t('tabs.FaceMap'));
   await capture(otherPage, 'empty');
-  await server.pushRecords(account, {
+  await server.pushRecords(await server.signIn(account.email), {
     applications: [
       buildApplication({date: `${addDays(getToday(), -365).slice(0, 4)}-01-01`, datePrecision: 'year'}),
       buildApplication({date: getToday(), type: 'technology', regionIds: []}),

@@ -7,7 +7,7 @@ async function openForm({server, openDevice, t}, applications = []) {
   const account = await server.createAccount();
   const page = await openDevice(account);
   await pressButton(page, t('timeline.addFirst'));
-  await server.pushRecords(account, {applications});
+  await server.pushRecords(await server.signIn(account.email), {applications});
   return page;
 }
 

@@ -51,7 +51,7 @@ defineTour('form', async ({server, openDevice, t, capture}) => {
   await pressButton(page, t('common.discard'));
 
   const longName = 'Ácido hialurônico reticulado com lidocaína para volumização profunda do terço médio';
-  await server.pushRecords(account, {
+  await server.pushRecords(await server.signIn(account.email), {
     applications: [
       buildApplication({
         productName: longName,
