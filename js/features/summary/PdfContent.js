@@ -16,7 +16,7 @@ function PdfState(props) {
 }
 
 /** Shows the result of `usePdfFile`: its progress, its error or its pages. */
-export function PdfContent({pdf: {file, pageCount, progress, error, retry}}) {
+export function PdfContent({pdf: {file, pageCount, progress, error, retryExport}}) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {PdfPreview} = useServices();
@@ -25,7 +25,7 @@ export function PdfContent({pdf: {file, pageCount, progress, error, retry}}) {
   if (error) {
     return (
       <PdfState icon="alert-circle-outline" title={t('summary.pdfFailedTitle')} message={t('summary.pdfFailedMessage')}>
-        <Button label={t('common.retry')} icon="refresh" variant="outlined" onPress={retry} />
+        <Button label={t('common.retry')} icon="refresh" variant="outlined" onPress={retryExport} />
       </PdfState>
     );
   }

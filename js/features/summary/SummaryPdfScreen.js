@@ -36,7 +36,7 @@ export function SummaryPdfScreen() {
     <>
       <HistoryNotLoadedNotice />
       {pdf.missingPhotoCount > 0 ? (
-        <Touchable onPress={pdf.retry}>
+        <Touchable onPress={pdf.retryExport}>
           <Notice tone="warning" message={t('summary.missingPhotos', {count: pdf.missingPhotoCount})} />
         </Touchable>
       ) : null}

@@ -34,7 +34,7 @@ async function writePdfFile({content, photoGroups}, {services, photoSync, ...opt
 
 /**
  * Keeps a temporary PDF of `content` and `photoGroups`, and removes it when either changes or the screen closes.
- * Returns `{progress, retry}`, and then also `{file, pageCount, missingPhotoCount}` or `{error}`.
+ * Returns `{progress, retryExport}`, and then also `{file, pageCount, missingPhotoCount}` or `{error}`.
  */
 export function usePdfFile(content, photoGroups) {
   const {t, i18n} = useTranslation();
@@ -66,5 +66,5 @@ export function usePdfFile(content, photoGroups) {
 
   // The file of an earlier request may hold notes or photos that the user has just excluded.
   const currentState = state.request === request ? state : {};
-  return {progress: 0, ...currentState, retry: () => setAttemptNumber(attemptNumber + 1)};
+  return {progress: 0, ...currentState, retryExport: () => setAttemptNumber(attemptNumber + 1)};
 }
