@@ -14,6 +14,7 @@ afterAll(() => server.stopServer());
 async function openProfileRow(rowName) {
   const {actor, services} = await renderApp({apiUrl: server.apiUrl, account: await server.createAccount()});
   const pressButton = async (name) => actor.press(await screen.findByRole('button', {name, disabled: false}));
+  await screen.findByText('Nenhuma aplicação ainda');
   await actor.press(screen.getByRole('tab', {name: /Perfil/}));
   await pressButton(rowName);
   return {services, pressButton};
