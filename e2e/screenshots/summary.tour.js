@@ -62,7 +62,7 @@ defineTour('summary', async ({server, openDevice, t, capture}) => {
   applications.push(buildApplication({productName: LONG_NAME, batch: null, expiryDate: '2024-01-01'}));
   const [{id: applicationId, createdAt, updatedAt}] = applications;
   const photos = [{id: randomUUID(), applicationId, kind: 'before', createdAt, updatedAt}];
-  await server.pushRecords(account, {applications, photos});
+  await server.pushRecords(await server.signIn(account.email), {applications, photos});
   await capture(otherPage, 'long', getButton(otherPage, new RegExp(LONG_NAME)));
   await pressButton(otherPage, t('summary.exportPdf'));
   await otherPage.getByRole('checkbox', {name: t('summary.includePhotos', {count: 1})}).click();
