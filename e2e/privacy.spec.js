@@ -43,7 +43,7 @@ async function readTabs(page) {
   const cards = page.getByRole('button', {name: /Exemplo|Produto não lembrado/});
   await openTab(page, 'Histórico');
   await expect(cards).toHaveCount(4);
-  const timeline = (await cards.allInnerTexts()).map((text) => text.replace(' · Clínica Exemplo', ''));
+  const timeline = (await cards.allInnerTexts()).map((text) => text.replace('\nClínica Exemplo', ''));
   await openTab(page, 'Mapa');
   const map = await readShadedRegions(page);
   await openTab(page, 'Rotina');
