@@ -118,5 +118,5 @@ defineTour('pastTreatments', async ({server, openDevice, t, capture}) => {
   await getButton(page, t('common.done')).waitFor();
   await capture(page, 'next');
   await pressButton(page, t('common.done'));
-  await capture(page, 'added', getVisibleText(page, '2022'));
+  await capture(page, 'added', page.getByRole('heading', {name: '2022'}));
 });
