@@ -5,10 +5,12 @@ import {spacing} from '../../theme/tokens';
 import {Notice} from '../Notice';
 import {Text} from '../Text';
 import {useFormatter} from '../useFormatter';
+import {useIsLargeText} from '../useIsLargeText';
 
 export function Fact({label, value, isMono = false, isWide = false}) {
+  const isLargeText = useIsLargeText();
   return (
-    <View style={isWide ? styles.wideFact : styles.fact}>
+    <View style={isWide || isLargeText ? styles.wideFact : styles.fact}>
       <Text variant="caption" color="secondaryText">
         {label}
       </Text>

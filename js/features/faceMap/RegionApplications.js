@@ -63,7 +63,7 @@ export function RegionApplications({selection, applications, today}) {
   }, [selection, revealView]);
 
   const header = (
-    <Row aria-live="polite" style={styles.header}>
+    <Row aria-live="polite" isWrapping style={styles.header}>
       <Text role="heading" aria-level={2} variant="cardTitle" style={styles.title}>
         {formatRegion(regionId)}
       </Text>
@@ -87,6 +87,6 @@ export function RegionApplications({selection, applications, today}) {
 }
 
 const styles = StyleSheet.create({
-  header: {paddingVertical: spacing.gap},
-  title: {flex: 1},
+  header: {paddingVertical: spacing.gap, justifyContent: 'space-between', rowGap: 0},
+  title: {flexShrink: 1},
 });
