@@ -4,6 +4,7 @@ import {createStylesHook, useTheme} from '../theme/useTheme';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {useIsLargeText} from './useIsLargeText';
 
 const LABEL_COLORS = {
   filled: 'onPrimary',
@@ -17,6 +18,7 @@ const LABEL_COLORS = {
 export function Button({label, icon, variant = 'filled', isCompact, isLoading, disabled, onPress, style, ...props}) {
   const styles = useStyles();
   const {colors} = useTheme();
+  const isLargeText = useIsLargeText();
   const color = LABEL_COLORS[variant];
   return (
     <Touchable
@@ -26,7 +28,7 @@ export function Button({label, icon, variant = 'filled', isCompact, isLoading, d
       {...props}
     >
       {isLoading ? <ActivityIndicator color={colors[color]} aria-hidden /> : null}
-      {icon && !isLoading ? <Icon name={icon} size={20} color={color} /> : null}
+      {icon && !isLoading && !isLargeText ? <Icon name={icon} size={20} color={color} /> : null}
       <Text variant={isCompact ? 'sectionTitle' : 'button'} color={color} isCentered style={styles.label}>
         {label}
       </Text>

@@ -6,6 +6,9 @@ import {Row} from './layout';
 import {Text} from './Text';
 import {TONES} from './tones';
 
+// A notice in a footer does not scroll, so a larger one could push the footer's button off a small screen.
+const MAX_NOTICE_FONT_SCALE = 1.5;
+
 /** A tinted message. `tone` is a key of TONES. It renders nothing without `message`. */
 export function Notice({message, tone = 'neutral', icon = TONES[tone].icon}) {
   const {colors} = useTheme();
@@ -20,7 +23,7 @@ export function Notice({message, tone = 'neutral', icon = TONES[tone].icon}) {
       style={[styles.notice, {backgroundColor: colors[background]}]}
     >
       <Icon name={icon} size={20} color={color} />
-      <Text variant="label" color={color} style={styles.message}>
+      <Text variant="label" color={color} maxFontSizeMultiplier={MAX_NOTICE_FONT_SCALE} style={styles.message}>
         {message}
       </Text>
     </Row>

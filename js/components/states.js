@@ -45,7 +45,11 @@ export function LoadingState({message}) {
   return (
     <View style={useStyles().state}>
       <ActivityIndicator size="large" color={colors.primary} aria-label={message ?? t('common.loading')} />
-      {message ? <Text color="secondaryText">{message}</Text> : null}
+      {message ? (
+        <Text color="secondaryText" isCentered>
+          {message}
+        </Text>
+      ) : null}
     </View>
   );
 }

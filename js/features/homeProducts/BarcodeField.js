@@ -3,15 +3,17 @@ import {useMutation} from '@tanstack/react-query';
 import {useFormikContext} from 'formik';
 import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {fetchProductByGtin} from '../../api/registry';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
 import {IconButton} from '../../components/IconButton';
-import {Fill, Row} from '../../components/layout';
+import {Row} from '../../components/layout';
 import {useRoutineFormatter} from '../../components/routine/useRoutineFormatter';
 import {Text} from '../../components/Text';
 import {useSession} from '../../session/SessionContext';
+import {spacing} from '../../theme/tokens';
 
 /** Finds a GTIN among the patient's own products, which works offline, and then in the registry. */
 function useProductLookup() {
@@ -74,17 +76,12 @@ export function BarcodeField() {
   }
   const outcome = lookup.isSuccess ? (lookup.data?.source ?? 'noMatch') : lookup.status;
   return (
-    <Card>
+    <Card style={styles.card}>
       <Row>
         <Icon name="barcode-scan" />
-        <Fill>
-          <Text variant="bodyStrong" isMono>
-            {formatBarcode(values.gtin)}
-          </Text>
-          <Text variant="caption" color="secondaryText" aria-live="polite">
-            {lookup.isIdle ? t('homeProducts.barcode') : t(`homeProducts.lookup.${outcome}`)}
-          </Text>
-        </Fill>
+        <Text variant="bodyStrong" isMono maxFontSizeMultiplier={1.2} style={styles.digits}>
+          {formatBarcode(values.gtin)}
+        </Text>
         <IconButton
           icon="close"
           label={t('homeProducts.removeBarcode')}
@@ -92,6 +89,14 @@ export function BarcodeField() {
           onPress={removeBarcode}
         />
       </Row>
+      <Text variant="caption" color="secondaryText" aria-live="polite">
+        {lookup.isIdle ? t('homeProducts.barcode') : t(`homeProducts.lookup.${outcome}`)}
+      </Text>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: {paddingTop: spacing.tiny, paddingRight: spacing.small, gap: 0},
+  digits: {flex: 1},
+});

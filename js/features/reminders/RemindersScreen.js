@@ -5,7 +5,6 @@ import {Footnote, Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {SyncIndicator} from '../../components/SyncIndicator';
 import {useToast} from '../../components/Toast';
-import {useIsLargeText} from '../../components/useIsLargeText';
 import {createReminderId} from '../../domain/routineIds';
 import {useServices} from '../../services/ServicesContext';
 import {useNotificationPermission, useReminders} from '../../session/reminderHooks';
@@ -17,7 +16,6 @@ export function RemindersScreen() {
   const {store, user} = useSession();
   const {systemSettings} = useServices();
   const showToast = useToast();
-  const isLargeText = useIsLargeText();
   const reminders = useReminders();
   const {hasPermission, requestPermission} = useNotificationPermission();
   // Android reports a permission that was never requested as denied, so only a request tells the two apart.
@@ -38,17 +36,13 @@ export function RemindersScreen() {
       .catch(() => showToast(t('routine.saveFailed')));
   }
 
-  // The footer does not scroll, and with large text the notice would fill the screen.
-  const permissionNotice = (
-    <Notice
-      tone="warning"
-      icon="bell-off-outline"
-      message={t(isDenied ? 'reminders.permissionDenied' : 'reminders.permissionMissing')}
-    />
-  );
   const permissionFooter = (
     <>
-      {isLargeText ? null : permissionNotice}
+      <Notice
+        tone="warning"
+        icon="bell-off-outline"
+        message={t(isDenied ? 'reminders.permissionDenied' : 'reminders.permissionMissing')}
+      />
       {isDenied ? (
         <Button label={t('common.openSettings')} onPress={systemSettings.openSettings} />
       ) : (
@@ -59,7 +53,6 @@ export function RemindersScreen() {
   return (
     <Screen title={t('reminders.title')} footer={isBlocked ? permissionFooter : null}>
       <SyncIndicator />
-      {isBlocked && isLargeText ? permissionNotice : null}
       {reminders.map((reminder) => (
         <ReminderCard key={reminder.slot} reminder={reminder} onChange={(change) => saveReminder(reminder, change)} />
       ))}

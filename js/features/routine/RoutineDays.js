@@ -29,7 +29,7 @@ export function RoutineDays({routine, today}) {
       <ProgressCard routine={deferredRoutine} days={days} today={today} onPressDays={openCalendar} />
       {selectedDay === today ? null : (
         <Row isWrapping gap="tiny" style={styles.pastDay}>
-          <Text role="heading" aria-level={2} variant="cardTitle">
+          <Text role="heading" aria-level={2} variant="cardTitle" style={styles.dayLabel}>
             {dayLabel[0].toUpperCase() + dayLabel.slice(1)}
           </Text>
           <Button label={t('routine.backToToday')} variant="text" isCompact onPress={() => setSelectedDay(today)} />
@@ -49,5 +49,6 @@ export function RoutineDays({routine, today}) {
 }
 
 const styles = StyleSheet.create({
+  dayLabel: {flexShrink: 1},
   pastDay: {justifyContent: 'space-between'},
 });
