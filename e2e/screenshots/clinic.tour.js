@@ -61,6 +61,13 @@ defineTour('clinicCode', async ({server, openDevice, t, capture}) => {
   await page.context().setOffline(false);
   await waitForText(page, t('clinic.filter.empty.pending'));
   await capture(page, 'no-pending');
+  const pendingRoutes = [];
+  await page.route('**/clinic/visits?*', (route) => pendingRoutes.push(route));
+  await chooseChip(page, t('clinic.filter.confirmed'));
+  await capture(page, 'loading');
+  await Promise.all(pendingRoutes.map((route) => route.fulfill({status: 404, json: {code: 'unknown'}})));
+  await waitForText(page, t('common.loadFailed'));
+  await capture(page, 'error');
   await openTab(page, t('tabs.Account'));
   await capture(page, 'account');
 });

@@ -21,10 +21,12 @@ export function RegistryNumber({value, isCentered = false}) {
 export function ClinicIdentity({record: {clinicName, clinicRegistryNumber, visitId}}) {
   const {formatDate} = useFormatter();
   const visit = useRecord('visits', visitId);
+  // No-break spaces keep the date on one line.
+  const dateText = visit && formatDate(visit.createdAt, 'short').replace(/ /g, '\u00a0');
   return (
     <View>
       <Text role="heading" aria-level={2} variant="cardTitle">
-        {visit ? `${clinicName} · ${formatDate(visit.createdAt, 'short')}` : clinicName}
+        {visit ? `${clinicName}\u00a0· ${dateText}` : clinicName}
       </Text>
       <RegistryNumber value={clinicRegistryNumber} />
     </View>

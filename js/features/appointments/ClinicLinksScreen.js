@@ -34,7 +34,7 @@ function ClinicLinkCard({link}) {
   return (
     <Card role="group" aria-label={clinicName}>
       <ClinicIdentity record={link} />
-      <Row gap="small" isWrapping style={styles.status}>
+      <Row gap="small" isWrapping>
         <Tag
           tone={revokedAt ? 'neutral' : 'primary'}
           icon={revokedAt ? 'link-variant-off' : 'link-variant'}
@@ -95,6 +95,5 @@ export function ClinicLinksScreen({navigation}) {
 }
 
 const styles = StyleSheet.create({
-  status: {justifyContent: 'space-between'},
-  actionButton: {paddingHorizontal: 0},
+  actionButton: {marginLeft: 'auto', paddingHorizontal: 0},
 });
