@@ -9,12 +9,14 @@ import {PagedListCard} from '../../components/PagedListCard';
 import {RevealContext} from '../../components/ScrollContent';
 import {Text} from '../../components/Text';
 import {useFormatter} from '../../components/useFormatter';
+import {useIsLargeText} from '../../components/useIsLargeText';
 import {calculateElapsedTime} from '../../domain/faceMap';
 import {spacing} from '../../theme/tokens';
 
 function ApplicationRow({application, regionId, today}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const {formatAmount, formatApplicationDate, formatProductName} = useFormatter();
 
   function formatElapsedTime() {
@@ -39,7 +41,7 @@ function ApplicationRow({application, regionId, today}) {
   ];
   return (
     <ListRow
-      leading={<TypeIcon type={application.type} />}
+      leading={isLargeText ? null : <TypeIcon type={application.type} />}
       title={formatProductName(application)}
       description={[date.filter(Boolean).join(' · '), formatRegionAmount()].filter(Boolean).join('\n')}
       accessibilityHint={t(`types.${application.type}`)}
