@@ -2,10 +2,13 @@
 
 from uuid import UUID
 
+from psycopg.errors import UniqueViolation
 from sqlalchemy import select
+from sqlalchemy.exc import IntegrityError
 
 from semblante.accounts.revisions import Tombstone
 from semblante.database import get_current_time
+from semblante.errors import ApiError
 from semblante.extensions import db
 from semblante.sync.bulk import Row, insert_rows, match_ids, update_rows
 from semblante.sync.collection import Collection
@@ -73,7 +76,13 @@ class RecordBuffer:
         return [self.records[record_id] for record_id in written_ids - self.deleted_ids]
 
     def flush(self) -> None:
-        insert_rows(self.collection.model, self.new_records.values())
+        try:
+            insert_rows(self.collection.model, self.new_records.values())
+        except IntegrityError as error:
+            # The row lock covers one user. When the device pushes again, only the change with that id fails.
+            if isinstance(error.orig, UniqueViolation):
+                raise ApiError(409, "id_conflict", "A parallel push inserted one of the ids. Push again.") from error
+            raise
         update_rows(self.collection.model, self.updated_values.values())
         if self.deleted_ids:
             self.collection.delete_records(self.deleted_ids)
