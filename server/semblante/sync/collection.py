@@ -31,7 +31,7 @@ class ChildQuota:
     """Limits the children of each parent during one push. This default has no limit."""
 
     def add_child(self, parent: Row, record_id: UUID) -> None:
-        """Count `record_id` among the children of `parent` only, or raise ApiError."""
+        """Count `record_id` as a child of `parent` and of no other, or raise ApiError when `parent` cannot take it."""
 
     def remove_child(self, record_id: UUID) -> None:
         """Stop counting `record_id`."""

@@ -30,7 +30,10 @@ class ClockAheadError(ApiError):
 
 
 class CollectionWriter:
-    """Applies `changes` to `buffer`, and numbers the writes from `revision` + 1."""
+    """Applies `changes` to `buffer`, and numbers the writes from `revision` + 1.
+
+    Only the writer of a collection with a parent has `parents` and `child_quota`.
+    """
 
     def __init__(self, collection: Collection, user_id: UUID, revision: int, changes: list[Change]) -> None:
         self.collection = collection
@@ -75,6 +78,7 @@ class CollectionWriter:
 
         values = self.load_values(change, record)
         if record is not None and updated_at == record["updated_at"]:
+            # Equal values mean that the device repeats a push whose response it did not receive.
             status = "applied" if values.items() <= record.items() else "superseded"
             return {"status": status, "record": self.collection.record_schema.dump(record)}
         return self.write_record(record_id, {**values, "updated_at": updated_at})
@@ -99,6 +103,7 @@ class CollectionWriter:
         self.collection.validate_change(self.user_id, record_id, values)
         if parent := self.collection.parent:
             parent_id = values[parent.attribute]
+            # A child follows a replaced parent to its successor, and is deleted with a deleted one.
             if (tombstone := self.parents.tombstones.get(parent_id)) and tombstone.successor_id:
                 parent_id = values[parent.attribute] = tombstone.successor_id
             if tombstone := self.parents.tombstones.get(parent_id):
