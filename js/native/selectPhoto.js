@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {VisionCamera} from 'react-native-vision-camera';
@@ -11,7 +12,7 @@ const PICKER_OPTIONS = {
   // The size that the server keeps.
   maxWidth: 1600,
   maxHeight: 1600,
-  // A quality below 1 makes both platforms re-encode every photo, which converts HEIC to JPEG.
+  // A quality below 1 makes both platforms re-encode a photo, which converts HEIC to JPEG.
   quality: 0.9,
   assetRepresentationMode: 'compatible',
 };
@@ -54,6 +55,9 @@ export async function selectPhoto(source, savePhoto) {
     if (!asset || asset.width <= 0) {
       const code = source === 'camera' ? 'camera_unavailable' : 'invalid_image';
       throw createPhotoError(code, `The picker returned no image: ${errorMessage ?? errorCode}.`);
+    }
+    if (Platform.OS === 'ios' && asset.type === 'image/gif') {
+      throw createPhotoError('invalid_image', 'The iOS picker does not convert a GIF, and the server refuses one.');
     }
     await savePhoto(path);
     return true;

@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {VisionCamera} from 'react-native-vision-camera';
@@ -65,6 +66,20 @@ test('cancelling resolves with false', async () => {
   launchImageLibrary.mockResolvedValue({didCancel: true});
 
   expect(await selectPhoto('library', savePhoto)).toBe(false);
+});
+
+test('iOS refuses a GIF, which its picker does not convert', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  launchImageLibrary.mockResolvedValue({assets: [{...ASSET, type: 'image/gif'}]});
+
+  await expect(selectPhoto('library', savePhoto)).rejects.toMatchObject({code: 'invalid_image'});
+});
+
+test('Android accepts a GIF, which its picker converts to JPEG', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  launchImageLibrary.mockResolvedValue({assets: [{...ASSET, type: 'image/gif'}]});
+
+  expect(await selectPhoto('library', savePhoto)).toBe(true);
 });
 
 test.each([{errorCode: 'others'}, {assets: [{...ASSET, width: -1}]}])('%j is an invalid image', async (response) => {
