@@ -76,6 +76,12 @@ test('a semblante:// link from a browser opens the one running activity', () => 
   expect(application.activity.launchMode).toBe('singleTask');
 });
 
+test('a recreated activity does not replay the link that launched it', () => {
+  const activitySource = readProjectFile(`${MAIN_DIRECTORY}/java/br/com/semblante/MainActivity.kt`);
+
+  expect(activitySource).toMatch(/savedInstanceState != null\) \{\s+intent\.data = null/);
+});
+
 test('backups are off', () => {
   expect(application).toMatchObject({allowBackup: 'false', dataExtractionRules: '@xml/data_extraction_rules'});
 });
