@@ -5,7 +5,7 @@ import {normalizeBatch, normalizeSearchText} from './text';
 const PRODUCT_TYPE_ORDER = ['filler', 'biostimulator', 'other', 'skinbooster', 'toxin', 'technology'];
 
 /** Returns `[{type, applications}]` for each type that occurs, the most frequent first. */
-function groupByType(history) {
+export function groupByType(history) {
   return APPLICATION_TYPES.map((type) => ({type, applications: filterByType(history, type)}))
     .filter(({applications}) => applications.length > 0)
     .sort((first, second) => second.applications.length - first.applications.length);
@@ -26,8 +26,8 @@ function listBatches(applications) {
   return [...batchesByKey.values()];
 }
 
-/** Returns `[{key, applications, batches}]` for each product, by PRODUCT_TYPE_ORDER and then by latest application. */
-function groupByProduct(history) {
+/** Returns `[{key, applications, batches}]` for each product, the most recently applied first. */
+export function groupByProduct(history) {
   const applicationsByKey = new Map();
   const keysBySpelling = new Map();
   for (const application of history) {
@@ -39,15 +39,16 @@ function groupByProduct(history) {
     }
     applicationsByKey.get(key).push(application);
   }
-  const getTypeIndex = ({applications}) => PRODUCT_TYPE_ORDER.indexOf(applications[0].type);
-  return [...applicationsByKey]
-    .map(([key, applications]) => ({key, applications, batches: listBatches(applications)}))
-    .sort((first, second) => getTypeIndex(first) - getTypeIndex(second));
+  return [...applicationsByKey].map(([key, applications]) => ({key, applications, batches: listBatches(applications)}));
 }
 
-/** `history` is the result of `selectHistory`. Each group keeps its order, which is newest first. */
+/**
+ * `history` is the result of `selectHistory`. Each group keeps its order, which is newest first. `products` is sorted by
+ * PRODUCT_TYPE_ORDER, and then by latest application.
+ */
 export function summarizeHistory(history) {
-  const products = groupByProduct(history);
+  const getTypeIndex = ({applications}) => PRODUCT_TYPE_ORDER.indexOf(applications[0].type);
+  const products = groupByProduct(history).sort((first, second) => getTypeIndex(first) - getTypeIndex(second));
   return {
     types: groupByType(history),
     products,

@@ -1,7 +1,7 @@
 // The Codex as JSON. docs/codex.md describes the format.
 import {isAppliedAfterExpiry} from './applications';
 import {listPeriodsOfUse, selectActiveProducts, selectArchivedProducts} from './homeProducts';
-import {summarizeHistory} from './summary';
+import {groupByProduct, groupByType} from './summary';
 
 const FORMAT_VERSION = 1;
 const DATE_LENGTHS = {year: 4, month: 7, day: 10};
@@ -45,7 +45,6 @@ function serializeHomeProduct(product) {
 
 /** `history` must already lack the private notes unless `includesPrivateNotes` is true. */
 export function createSummaryJson({patientName, history, homeProducts, includesPrivateNotes, disclaimer}) {
-  const {types, products} = summarizeHistory(history);
   const summary = {
     format: 'semblante-codex',
     formatVersion: FORMAT_VERSION,
@@ -53,8 +52,8 @@ export function createSummaryJson({patientName, history, homeProducts, includesP
     disclaimer,
     patientName,
     includesPrivateNotes,
-    totalsByType: Object.fromEntries(types.map(({type, applications}) => [type, applications.length])),
-    products: products.map(serializeProduct),
+    totalsByType: Object.fromEntries(groupByType(history).map(({type, applications}) => [type, applications.length])),
+    products: groupByProduct(history).map(serializeProduct),
     applications: history.map(serializeApplication),
     homeRoutine: selectActiveProducts(homeProducts).map(serializeHomeProduct),
     homeProductHistory: selectArchivedProducts(homeProducts).map(serializeHomeProduct),

@@ -91,3 +91,9 @@ test('the JSON separates the routine from the product history', () => {
     homeProductHistory: [{name: 'Old Cream', periodsOfUse: [{startDate: '2024-12-01', endDate: '2025-02-01'}]}],
   });
 });
+
+test('the JSON lists the most recently applied product first, whatever its type', () => {
+  const history = [buildApplication({type: 'toxin'}), buildApplication({type: 'filler'})];
+
+  expect(parseSummaryJson({history}).products.map(({type}) => type)).toEqual(['toxin', 'filler']);
+});
