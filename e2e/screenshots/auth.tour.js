@@ -12,6 +12,8 @@ defineTour('auth', async ({server, openDevice, t, capture}) => {
   await pressButton(page, t('auth.continue'));
   await capture(page, 'sign-up-clinic-errors');
   await pressButton(page, t('common.back'));
+  await capture(page, 'sign-up-discard');
+  await pressButton(page, t('common.discard'));
 
   const email = createEmail();
   await pressButton(page, t('auth.haveAccount'));

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {EmailField} from '../../components/form/credentialFields';
+import {DiscardGuard} from '../../components/form/DiscardGuard';
 import {Form, SubmitButton} from '../../components/form/Form';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
@@ -28,6 +29,7 @@ export function EmailLinkScreen({navigation, route}) {
         <Screen title={t(`auth.emailLink.${purpose}.title`)} footer={<SubmitButton label={t('auth.sendCode')} />}>
           <Text color="secondaryText">{t(`auth.emailLink.${purpose}.message`)}</Text>
           <EmailField enterKeyHint="send" onSubmitEditing={submitForm} />
+          <DiscardGuard />
         </Screen>
       )}
     </Form>

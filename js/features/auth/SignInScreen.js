@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {signIn} from '../../api/accounts';
 import {Button} from '../../components/Button';
 import {EmailField, PasswordField} from '../../components/form/credentialFields';
+import {DiscardGuard} from '../../components/form/DiscardGuard';
 import {Form, SubmitButton} from '../../components/form/Form';
 import {Screen} from '../../components/Screen';
 import {normalizeEmail, validateEmail} from '../../domain/credentials';
@@ -37,6 +38,7 @@ export function SignInScreen({navigation}) {
             variant="text"
             onPress={() => navigation.navigate('EmailLink', {purpose: 'resetPassword', email})}
           />
+          <DiscardGuard />
         </Screen>
       )}
     </Form>

@@ -4,6 +4,7 @@ import {Button} from '../../components/Button';
 import {CheckRow} from '../../components/CheckRow';
 import {Chip, ChipGroup} from '../../components/Chip';
 import {EmailField, PasswordField} from '../../components/form/credentialFields';
+import {DiscardGuard} from '../../components/form/DiscardGuard';
 import {Form, SubmitButton} from '../../components/form/Form';
 import {FormTextField} from '../../components/form/FormTextField';
 import {FieldError} from '../../components/form/TextField';
@@ -118,6 +119,7 @@ export function SignUpScreen({navigation, route}) {
             onPress={() => navigation.navigate('PrivacyNotice')}
           />
           <Footnote message={t('auth.benefits.noAdvice')} />
+          <DiscardGuard />
         </Screen>
       )}
     </Form>

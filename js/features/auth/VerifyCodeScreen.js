@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {EmailCodeField} from '../../components/form/credentialFields';
+import {DiscardGuard} from '../../components/form/DiscardGuard';
 import {Form, SubmitButton} from '../../components/form/Form';
 import {ResendCodeButton} from '../../components/form/ResendCodeButton';
 import {Notice} from '../../components/Notice';
@@ -30,6 +31,7 @@ export function VerifyCodeScreen({navigation}) {
           <Notice tone="primary" icon="email-outline" message={t('auth.codeSent', {email: request.email})} />
           <EmailCodeField onSubmitEditing={submitForm} />
           <ResendCodeButton sendEmail={() => sendEmail(request)} />
+          <DiscardGuard />
         </Screen>
       )}
     </Form>
