@@ -1,5 +1,5 @@
 import {buildHomeProduct, buildReminderSetting} from '../dev/testing/routineFactories';
-import {fillFields, openTab, pressButton} from './support/actions';
+import {fillFields, getButton, openTab, pressButton} from './support/actions';
 import {expect, test} from './support/fixtures';
 
 async function addMorningProduct(page, name) {
@@ -36,6 +36,21 @@ test('acceptance check 9: two morning products checked for 3 days make a streak 
 
   await expect(page.getByTestId('streak')).toContainText('3 dias');
   await expect(page.getByTestId('consistency')).toContainText('100%');
+});
+
+test('a toast neither moves nor covers the floating button', async ({server, openDevice}) => {
+  const page = await openDevice(await server.createAccount());
+  await openTab(page, 'Rotina');
+  await pressButton(page, 'Meus produtos');
+  const button = getButton(page, 'Adicionar');
+  await button.hover();
+  const initialBox = await button.boundingBox();
+
+  await addMorningProduct(page, 'Vitamina C');
+
+  const toastBox = await page.getByRole('status').boundingBox();
+  expect(await button.boundingBox()).toEqual(initialBox);
+  expect(toastBox.y + toastBox.height).toBeLessThan(initialBox.y);
 });
 
 test('a check made offline appears on a second device after reconnecting', async ({server, openDevice}) => {

@@ -33,7 +33,7 @@ export function ToastProvider({children}) {
   );
 }
 
-/** Renders the current toast while its screen is focused. It takes its own space in the layout, so it covers nothing. */
+/** Renders the current toast while its screen is focused. Touches pass through it. */
 export function ToastOutlet({style}) {
   const styles = useStyles();
   const toast = useContext(ToastContext);
@@ -59,5 +59,6 @@ const useStyles = createStylesHook((colors) => ({
     padding: spacing.gap,
     borderRadius: radius.field,
     backgroundColor: colors.text,
+    pointerEvents: 'none',
   },
 }));

@@ -42,7 +42,11 @@ export function HomeProductsScreen({navigation}) {
     />
   );
   return (
-    <Screen title={t('homeProducts.title')} isScrollable={false}>
+    <Screen
+      title={t('homeProducts.title')}
+      isScrollable={false}
+      floatingButton={<FloatingButton label={t('common.add')} onPress={addProduct} />}
+    >
       <List
         data={productsByFilter[filter]}
         keyExtractor={(product) => product.id}
@@ -57,7 +61,6 @@ export function HomeProductsScreen({navigation}) {
         }
         ListEmptyComponent={filter === 'active' ? <NoProductsState /> : emptyHistory}
       />
-      <FloatingButton label={t('common.add')} onPress={addProduct} />
     </Screen>
   );
 }

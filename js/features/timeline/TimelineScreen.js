@@ -62,7 +62,13 @@ export function TimelineScreen({navigation}) {
     );
   }
   return (
-    <Screen variant="tab" title={t('tabs.Timeline')} actions={actions} isScrollable={false}>
+    <Screen
+      variant="tab"
+      title={t('tabs.Timeline')}
+      actions={actions}
+      isScrollable={false}
+      floatingButton={<FloatingButton label={t('common.add')} onPress={addApplication} />}
+    >
       <ApplicationList
         applications={applications}
         highlightedId={addedId}
@@ -84,7 +90,6 @@ export function TimelineScreen({navigation}) {
           </EmptyState>
         }
       />
-      <FloatingButton label={t('common.add')} onPress={addApplication} />
     </Screen>
   );
 }
