@@ -35,9 +35,11 @@ export function ChangePasswordScreen({navigation, route}) {
     return requestMagicLink(publicClient, {email: user.email, locale: i18n.language});
   }
 
-  async function sendCode(values, {resetForm}) {
+  async function sendCode(values, {resetForm, setValues}) {
     await sendEmail();
-    resetForm({values: {...values, code: ''}});
+    // `resetForm({values})` would make `values` the initial ones, which DiscardGuard does not protect.
+    resetForm();
+    await setValues({...values, code: ''}, false);
     setProof('emailCode');
   }
 

@@ -30,3 +30,17 @@ test('another code clears the old one and keeps the new password', async () => {
   expect(screen.getByLabelText('Código de 8 dígitos')).toHaveDisplayValue('');
   expect(screen.getByLabelText('Nova senha')).toHaveDisplayValue('a new password');
 });
+
+test('a new password that was typed before the code was sent is not discarded without a question', async () => {
+  const {actor} = await renderOfflineApp({user: buildUser({hasPassword: true})});
+  await actor.press(screen.getByRole('tab', {name: /Perfil/}));
+  await actor.press(await screen.findByRole('button', {name: 'Trocar senha'}));
+  await actor.paste(await screen.findByLabelText('Nova senha'), 'a new password');
+  await actor.press(screen.getByRole('button', {name: 'Não lembro a senha atual'}));
+  await actor.press(screen.getByRole('button', {name: 'Enviar código'}));
+  await screen.findByLabelText('Código de 8 dígitos');
+
+  await actor.press(screen.getByRole('button', {name: 'Fechar'}));
+
+  expect(screen.getByText('Descartar alterações?')).toBeOnTheScreen();
+});
