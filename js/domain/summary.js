@@ -1,4 +1,4 @@
-import {APPLICATION_TYPES, filterByType} from './applications';
+import {APPLICATION_TYPES, filterByType, selectPendingItems} from './applications';
 import {normalizeBatch, normalizeSearchText} from './text';
 
 // The types that can stay in the tissue come first, so that years of toxin do not push an old filler out of sight.
@@ -54,6 +54,16 @@ export function summarizeHistory(history) {
     products,
     batchCount: products.reduce((count, {batches}) => count + batches.length, 0),
   };
+}
+
+/**
+ * Counts what awaits the patient's review. `itemCount` counts the clinic items that the history lacks, and
+ * `correctionCount` those that it has in their uncorrected form.
+ */
+export function countPendingReviews(applications) {
+  const pendingItems = selectPendingItems(applications);
+  const correctionCount = pendingItems.filter(({status}) => status === 'confirmed').length;
+  return {itemCount: pendingItems.length - correctionCount, correctionCount};
 }
 
 /** Everything that the patient wrote is private. A clinic's `notes` are part of its record. */

@@ -9,9 +9,9 @@ import {Screen} from '../../components/Screen';
 import {Section} from '../../components/Section';
 import {Touchable} from '../../components/Touchable';
 import {useRefreshControl} from '../../components/useRefreshControl';
-import {selectPendingItems} from '../../domain/applications';
-import {summarizeHistory} from '../../domain/summary';
+import {countPendingReviews, summarizeHistory} from '../../domain/summary';
 import {useHistory, useRecords} from '../../session/storeHooks';
+import {describePendingReviews} from './describePendingReviews';
 import {HomeRoutineCard} from './HomeRoutineCard';
 import {JsonExportSheet} from './JsonExportSheet';
 import {ProductsCard} from './ProductsCard';
@@ -21,7 +21,8 @@ import {TypeTotals} from './TypeTotals';
 export function SummaryScreen({navigation}) {
   const {t} = useTranslation();
   const history = useHistory();
-  const pendingCount = selectPendingItems(useRecords('applications')).length;
+  const pendingReviews = countPendingReviews(useRecords('applications'));
+  const pendingMessage = describePendingReviews(pendingReviews, {t, keyPrefix: 'summary'});
   const refreshControl = useRefreshControl();
   const [isJsonSheetOpen, setIsJsonSheetOpen] = useState(false);
   const {types, products, batchCount} = useMemo(() => summarizeHistory(history), [history]);
@@ -44,9 +45,9 @@ export function SummaryScreen({navigation}) {
           onPress={() => setIsJsonSheetOpen(true)}
         />
       </Row>
-      {pendingCount > 0 ? (
+      {pendingMessage ? (
         <Touchable onPress={() => navigation.navigate('Review')}>
-          <Notice tone="primary" icon="clock-outline" message={t('summary.pendingItems', {count: pendingCount})} />
+          <Notice tone="primary" icon="clock-outline" message={`${pendingMessage} ${t('summary.tapToReview')}`} />
         </Touchable>
       ) : null}
       {history.length > 0 ? (

@@ -1,5 +1,5 @@
 import {useMemo, useState} from 'react';
-import {hasPrivateNotes, omitPrivateNotes} from '../../domain/summary';
+import {countPendingReviews, hasPrivateNotes, omitPrivateNotes} from '../../domain/summary';
 import {useSession} from '../../session/SessionContext';
 import {useHistory, useRecords} from '../../session/storeHooks';
 
@@ -7,16 +7,18 @@ import {useHistory, useRecords} from '../../session/storeHooks';
 export function useSummaryContent() {
   const patientName = useSession().user.displayName;
   const history = useHistory();
+  const {itemCount, correctionCount} = countPendingReviews(useRecords('applications'));
   const homeProducts = useRecords('homeProducts');
   const [includesPrivateNotes, setIncludesPrivateNotes] = useState(false);
   const content = useMemo(
     () => ({
       patientName,
       history: includesPrivateNotes ? history : history.map(omitPrivateNotes),
+      pendingReviews: {itemCount, correctionCount},
       homeProducts,
       includesPrivateNotes,
     }),
-    [patientName, history, homeProducts, includesPrivateNotes],
+    [patientName, history, itemCount, correctionCount, homeProducts, includesPrivateNotes],
   );
   return {
     content,

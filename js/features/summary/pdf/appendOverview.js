@@ -1,4 +1,5 @@
 import {calculateShadingLevels} from '../../../domain/faceMap';
+import {describePendingReviews} from '../describePendingReviews';
 import {formatDateRange} from '../formatDateRange';
 import {drawFaces} from './drawFaces';
 import {COLORS, LINE_HEIGHT, PAGE, TEXT_STYLES} from './layout';
@@ -6,11 +7,15 @@ import {COLORS, LINE_HEIGHT, PAGE, TEXT_STYLES} from './layout';
 const GAP = 8;
 const TYPE_TOTALS_LEFT = 410;
 
-function appendHeading({canvas, t, formatter}, {patientName, history}) {
+function appendHeading({canvas, t, formatter}, {patientName, history, pendingReviews}) {
   canvas.appendText(t('summary.pdf.title'), TEXT_STYLES.title);
   canvas.appendText(patientName, TEXT_STYLES.subtitle);
   const facts = [t('faceMap.applicationCount', {count: history.length}), formatDateRange(history, {t, formatter})];
   canvas.appendText(facts.filter(Boolean).join(' · '), TEXT_STYLES.body);
+  const pendingMessage = describePendingReviews(pendingReviews, {t, keyPrefix: 'summary.pdf'});
+  if (pendingMessage) {
+    canvas.appendText(pendingMessage, TEXT_STYLES.warning);
+  }
   canvas.y += GAP / 2;
   canvas.appendText(`${t('common.disclaimer')} ${t('summary.pdf.origin')}`, TEXT_STYLES.secondary);
   canvas.y += 1.5 * GAP;
@@ -32,9 +37,9 @@ function drawTypeTotals({canvas, t, formatter}, {types, y: top}) {
 }
 
 /** Appends the top of the first page: heading, disclaimer, the shaded face, and the totals by type. */
-export function appendOverview(context, {patientName, history, types, regions}) {
+export function appendOverview(context, {patientName, history, pendingReviews, types, regions}) {
   const {canvas, t} = context;
-  appendHeading(context, {patientName, history});
+  appendHeading(context, {patientName, history, pendingReviews});
 
   canvas.drawText(t('summary.pdf.treatedRegions'), TEXT_STYLES.section, {y: canvas.y});
   canvas.drawText(t('summary.byType'), TEXT_STYLES.section, {x: TYPE_TOTALS_LEFT, y: canvas.y});

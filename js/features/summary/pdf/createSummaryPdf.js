@@ -51,10 +51,11 @@ function createStepCounter({stepCount, onProgress, signal}) {
 
 /**
  * Resolves with `{base64, pageCount, missingPhotoCount}`. It prints every note that `history` has.
+ * `pendingReviews` is the result of `countPendingReviews`.
  * `readFont(family)` and `readPhoto(photo)` resolve with base64. `onProgress` receives a fraction from 0 to 1.
  */
 export async function createSummaryPdf(
-  {patientName, history, homeProducts, photoGroups = []},
+  {patientName, history, pendingReviews = {}, homeProducts, photoGroups = []},
   {t, language, readFont, readPhoto, onProgress, signal},
 ) {
   const pdf = await PDFDocument.create();
@@ -70,7 +71,7 @@ export async function createSummaryPdf(
   const context = {pdf, canvas, t, formatter: createFormatter(t, language), completeStep};
 
   canvas.addPage();
-  appendOverview(context, {patientName, history, types, regions});
+  appendOverview(context, {patientName, history, pendingReviews, types, regions});
   await appendProducts(context, products);
   appendRegionCounts(context, regions);
   appendHomeProducts(context, t('summary.homeRoutine'), selectActiveProducts(homeProducts));
