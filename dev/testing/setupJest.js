@@ -1,12 +1,16 @@
 import {notifyManager, timeoutManager} from '@tanstack/react-query';
 import {act, configure} from '@testing-library/react-native';
 import {NativeModules, ReactNativeVersion} from 'react-native';
+import {setFontScale} from './setFontScale';
 
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 
 // The preset reports version 1000, for which React Navigation uses the deprecated InteractionManager.
 const {major, minor, patch} = ReactNativeVersion;
 NativeModules.PlatformConstants.getConstants = () => ({reactNativeVersion: {major, minor, patch}, Version: 36});
+
+// The preset reports a font scale of 2, which selects the layouts for large text.
+beforeEach(() => setFontScale(1));
 
 // The preset runs frames and ends native animations outside `act`, where lists and navigators then update their state.
 global.requestAnimationFrame = (callback) =>

@@ -1,6 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 import {renderOfflineApp} from '../../../../dev/testing/renderApp';
 import {buildDailyChecks, buildHomeProduct} from '../../../../dev/testing/routineFactories';
+import {setFontScale} from '../../../../dev/testing/setFontScale';
 
 const HOUR_MS = 3600000;
 const serum = buildHomeProduct({name: 'Sérum Exemplo', startDate: '2026-06-01'});
@@ -45,6 +46,17 @@ test('one tap completes a slot', async () => {
   await actor.press(screen.getByRole('button', {name: 'Marcar tudo: Manhã'}));
 
   expect(await screen.findByText('Tudo feito por hoje')).toBeOnTheScreen();
+});
+
+test.each([
+  [1, ['Marcar tudo', 'Creme Exemplo', 'Sérum Exemplo']],
+  [2, ['Creme Exemplo', 'Sérum Exemplo', 'Marcar tudo']],
+])('at a font scale of %d a slot has the order %j', async (fontScale, expectedTexts) => {
+  setFontScale(fontScale);
+
+  await openRoutine({homeProducts: [cream, serum]});
+
+  expect(screen.getAllByText(/Marcar tudo|Exemplo/).map((text) => text.props.children)).toEqual(expectedTexts);
 });
 
 test('correcting a past day from the calendar repairs the streak', async () => {

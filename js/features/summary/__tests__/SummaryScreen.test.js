@@ -5,6 +5,10 @@ import {buildApplication} from '../../../../dev/testing/factories';
 import {extractText, readFont} from '../../../../dev/testing/pdfFiles';
 import {renderOfflineApp} from '../../../../dev/testing/renderApp';
 import {buildHomeProduct} from '../../../../dev/testing/routineFactories';
+import {setFontScale} from '../../../../dev/testing/setFontScale';
+import {FaceDiagram} from '../../../components/face/FaceDiagram';
+import {Bar} from '../Bar';
+import {SummaryScreen} from '../SummaryScreen';
 
 const APPLICATIONS_WITH_NOTES = [
   buildApplication({notes: 'Secret one'}),
@@ -60,12 +64,58 @@ test("a product's applications show the clinic's notes and no private note", asy
   expect(screen.getAllByText(/Public|Secret/).map((text) => text.props.children)).toEqual(['Public']);
 });
 
+test.each([
+  [1, 1],
+  [2, 0],
+])('at a font scale of %d the Codex has %d faces and bars', async (fontScale, count) => {
+  setFontScale(fontScale);
+
+  await renderSummary({applications: [buildApplication()]});
+
+  const summary = screen.UNSAFE_getByType(SummaryScreen);
+  expect([FaceDiagram, Bar].map((type) => summary.findAllByType(type).length)).toEqual([count, count]);
+});
+
 test('the notice of pending items opens the review', async () => {
   await renderSummary({applications: [buildApplication({source: 'clinic', status: 'pending', visitId: randomUUID()})]});
 
   pressControl(/só entra no Codex/);
 
   expect(await screen.findByRole('heading', {name: 'Revisar envios'})).toBeOnTheScreen();
+});
+
+test('the notice of a pending correction does not say that its application is left out', async () => {
+  await renderSummary({applications: [buildApplication({source: 'clinic', correctionStatus: 'pending'})]});
+
+  expect(screen.getByText(/^1 correção de clínica/)).not.toHaveTextContent(/item/);
+});
+
+test('the PDF counts the pending items and corrections, and has none of their content', async () => {
+  const correction = {productName: 'Unreviewed', batch: 'Unreviewed'};
+  const exportFiles = await renderSummary({
+    applications: [
+      buildApplication({source: 'clinic', status: 'pending', ...correction}),
+      buildApplication({source: 'clinic', status: 'rejected', correctionStatus: 'pending', correction}),
+      buildApplication({source: 'clinic', status: 'rejected', ...correction}),
+      buildApplication({source: 'clinic', correctionStatus: 'pending', correction}),
+    ],
+  });
+
+  await prepareExport('Exportar PDF');
+
+  const text = await shareText(exportFiles);
+  expect(text.match(/\d \S+ de clínica aguardam?|Unreviewed/g)).toEqual([
+    '2 itens de clínica aguardam',
+    '1 correção de clínica aguarda',
+  ]);
+});
+
+test('the PDF mentions no review when nothing is pending', async () => {
+  const exportFiles = await renderSummary({applications: APPLICATIONS_WITH_NOTES});
+
+  await prepareExport('Exportar PDF');
+
+  expect(await shareText(exportFiles)).not.toContain('aguarda');
 });
 
 describe.each(['Exportar PDF', 'Exportar JSON'])('%s', (exportLabel) => {
