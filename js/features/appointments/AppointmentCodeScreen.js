@@ -9,6 +9,7 @@ import {Screen} from '../../components/Screen';
 import {EmptyState, ErrorState, LoadingState} from '../../components/states';
 import {Text} from '../../components/Text';
 import {useFormatter} from '../../components/useFormatter';
+import {useIsLargeText} from '../../components/useIsLargeText';
 import {useIsOffline} from '../../session/SessionContext';
 import {CodeCard} from './CodeCard';
 import {useAppointmentCode} from './useAppointmentCode';
@@ -18,6 +19,7 @@ const ENDED_STATE_ICONS = {expired: 'timer-off-outline', cancelled: 'qrcode-remo
 export function AppointmentCodeScreen({navigation}) {
   const {t} = useTranslation();
   const {formatError} = useFormatter();
+  const isLargeText = useIsLargeText();
   const isOffline = useIsOffline();
   const {
     code,
@@ -40,6 +42,12 @@ export function AppointmentCodeScreen({navigation}) {
     );
   }
 
+  // With large text, the instruction above the code would push it off the screen.
+  const instruction = (
+    <Text color="secondaryText" isCentered>
+      {t('appointmentCode.instruction')}
+    </Text>
+  );
   const createProps = {
     icon: 'refresh',
     disabled: runningAction !== null,
@@ -75,11 +83,10 @@ export function AppointmentCodeScreen({navigation}) {
     <Screen title={title} footer={footer}>
       {state === 'active' ? (
         <>
-          <Text color="secondaryText" isCentered>
-            {t('appointmentCode.instruction')}
-          </Text>
+          {isLargeText ? null : instruction}
           <Notice icon="cloud-off-outline" message={isOffline && t('appointmentCode.offline')} />
           <CodeCard code={code.code} remainingSeconds={remainingSeconds} />
+          {isLargeText ? instruction : null}
           <Footnote icon="shield-lock-outline" message={t('clinicLinks.visibility')} />
         </>
       ) : null}

@@ -1,10 +1,11 @@
 import {useFormikContext} from 'formik';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {v4 as createUuid} from 'uuid';
 import {Button} from '../../components/Button';
 import {DiscardGuard} from '../../components/form/DiscardGuard';
-import {Fill, Row} from '../../components/layout';
+import {Row} from '../../components/layout';
 import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {useToast} from '../../components/Toast';
@@ -109,18 +110,23 @@ export function DraftItemScreen({navigation, route}) {
       <>
         <Autosave onSave={saveValues} />
         <Notice tone="error" message={error && formatError(error)} />
-        <Row gap="small">
+        <Row gap="small" isWrapping>
           <Button
             label={t('clinic.form.addAnother')}
             aria-label={t('clinic.form.addAnotherLabel')}
             icon="plus"
             variant="outlined"
             disabled={isSubmitting}
+            style={styles.addButton}
             onPress={() => submitItem(true)}
           />
-          <Fill>
-            <Button label={t('clinic.form.review')} isLoading={isSubmitting} onPress={() => submitItem(false)} />
-          </Fill>
+
+          <Button
+            label={t('clinic.form.review')}
+            isLoading={isSubmitting}
+            style={styles.reviewButton}
+            onPress={() => submitItem(false)}
+          />
         </Row>
       </>
     );
@@ -136,3 +142,8 @@ export function DraftItemScreen({navigation, route}) {
     </ItemForm>
   );
 }
+
+const styles = StyleSheet.create({
+  addButton: {flexGrow: 1},
+  reviewButton: {flexGrow: 4},
+});

@@ -36,7 +36,7 @@ export function GuidelineSection({visit, children}) {
         <Card key={guideline.id}>
           <Text selectable>{guideline.body}</Text>
           <Row gap="small" isWrapping style={styles.details}>
-            <Text variant="caption" color="secondaryText">
+            <Text variant="caption" color="secondaryText" style={styles.sentAt}>
               {t('clinic.guideline.sentAt', {time: formatTimestamp(guideline.sentAt)})}
             </Text>
             <ReadTag guideline={guideline} />
@@ -50,5 +50,6 @@ export function GuidelineSection({visit, children}) {
 }
 
 const styles = StyleSheet.create({
+  sentAt: {flexShrink: 1},
   details: {justifyContent: 'space-between'},
 });

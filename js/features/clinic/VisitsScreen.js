@@ -11,7 +11,7 @@ import {useVisitPages} from './queries';
 import {VisitCard} from './VisitCard';
 import {VisitList} from './VisitList';
 
-const STATUS_FILTERS = ['pending', 'confirmed', 'rejected'];
+const STATUS_FILTERS = ['pending', 'rejected', 'confirmed'];
 
 /** Every visit of this clinic, newest first. With a status chosen, it shows only the items that have it. */
 export function VisitsScreen({navigation}) {

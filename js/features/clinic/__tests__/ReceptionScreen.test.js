@@ -40,6 +40,9 @@ async function renderClinic({
   await (await openDraftStore(services)).updateItems({...visit, patientName: 'Marina E.'}, () => draftItems);
   services.network.setOffline(true);
   const {actor} = await renderApp({services, account: {user: CLINIC_USER}});
+  // The card of a draft remounts in the list when the open visits load, so no test may press it earlier.
+  await screen.findByText('Atendimentos abertos');
+  await waitFor(() => expect(screen.queryByLabelText(/^Carregando/)).not.toBeOnTheScreen());
   const pressButton = async (name) => actor.press(await screen.findByRole('button', {name}));
   const readDrafts = async () => (await openDraftStore(services)).state.getState();
   return {services, actor, pressButton, readDrafts};
@@ -82,7 +85,7 @@ describe('code entry', () => {
   test('a look-alike character is explained, and not sent', async () => {
     await submitCode(await renderClinic(), 'K7M4X0');
 
-    expect(screen.getByText(/não usam 0, 1, I, L nem O/)).toBeOnTheScreen();
+    expect(screen.getByText(/nem as letras I, L e O/)).toBeOnTheScreen();
     expect(clinicApi.redeemCode).not.toHaveBeenCalled();
   });
 
@@ -259,6 +262,20 @@ describe("today's batches", () => {
 
     expect(await screen.findByRole('radio', {name: /Example Filler/})).toHaveTextContent(/C8824/);
   });
+});
+
+test('a scan finds a product by the GTIN of an earlier package', async () => {
+  const app = await renderClinic();
+  const packages = [buildItemContent({productName: 'Gel da Casa', gtin: '07890000000017'})];
+  clinicApi.fetchSuggestions.mockResolvedValue({products: [], packages, professionals: [], guidelines: []});
+  await app.pressButton(/Marina E\./);
+  await app.pressButton('Registrar produto');
+  await app.pressButton('Ler código de barras');
+  await screen.findByLabelText('Área de leitura da câmera');
+
+  act(() => app.services.scanner.emitCode({format: 'ean-13', value: '7890000000017'}));
+
+  expect(await screen.findByLabelText('Nome do produto')).toHaveDisplayValue('Gel da Casa');
 });
 
 describe('sending a draft', () => {
