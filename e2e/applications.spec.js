@@ -95,6 +95,7 @@ test('a change that the server refuses can be fixed', async ({server, openDevice
   await pressButton(page, 'Salvar aplicação');
   await page.getByRole('button', {name: 'não foi aceita'}).click();
 
+  await expect(page.getByText('Confira o campo Data.')).toBeVisible();
   await pressButton(page, 'Corrigir');
   await fillFields(page, {Data: '01/02/2024'});
   await pressButton(page, 'Salvar aplicação');

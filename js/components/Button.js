@@ -51,7 +51,8 @@ const useStyles = createStylesHook((colors) => ({
   },
   compact: {minHeight: sizes.touchTarget, paddingHorizontal: spacing.card},
   label: {flexShrink: 1},
-  filled: {backgroundColor: colors.primary},
+  // A short label would otherwise make a circle.
+  filled: {minWidth: 2 * sizes.touchTarget, backgroundColor: colors.primary},
   outlined: {backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.accent},
   text: {minHeight: sizes.touchTarget, paddingHorizontal: spacing.small},
   danger: {backgroundColor: colors.error},

@@ -31,7 +31,10 @@ export function FailedChangeCard({change: {collection, record, serverRecord, err
   const kind = [t(`collections.${collection}`), record.deletedAt && t('sync.deletion')].filter(Boolean).join(' · ');
   const editRoute = !record.deletedAt && record.source !== 'clinic' && EDIT_ROUTES[collection];
   const fieldLabels = listFieldLabels(t, error.fields);
-  const fieldHint = fieldLabels.length > 0 ? ` ${t('sync.checkFields', {fields: fieldLabels.join(', ')})}` : '';
+  const fieldHint =
+    fieldLabels.length > 0
+      ? ` ${t('sync.checkFields', {count: fieldLabels.length, fields: fieldLabels.join(', ')})}`
+      : '';
 
   function retryChange() {
     store.retryChange(collection, record.id).catch((retryError) => showToast(formatError(retryError)));

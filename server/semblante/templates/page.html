@@ -25,6 +25,7 @@
       label { display: block; margin-bottom: 0.25rem; font-weight: 600; }
       input { width: 100%; margin-bottom: 1rem; padding: 0.8rem 1rem; border: 1px solid var(--secondary-text); border-radius: 0.875rem; background: var(--surface); color: inherit; font: inherit; }
       :focus-visible { outline: 2px solid var(--primary); outline-offset: 2px; }
+      input:focus-visible { outline-offset: -1px; }
       nav { display: flex; flex-wrap: wrap; gap: 0 1.25rem; margin-top: 1rem; font-size: 0.875rem; }
       nav a { padding: 0.75rem 0; }
       .card { margin: 0.75rem 0; padding: 1rem; border: 1px solid var(--outline); border-radius: 1.25rem; background: var(--surface); }

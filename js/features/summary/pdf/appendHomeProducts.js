@@ -1,7 +1,7 @@
 import {createRoutineFormatter} from '../../../locales/createRoutineFormatter';
 import {createTable} from './createTable';
 
-const COLUMN_WIDTHS = {product: 190, category: 97, schedule: 118, period: 118};
+const COLUMN_WIDTHS = {product: 180, category: 97, schedule: 118, period: 128};
 
 /** Appends a table of home `products`, or nothing when there is none. */
 export function appendHomeProducts(context, title, products) {
