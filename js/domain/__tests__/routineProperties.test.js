@@ -21,10 +21,10 @@ const productIndex = fc.nat(5);
 const daysAgo = fc.oneof(fc.nat(2), fc.nat(29));
 const action = fc.oneof(
   fc.record({type: fc.constant('add'), schedule, startOffset: fc.integer({min: -20, max: 5})}),
-  fc.record({type: fc.constant('edit'), productIndex, schedule}),
-  fc.record({type: fc.constant('archive'), productIndex, daysAgo}),
-  fc.record({type: fc.constant('restore'), productIndex}),
-  fc.record({type: fc.constant('toggle'), productIndex, daysAgo, slot: fc.constantFrom(...SLOTS)}),
+  fc.record({type: fc.constant('editProduct'), productIndex, schedule}),
+  fc.record({type: fc.constant('archiveProduct'), productIndex, daysAgo}),
+  fc.record({type: fc.constant('restoreProduct'), productIndex}),
+  fc.record({type: fc.constant('toggleCheck'), productIndex, daysAgo, slot: fc.constantFrom(...SLOTS)}),
 );
 const dayOfActions = fc.record({
   actions: fc.oneof({arbitrary: fc.constant([]), weight: 2}, fc.array(action, {maxLength: 3})),
@@ -68,7 +68,7 @@ function createItem({schedule: newSchedule, startOffset}, todayIndex) {
 }
 
 const ACTIONS = {
-  edit(item, {schedule: newSchedule}, todayIndex) {
+  editProduct(item, {schedule: newSchedule}, todayIndex) {
     const {product} = item;
     const today = DAYS[todayIndex];
     const values = {...createProductFormValues(product, today), ...newSchedule};
@@ -79,19 +79,19 @@ const ACTIONS = {
       dayIndex < archiveIndex ? getPlannedSlots(newSchedule, dayIndex) : [],
     );
   },
-  archive(item, {daysAgo: dayOffset}, todayIndex) {
+  archiveProduct(item, {daysAgo: dayOffset}, todayIndex) {
     if (!item.product.archivedAt) {
       item.product = {...item.product, archivedAt: DAYS[todayIndex - dayOffset]};
       setSlotsFrom(item, todayIndex - dayOffset, () => []);
     }
   },
-  restore(item, _, todayIndex) {
+  restoreProduct(item, _, todayIndex) {
     if (item.product.archivedAt) {
       item.product = {...item.product, ...restoreProduct(item.product, DAYS[todayIndex])};
       setSlotsFrom(item, todayIndex, (dayIndex) => getPlannedSlots(item.product, dayIndex));
     }
   },
-  toggle(item, {daysAgo: dayOffset, slot}, todayIndex) {
+  toggleCheck(item, {daysAgo: dayOffset, slot}, todayIndex) {
     const key = `${todayIndex - dayOffset}:${slot}`;
     setDone(item, key, !item.doneKeys.has(key));
   },

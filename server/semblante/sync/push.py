@@ -29,7 +29,7 @@ def push_changes(
         if changes := changes_by_collection.get(collection.name):
             writer = CollectionWriter(collection, user_id, revision, changes)
             results += [create_result(collection.name, change, writer.apply_change(change)) for change in changes]
-            writer.buffer.flush()
+            writer.buffer.flush_changes()
             revision = writer.revision
             observer_ids.update(collection.list_observer_ids(writer.buffer.list_written_records()))
     for name in changes_by_collection.keys() - {collection.name for collection in COLLECTIONS}:

@@ -17,7 +17,7 @@ from semblante.sync.collection import Collection
 class RecordBuffer:
     """The records and tombstones of `record_ids`, and of the records that replaced them.
 
-    `records` may hold other users' rows. Writes show in `records` and `tombstones` at once, and `flush` stores them.
+    `records` may hold other users' rows. Writes show in the buffer at once, and `flush_changes` stores them.
     """
 
     def __init__(self, collection: Collection, user_id: UUID, record_ids: set[UUID]) -> None:
@@ -75,7 +75,7 @@ class RecordBuffer:
         written_ids = self.new_records.keys() | self.updated_values.keys()
         return [self.records[record_id] for record_id in written_ids - self.deleted_ids]
 
-    def flush(self) -> None:
+    def flush_changes(self) -> None:
         try:
             insert_rows(self.collection.model, self.new_records.values())
         except IntegrityError as error:
