@@ -9,6 +9,10 @@ import {spacing} from '../../theme/tokens';
 import {ApplicationCard} from './ApplicationCard';
 import {groupByMonth} from './groupByMonth';
 
+// `scrollToIndex` stops before the list's footer and padding, which leaves this many rows under the floating button
+// and the toast.
+const END_ROW_COUNT = 2;
+
 function GroupTitle({groupDate, isYear}) {
   const {t} = useTranslation();
   const {formatDate} = useFormatter();
@@ -26,12 +30,18 @@ export function ApplicationList({applications, highlightedId, ...listProps}) {
   const listRef = useRef(null);
   const [isLoaded, setIsLoaded] = useState(false);
   const highlightedIndex = rows.findIndex(({key}) => key === highlightedId);
+  const isHighlightNearEnd = highlightedIndex >= rows.length - END_ROW_COUNT;
 
   useEffect(() => {
-    if (isLoaded && highlightedIndex >= 0) {
+    if (!isLoaded || highlightedIndex < 0) {
+      return;
+    }
+    if (isHighlightNearEnd) {
+      listRef.current.scrollToEnd({animated: false});
+    } else {
       listRef.current.scrollToIndex({index: highlightedIndex, viewPosition: 0.5});
     }
-  }, [isLoaded, highlightedIndex]);
+  }, [isLoaded, highlightedIndex, isHighlightNearEnd]);
 
   return (
     <List

@@ -1,5 +1,6 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {TypeFilter} from '../../components/application/TypeFilter';
 import {Button} from '../../components/Button';
 import {ClinicActions} from '../../components/clinics/ClinicActions';
@@ -13,6 +14,7 @@ import {SyncIndicator} from '../../components/SyncIndicator';
 import {useRefreshControl} from '../../components/useRefreshControl';
 import {filterByType} from '../../domain/applications';
 import {useHistory} from '../../session/storeHooks';
+import {sizes} from '../../theme/tokens';
 import {ApplicationList} from './ApplicationList';
 import {EmptyTimeline} from './EmptyTimeline';
 import {useAddedApplication} from './useAddedApplication';
@@ -80,6 +82,7 @@ export function TimelineScreen({navigation}) {
             <TypeFilter value={type} onChange={setType} />
           </Column>
         }
+        ListFooterComponent={applications.length > 0 ? <View style={styles.toastClearance} /> : null}
         ListEmptyComponent={
           <EmptyState
             icon="filter-outline"
@@ -93,3 +96,8 @@ export function TimelineScreen({navigation}) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Lets a new application at the end of the list scroll above the toast that confirms it.
+  toastClearance: {height: sizes.button},
+});
