@@ -1,8 +1,9 @@
 // A product choice is `{productId, productName, brand, registrationNumber, type}`: what fills an application form.
 import {formatNumericDate} from './calendarDates';
-import {splitSearchWords} from './searchCatalog';
+import {findProductByRegistration, searchCatalog, splitSearchWords} from './searchCatalog';
 
 const NO_REGISTRATION = {productId: null, registrationNumber: null};
+const MAX_SUGGESTION_COUNT = 3;
 
 export function createRegistryChoice({id, name, brand, registrationNumber, applicationType}) {
   return {productId: id, productName: name, brand, registrationNumber, type: applicationType};
@@ -37,6 +38,18 @@ export function searchOwnProducts(ownProductIndex, query) {
   return ownProductIndex
     .filter(({searchText}) => prefixes.every((prefix) => searchText.includes(prefix)))
     .map(({choice}) => choice);
+}
+
+/** Returns `[{choice, registryProduct}]` for `query`: the user's own products, and then the catalog's others. */
+export function listProductSuggestions(query, {ownProductIndex, catalogIndex, today}) {
+  const ownRows = searchOwnProducts(ownProductIndex, query)
+    .slice(0, MAX_SUGGESTION_COUNT)
+    .map((choice) => ({choice, registryProduct: findProductByRegistration(catalogIndex, choice.registrationNumber)}));
+  const catalogRows = searchCatalog(catalogIndex, query, {today})
+    .slice(0, MAX_SUGGESTION_COUNT)
+    .filter((product) => !ownRows.some(({choice}) => choice.registrationNumber === product.registrationNumber))
+    .map((product) => ({choice: createRegistryChoice(product), registryProduct: product}));
+  return [...ownRows, ...catalogRows].slice(0, MAX_SUGGESTION_COUNT);
 }
 
 /** Returns `{value, label}` with distinct labels. The brand tells products of the same name apart. */
@@ -76,16 +89,29 @@ function formatPackageFields({batch, expiryDate}) {
   return {batch, expiryDate: expiryDate && formatNumericDate(expiryDate)};
 }
 
+/** Returns the form `values` without the fields that `scan` has filled. Those that the user has typed since stay. */
+export function dropScannedFields(values, scan) {
+  const {batch, expiryDate} = formatPackageFields(scan);
+  return {
+    ...values,
+    gtin: values.gtin === scan.gtin ? null : values.gtin,
+    batch: values.batch === batch ? '' : values.batch,
+    expiryDate: values.expiryDate === expiryDate ? '' : values.expiryDate,
+  };
+}
+
 /**
  * Returns the form `values` with the fields of `scan`, which `parseBarcode` has read. Typed fields stay. Those that
  * `previousScan` has read from another product are cleared.
  */
 export function applyBarcode(values, scan, previousScan) {
   const isOtherProduct = scan.gtin && previousScan?.gtin && scan.gtin !== previousScan.gtin;
-  const outdatedFields = isOtherProduct ? formatPackageFields(previousScan) : {};
-  const packageEntries = Object.entries(formatPackageFields(scan)).map(([name, value]) => [
-    name,
-    value ?? (values[name] === outdatedFields[name] ? '' : values[name]),
-  ]);
-  return {...values, ...Object.fromEntries(packageEntries), gtin: scan.gtin ?? values.gtin};
+  const keptValues = isOtherProduct ? dropScannedFields(values, previousScan) : values;
+  const {batch, expiryDate} = formatPackageFields(scan);
+  return {
+    ...keptValues,
+    gtin: scan.gtin ?? keptValues.gtin,
+    batch: batch ?? keptValues.batch,
+    expiryDate: expiryDate ?? keptValues.expiryDate,
+  };
 }

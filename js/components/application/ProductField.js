@@ -3,8 +3,8 @@ import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {getToday} from '../../domain/calendarDates';
-import {createRegistryChoice, listProductOptions, searchOwnProducts} from '../../domain/productChoices';
-import {createCatalogIndex, findProductByRegistration, searchCatalog} from '../../domain/searchCatalog';
+import {listProductOptions, listProductSuggestions} from '../../domain/productChoices';
+import {createCatalogIndex} from '../../domain/searchCatalog';
 import {useStoredRegistry} from '../../session/registryHooks';
 import {spacing} from '../../theme/tokens';
 import {ListCard} from '../Card';
@@ -19,7 +19,6 @@ import {SuggestionRow} from './SuggestionRow';
 import {useProductSelection} from './useProductSelection';
 
 const MIN_SUGGESTION_QUERY_LENGTH = 2;
-const MAX_SUGGESTION_COUNT = 3;
 const MAX_RECENT_PRODUCT_COUNT = 8;
 
 function RecentProducts({ownProductIndex, values, onChoose}) {
@@ -35,18 +34,9 @@ function RecentProducts({ownProductIndex, values, onChoose}) {
   );
 }
 
-/** The matches of `query`: the user's own products that the catalog's matches lack, and then the catalog's. */
 function Suggestions({products, ownProductIndex, query, onChoose}) {
   const catalogIndex = useMemo(() => createCatalogIndex(products), [products]);
-  const catalogMatches = searchCatalog(catalogIndex, query, {today: getToday()}).slice(0, MAX_SUGGESTION_COUNT);
-  const ownRows = searchOwnProducts(ownProductIndex, query)
-    .filter(({registrationNumber}) => !findProductByRegistration(catalogMatches, registrationNumber))
-    .map((choice) => ({choice, registryProduct: findProductByRegistration(products, choice.registrationNumber)}));
-  const catalogRows = catalogMatches.map((product) => ({
-    choice: createRegistryChoice(product),
-    registryProduct: product,
-  }));
-  const rows = [...ownRows, ...catalogRows].slice(0, MAX_SUGGESTION_COUNT);
+  const rows = listProductSuggestions(query, {ownProductIndex, catalogIndex, today: getToday()});
   if (rows.length === 0) {
     return null;
   }
@@ -100,7 +90,7 @@ export function ProductField({isUnknownAllowed, ownProductIndex = [], ...fieldPr
   const {values, setFieldValue} = useFormikContext();
   const {productName, registrationNumber, gtin} = values;
   const {products} = useStoredRegistry();
-  const {registryProduct, lastSelection, chooseProduct, chooseOwnProduct, editName, openSearch, openScanner} =
+  const {registryProduct, lastSelection, chooseProduct, chooseRecentProduct, editName, openSearch, openScanner} =
     useProductSelection(products);
   // Suggestions stay after a blur: hiding them would move the form under the user's next tap.
   const [typedName, setTypedName] = useState(null);
@@ -123,7 +113,7 @@ export function ProductField({isUnknownAllowed, ownProductIndex = [], ...fieldPr
       <RecentProducts
         ownProductIndex={ownProductIndex}
         values={values}
-        onChoose={(choice) => finishTyping(chooseOwnProduct, choice)}
+        onChoose={(choice) => finishTyping(chooseRecentProduct, choice)}
       />
       {values.isProductUnknown ? null : (
         <FormTextField

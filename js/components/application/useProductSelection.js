@@ -2,7 +2,7 @@ import {useNavigation, useRoute} from '@react-navigation/native';
 import {useFormikContext} from 'formik';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {Keyboard} from 'react-native';
-import {applyBarcode, applyProductChoice, dropRegistration} from '../../domain/productChoices';
+import {applyBarcode, applyProductChoice, dropRegistration, dropScannedFields} from '../../domain/productChoices';
 import {findProductByRegistration} from '../../domain/searchCatalog';
 
 /**
@@ -15,12 +15,22 @@ export function useProductSelection(products) {
   const {values, setValues} = useFormikContext();
   const [lastSelection, setLastSelection] = useState({});
   const registryProduct = findProductByRegistration(products, values.registrationNumber);
-  const lastProposedType = lastSelection.choice?.type ?? registryProduct?.applicationType;
 
-  function applySelection({choice, scan}, proposedType = lastProposedType) {
+  function applySelection({choice, scan}) {
+    const proposedType = lastSelection.choice?.type ?? registryProduct?.applicationType;
     const newValues = choice ? applyProductChoice(values, choice, {registryProduct, proposedType}) : values;
     setValues(scan ? applyBarcode(newValues, scan, lastSelection.scan) : newValues);
     setLastSelection({choice, scan: scan ?? lastSelection.scan});
+  }
+
+  function chooseRecentProduct(choice) {
+    const {scan} = lastSelection;
+    // A scan has an `outcome` when it matched no product. Its package can then be of any product.
+    const isScanOfOtherProduct = scan?.gtin && !scan.outcome && choice.productName !== values.productName;
+    const keptValues = isScanOfOtherProduct ? dropScannedFields(values, scan) : values;
+    // The user has already given this product its type, so that type replaces the selected one.
+    setValues(applyProductChoice(keptValues, choice, {registryProduct, proposedType: values.type}));
+    setLastSelection({choice, scan: isScanOfOtherProduct ? undefined : scan});
   }
 
   const consumeSelection = useEffectEvent((selection) => {
@@ -43,8 +53,7 @@ export function useProductSelection(products) {
     registryProduct,
     lastSelection,
     chooseProduct: (choice) => applySelection({choice}),
-    // The user has already given this product its type, so that type replaces the selected one.
-    chooseOwnProduct: (choice) => applySelection({choice}, values.type),
+    chooseRecentProduct,
     // A registration number is valid only with the name that the registry gives it.
     editName: (productName) => setValues({...dropRegistration(values, registryProduct), productName}),
     openSearch: () => openScreen('ProductSearch'),

@@ -156,3 +156,50 @@ test.each(['denied', 'unavailable'])('a camera that is %s leaves manual entry', 
 
   expect(await screen.findByLabelText('Nome do produto')).toBeOnTheScreen();
 });
+
+describe('a recent product that is pressed after a scan', () => {
+  const OWN_GTIN = '07890000000024';
+  const applications = [
+    buildApplication({productName: 'Gel A', gtin: OWN_GTIN}),
+    buildApplication({productName: 'Gel B'}),
+  ];
+
+  async function pressAfterScan(gtin, productName) {
+    const app = await openForm({applications});
+    await scanCodes(app, {format: 'data-matrix', value: `01${gtin}1727030110L2291`});
+    await screen.findByDisplayValue('L2291');
+    await app.actor.press(screen.getByRole('radio', {name: productName}));
+  }
+
+  test.each([
+    ['a registered', TOXIN.gtins[0]],
+    ['an own', OWN_GTIN],
+  ])('clears the package of %s product that it replaces', async (description, gtin) => {
+    await pressAfterScan(gtin, 'Gel B');
+
+    expect(await readFields('Nome do produto', 'Lote', 'Validade')).toEqual(['Gel B', '', '']);
+    expect(screen.queryByText(gtin)).toBeNull();
+  });
+
+  test.each([
+    ['the same product', OWN_GTIN],
+    ['no known product', '07890000000031'],
+  ])('keeps the package when the scan matched %s', async (description, gtin) => {
+    await pressAfterScan(gtin, 'Gel A');
+
+    expect(await readFields('Lote', 'Validade')).toEqual(['L2291', '01/03/2027']);
+    expect(screen.getByText(gtin)).toBeOnTheScreen();
+  });
+});
+
+test('typing suggests a registered own product before older own products', async () => {
+  const olderApplications = ['Toxina X', 'Toxina Y', 'Toxina Z'].map((productName) =>
+    buildApplication({productName, date: '2020-01-01'}),
+  );
+  const application = buildApplication({productName: TOXIN.name, registrationNumber: TOXIN.registrationNumber});
+  const {actor} = await openForm({applications: [application, ...olderApplications]});
+
+  await actor.paste(screen.getByLabelText('Nome do produto'), 'tox');
+
+  expect(await screen.findByRole('button', {name: /100000001 · vigente/})).toBeOnTheScreen();
+});
