@@ -1,4 +1,5 @@
-import {fillFields, getButton, pressButton} from './support/actions';
+import {buildApplication} from '../dev/testing/factories';
+import {fillFields, getButton, getField, getVisibleText, pressButton} from './support/actions';
 import {expect, test} from './support/fixtures';
 
 const HELENA = 'Dra. Helena, Clínica Aurora';
@@ -96,16 +97,58 @@ test('three years of receipts are entered without leaving the form', async ({ser
   await pressButton(page, 'Concluir');
 
   const fetchApplications = async () => (await server.sendRequest('GET', '/sync', {account})).changes.applications;
-  await expect
-    .poll(fetchApplications)
-    .toMatchObject(
-      RECEIPT_LINES.map(({date, professional, productName, batch, amount}) => ({
-        date,
-        professional,
-        productName,
-        batch,
-        amount,
-        regionIds: PRODUCTS[productName].regionIds,
-      })),
-    );
+  await expect.poll(fetchApplications).toMatchObject(
+    RECEIPT_LINES.map(({date, professional, productName, batch, amount}) => ({
+      date,
+      professional,
+      productName,
+      batch,
+      amount,
+      regionIds: PRODUCTS[productName].regionIds,
+    })),
+  );
+});
+
+test.describe('on a small screen', () => {
+  /** Opens the form of an account with six applications, and fills it with an older one. */
+  async function openFilledForm(server, openDevice) {
+    const account = await server.createAccount();
+    const applications = Array.from({length: 6}, () => buildApplication({type: 'technology', productName: 'Laser'}));
+    await server.pushRecords(account, {applications});
+    const page = await openDevice(account);
+    await page.setViewportSize({width: 320, height: 568});
+    await page.getByRole('button', {name: 'Laser'}).first().waitFor();
+    await pressButton(page, 'Adicionar');
+    await pressChip(page, 'Laser');
+    await fillFields(page, {Data: '14/03/2020'});
+    return page;
+  }
+
+  test('the kept date is in view after "add another"', async ({server, openDevice}) => {
+    const page = await openFilledForm(server, openDevice);
+
+    await pressButton(page, 'Salvar e adicionar outra');
+
+    await expect(getVisibleText(page, 'Data mantida: 14/03/2020')).toBeInViewport({ratio: 1});
+  });
+
+  test("the kept date's button focuses the date field", async ({server, openDevice}) => {
+    const page = await openFilledForm(server, openDevice);
+    await pressButton(page, 'Salvar e adicionar outra');
+
+    await pressButton(page, 'Alterar a data');
+
+    await expect(getField(page, 'Data')).toBeFocused();
+  });
+
+  test('the toast does not cover a new application at the end of the timeline', async ({server, openDevice}) => {
+    const page = await openFilledForm(server, openDevice);
+
+    await pressButton(page, 'Salvar aplicação');
+
+    const card = page.getByRole('button', {name: '14 mar'});
+    const toastBox = await page.getByRole('status').filter({hasText: 'Aplicação salva'}).boundingBox();
+    const getCardBottom = () => card.boundingBox().then(({y, height}) => y + height);
+    await expect.poll(getCardBottom).toBeLessThanOrEqual(toastBox.y);
+  });
 });

@@ -9,6 +9,7 @@ import {FormTextField} from '../form/FormTextField';
 import {Notice} from '../Notice';
 import {Section} from '../Section';
 import {AmountField} from './AmountField';
+import {KeptDateRow} from './KeptDateRow';
 import {ProductField} from './ProductField';
 import {RegionFields} from './RegionFields';
 import {TypeField} from './TypeField';
@@ -19,16 +20,17 @@ const FOCUS_ORDER = ['productName', 'brand', 'batch', 'expiryDate', 'date', 'amo
 /**
  * The fields of an application, for a Form with the values of `createFormValues`.
  * `suggestions` has optional elements to show with the fields `product`, `batch`, `date`, `regions` and
- * `professional`. `ownProductIndex` goes to ProductField.
+ * `professional`. `ownProductIndex` goes to ProductField. With `isDateKept`, the form starts by stating its date.
  */
-export function ApplicationFields({isClinic = false, suggestions = {}, ownProductIndex}) {
+export function ApplicationFields({isClinic = false, isDateKept = false, suggestions = {}, ownProductIndex}) {
   const {t} = useTranslation();
   const {values} = useFormikContext();
-  const getFocusProps = useFocusOrder(FOCUS_ORDER);
+  const {focusField, getFocusProps} = useFocusOrder(FOCUS_ORDER);
   const dates = {date: parseApproximateDate(values.date).date, expiryDate: parseExpiryDate(values.expiryDate).date};
 
   return (
     <>
+      {isDateKept ? <KeptDateRow onEdit={() => focusField('date')} /> : null}
       <TypeField />
       <Section title={t('application.productSection')}>
         {suggestions.product}
@@ -53,6 +55,7 @@ export function ApplicationFields({isClinic = false, suggestions = {}, ownProduc
             focusHint={t('application.expiryHint')}
             parseText={parseExpiryDate}
             isFutureAllowed
+            autoCorrect={false}
             {...getFocusProps('expiryDate')}
           />
         </FieldRow>
@@ -66,6 +69,7 @@ export function ApplicationFields({isClinic = false, suggestions = {}, ownProduc
             label={t('application.date')}
             focusHint={isClinic ? undefined : t('application.approximateDateHint')}
             parseText={isClinic ? parseExactDate : parseApproximateDate}
+            autoCorrect={false}
             {...getFocusProps('date')}
           />
           <AmountField {...getFocusProps('amount')} />

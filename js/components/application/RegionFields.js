@@ -18,7 +18,7 @@ function RegionAmountFields() {
   const {values} = useFormikContext();
   const {ref, value: isEnabled, error, setValue} = useFormField('hasRegionAmounts');
   const sum = formatAmountNumber(sumRegionAmounts(values, i18n.language), i18n.language);
-  const getFocusProps = useFocusOrder(values.regionIds);
+  const {getFocusProps} = useFocusOrder(values.regionIds);
   const unit = resolveUnit(values);
   const unitText = unit && (
     <Text variant="label" color="secondaryText" style={styles.unit}>

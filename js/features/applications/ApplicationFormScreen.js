@@ -44,7 +44,7 @@ export function ApplicationFormScreen({navigation, route}) {
     if (isAddingAnother) {
       const {date, datePrecision, professional} = content;
       showToast(
-        t('application.savedAddNext', {productName: formatProductName(content), date: formatApplicationDate(content)}),
+        t('application.savedProduct', {productName: formatProductName(content), date: formatApplicationDate(content)}),
       );
       setEntry({
         draft: {id: createUuid(), date, datePrecision, professional},
@@ -103,7 +103,7 @@ export function ApplicationFormScreen({navigation, route}) {
           title={t(editedId ? 'application.editTitle' : 'application.addTitle')}
           footer={editedId ? <SubmitButton label={t('application.save')} /> : renderAddFooter(form)}
         >
-          {editedId ? <ApplicationFields /> : <NewApplicationFields history={history} />}
+          {editedId ? <ApplicationFields /> : <NewApplicationFields history={history} isDateKept={isFollowUp} />}
           <DiscardGuard />
         </Screen>
       )}

@@ -15,14 +15,14 @@ import {
 import {indexOwnProducts} from '../../domain/productChoices';
 
 /** The application fields, with the products, regions and professionals of `history`. */
-export function NewApplicationFields({history}) {
+export function NewApplicationFields({history, isDateKept}) {
   const {t} = useTranslation();
   const {listRegionLabels} = useFormatter();
   const {values, setFieldValue} = useFormikContext();
   const ownProductIndex = useMemo(() => indexOwnProducts(history), [history]);
   const professionals = useMemo(() => listRecentProfessionals(history), [history]);
   const productHistory = useMemo(() => filterByProductName(history, values.productName), [history, values.productName]);
-  const regionSets = listRecentRegionSets(productHistory);
+  const regionSets = useMemo(() => listRecentRegionSets(productHistory), [productHistory]);
 
   const suggestions = {
     date: (
@@ -48,5 +48,5 @@ export function NewApplicationFields({history}) {
       />
     ),
   };
-  return <ApplicationFields ownProductIndex={ownProductIndex} suggestions={suggestions} />;
+  return <ApplicationFields isDateKept={isDateKept} ownProductIndex={ownProductIndex} suggestions={suggestions} />;
 }

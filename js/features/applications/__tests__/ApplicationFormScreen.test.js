@@ -26,7 +26,7 @@ test('"save and add another" keeps only the date and the professional', async ()
   await actor.paste(screen.getByLabelText('Profissional'), 'Dra. Exemplo');
 
   await actor.press(screen.getByRole('button', {name: 'Salvar e adicionar outra'}));
-  await screen.findByText(/Preencha a próxima/);
+  await screen.findByText('Salvo: Laser, 05/04/2024');
 
   const values = ['Data', 'Profissional', 'Nome do produto'].map((label) => screen.getByLabelText(label).props.value);
   expect(values).toEqual(['05/04/2024', 'Dra. Exemplo', '']);
@@ -78,4 +78,40 @@ test('the expiry shows as the same day in the detail and in the form', async () 
   await actor.press(screen.getByRole('button', {name: 'Editar'}));
 
   expect(screen.getByLabelText('Validade')).toHaveDisplayValue('01/03/2027');
+});
+
+describe('the form after "save and add another"', () => {
+  async function openFollowUpForm() {
+    const {actor} = await openFilledForm();
+    await actor.paste(screen.getByLabelText('Data'), '05/04/2024');
+    await actor.press(screen.getByRole('button', {name: 'Salvar e adicionar outra'}));
+    await screen.findByText('Salvo: Laser, 05/04/2024');
+    return actor;
+  }
+
+  test('states the kept date', async () => {
+    await openFollowUpForm();
+
+    expect(screen.getByText('Data mantida: 05/04/2024')).toBeOnTheScreen();
+  });
+
+  test('states a changed date as the current one', async () => {
+    const actor = await openFollowUpForm();
+
+    await actor.paste(screen.getByLabelText('Data'), '06/04/2024');
+
+    expect(screen.getByText('Data: 06/04/2024')).toBeOnTheScreen();
+  });
+});
+
+test("the amount's iOS keypad has a button in the app's language", async () => {
+  await openFilledForm();
+
+  expect(screen.getByLabelText('Quantidade')).toHaveProp('inputAccessoryViewButtonLabel', 'Concluir');
+});
+
+test.each(['Data', 'Validade'])('the field %s does not autocorrect a month name', async (label) => {
+  await openFilledForm();
+
+  expect(screen.getByLabelText(label)).toHaveProp('autoCorrect', false);
 });
