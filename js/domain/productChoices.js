@@ -1,4 +1,5 @@
 // A product choice is `{productId, productName, brand, registrationNumber, type}`: what fills an application form.
+import {resolveUnit} from './applicationForm';
 import {formatNumericDate} from './calendarDates';
 import {findProductByRegistration, searchCatalog, splitSearchWords} from './searchCatalog';
 
@@ -18,7 +19,7 @@ export function createFreeTextChoice(productName) {
   return {...NO_REGISTRATION, productName};
 }
 
-/** Returns `[{choice, searchText}]` for the distinct products of `applications`, which are newest first. */
+/** Returns `[{choice, application, searchText}]` for the distinct products of `applications`, which are newest first. */
 export function indexOwnProducts(applications) {
   const entries = new Map();
   for (const application of applications) {
@@ -26,7 +27,7 @@ export function indexOwnProducts(applications) {
     const key = registrationNumber ?? `${productName}\n${brand}`.toLowerCase();
     if (productName && !entries.has(key)) {
       const searchText = ` ${splitSearchWords(`${productName} ${brand} ${registrationNumber ?? ''}`).join(' ')}`;
-      entries.set(key, {choice: createOwnChoice(application), searchText});
+      entries.set(key, {choice: createOwnChoice(application), application, searchText});
     }
   }
   return [...entries.values()];
@@ -83,6 +84,15 @@ export function applyProductChoice(values, choice, {registryProduct, proposedTyp
     type: isTypeChosenByUser ? values.type : (choice.type ?? values.type),
     isProductUnknown: false,
   };
+}
+
+/** Returns the form `values` with the unit of an earlier `application`, unless they already have an amount. */
+export function applyEarlierUnit(values, {type, unit = null, unitLabel}) {
+  if (values.amount !== '' || values.hasRegionAmounts) {
+    return values;
+  }
+  // A null unit follows the form's type.
+  return {...values, unit: unit === resolveUnit({type}) ? null : unit, unitLabel: unitLabel ?? ''};
 }
 
 function formatPackageFields({batch, expiryDate}) {

@@ -23,12 +23,12 @@ const MAX_RECENT_PRODUCT_COUNT = 8;
 
 function RecentProducts({ownProductIndex, values, onChoose}) {
   const {t} = useTranslation();
-  const choices = ownProductIndex.slice(0, MAX_RECENT_PRODUCT_COUNT).map(({choice}) => choice);
+  const applications = ownProductIndex.slice(0, MAX_RECENT_PRODUCT_COUNT).map(({application}) => application);
   return (
     <SuggestionRow
       label={t('registry.sections.own')}
-      options={listProductOptions(choices)}
-      value={choices.find(({productName, brand}) => productName === values.productName && brand === values.brand)}
+      options={listProductOptions(applications)}
+      value={applications.find(({productName, brand}) => productName === values.productName && brand === values.brand)}
       onChange={onChoose}
     />
   );
@@ -102,19 +102,19 @@ export function ProductField({isUnknownAllowed, ownProductIndex = [], ...fieldPr
     editName(text);
   }
 
-  /** `applyChoice` is a function of `useProductSelection`. */
-  function finishTyping(applyChoice, choice) {
+  function handleSuggestionPress(choice) {
     setTypedName(null);
-    applyChoice(choice);
+    chooseProduct(choice);
+  }
+
+  function handleRecentProductPress(application) {
+    setTypedName(null);
+    chooseRecentProduct(application);
   }
 
   return (
     <Column gap="small">
-      <RecentProducts
-        ownProductIndex={ownProductIndex}
-        values={values}
-        onChoose={(choice) => finishTyping(chooseRecentProduct, choice)}
-      />
+      <RecentProducts ownProductIndex={ownProductIndex} values={values} onChoose={handleRecentProductPress} />
       {values.isProductUnknown ? null : (
         <FormTextField
           name="productName"
@@ -135,7 +135,7 @@ export function ProductField({isUnknownAllowed, ownProductIndex = [], ...fieldPr
           products={products}
           ownProductIndex={ownProductIndex}
           query={productName}
-          onChoose={(choice) => finishTyping(chooseProduct, choice)}
+          onChoose={handleSuggestionPress}
         />
       ) : null}
       {registrationNumber ? (

@@ -2,7 +2,14 @@ import {useNavigation, useRoute} from '@react-navigation/native';
 import {useFormikContext} from 'formik';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {Keyboard} from 'react-native';
-import {applyBarcode, applyProductChoice, dropRegistration, dropScannedFields} from '../../domain/productChoices';
+import {
+  applyBarcode,
+  applyEarlierUnit,
+  applyProductChoice,
+  createOwnChoice,
+  dropRegistration,
+  dropScannedFields,
+} from '../../domain/productChoices';
 import {findProductByRegistration} from '../../domain/searchCatalog';
 
 /**
@@ -23,13 +30,16 @@ export function useProductSelection(products) {
     setLastSelection({choice, scan: scan ?? lastSelection.scan});
   }
 
-  function chooseRecentProduct(choice) {
+  /** Takes the product and the unit of an earlier `application`. */
+  function chooseRecentProduct(application) {
+    const choice = createOwnChoice(application);
     const {scan} = lastSelection;
     // A scan has an `outcome` when it matched no product. Its package can then be of any product.
     const isScanOfOtherProduct = scan?.gtin && !scan.outcome && choice.productName !== values.productName;
     const keptValues = isScanOfOtherProduct ? dropScannedFields(values, scan) : values;
     // The user has already given this product its type, so that type replaces the selected one.
-    setValues(applyProductChoice(keptValues, choice, {registryProduct, proposedType: values.type}));
+    const newValues = applyProductChoice(keptValues, choice, {registryProduct, proposedType: values.type});
+    setValues(applyEarlierUnit(newValues, application));
     setLastSelection({choice, scan: isScanOfOtherProduct ? undefined : scan});
   }
 

@@ -6,12 +6,13 @@ const TOXIN = buildApplication({
   date: '2024-03-14',
   type: 'toxin',
   productName: 'Toxina A',
+  unit: 'U',
   regionIds: ['forehead', 'glabella'],
   professional: 'Dra. Helena',
 });
 
-async function openNewForm() {
-  const {actor} = await renderOfflineApp({records: {applications: [TOXIN]}});
+async function openNewForm(applications = [TOXIN]) {
+  const {actor} = await renderOfflineApp({records: {applications}});
   await actor.press(screen.getByRole('button', {name: /Adicionar$/}));
   return {actor, pressChip: (name) => actor.press(screen.getByRole('radio', {name}))};
 }
@@ -84,4 +85,38 @@ test('a product that the history has on the same date gets a warning', async () 
   await actor.paste(screen.getByLabelText('Data'), '14/3/24');
 
   expect(screen.getByText('Seu histórico já tem este produto nesta data.')).toBeOnTheScreen();
+});
+
+describe('a recent product that was recorded in vials', () => {
+  const applications = [
+    TOXIN,
+    buildApplication({type: 'biostimulator', productName: 'Bio A', amount: 1, unit: 'other', unitLabel: 'frasco'}),
+  ];
+
+  test("fills that unit instead of the type's", async () => {
+    const {pressChip} = await openNewForm(applications);
+
+    await pressChip('Bio A');
+
+    expect(readFields('Nome da unidade', 'Quantidade')).toEqual(['frasco', '']);
+  });
+
+  test('does not change the unit of a typed amount', async () => {
+    const {actor, pressChip} = await openNewForm(applications);
+    await pressChip('Bioestimulador');
+    await actor.paste(screen.getByLabelText('Quantidade'), '8');
+
+    await pressChip('Bio A');
+
+    expect(screen.getByRole('button', {name: 'Unidade mL'})).toBeOnTheScreen();
+  });
+
+  test('does not pass its unit to the recent product that replaces it', async () => {
+    const {pressChip} = await openNewForm(applications);
+    await pressChip('Bio A');
+
+    await pressChip('Toxina A');
+
+    expect(screen.getByRole('button', {name: 'Unidade U'})).toBeOnTheScreen();
+  });
 });
