@@ -2,6 +2,9 @@
 
 from uuid import uuid4
 
+from sqlalchemy import event
+
+from semblante.extensions import db
 from tests.factories import build_application
 
 
@@ -70,3 +73,19 @@ def list_items(clinic, **query):
 
 def get_error(response):
     return response.status_code, response.json["code"]
+
+
+def count_queries(device, path):
+    """Return the number of SQL statements that a GET request for `path` runs."""
+    statements = []
+
+    def record_statement(connection, cursor, statement, *details):
+        statements.append(statement)
+
+    with device.app.app_context():
+        engine = db.engine
+    event.listen(engine, "before_cursor_execute", record_statement)
+    response = device.get(path)
+    event.remove(engine, "before_cursor_execute", record_statement)
+    assert response.status_code == 200, response.json
+    return len(statements)

@@ -54,6 +54,25 @@ def test_submission_sent_twice_makes_its_items_once(patient, clinic):
     assert (statuses, len(patient.pull_records("applications"))) == ([201, 201], 2)
 
 
+def test_parallel_submissions_do_not_exceed_the_item_limit(patient, clinic):
+    visit_id = actions.start_visit(patient, clinic)
+    actions.submit_items(clinic, visit_id, *(build_application() for _ in range(49)))
+
+    statuses = send_parallel_requests(
+        *(partial(actions.submit_items, clinic, visit_id, build_application()) for _ in range(4))
+    )
+
+    assert Counter(statuses) == {201: 1, 409: 3}
+
+
+def test_parallel_guidelines_do_not_exceed_the_guideline_limit(patient, clinic):
+    send_guideline = partial(actions.send_guideline, clinic, actions.start_visit(patient, clinic))
+    for _ in range(49):
+        send_guideline()
+
+    assert Counter(send_parallel_requests(*[send_guideline] * 4)) == {201: 1, 409: 3}
+
+
 def test_change_that_races_a_confirmation_is_never_confirmed_unseen(patient, clinic):
     item = actions.add_pending_item(patient, clinic)
 

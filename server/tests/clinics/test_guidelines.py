@@ -57,3 +57,12 @@ def test_visit_accepts_no_51st_guideline(patient, clinic):
 
     assert {response.status_code for response in accepted_responses} == {201}
     assert actions.get_error(last_response) == (409, "too_many_guidelines")
+
+
+def test_full_visit_accepts_a_repeated_guideline(patient, clinic):
+    visit_id = actions.start_visit(patient, clinic)
+    guideline_ids = [str(uuid4()) for _ in range(50)]
+    for guideline_id in guideline_ids:
+        actions.send_guideline(clinic, visit_id, id=guideline_id)
+
+    assert actions.send_guideline(clinic, visit_id, id=guideline_ids[-1]).status_code == 201

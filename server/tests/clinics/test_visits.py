@@ -1,25 +1,9 @@
 """A clinic's list of visits."""
 
 import pytest
-from sqlalchemy import event
 
-from semblante.extensions import db
 from tests.clinics import actions
 from tests.factories import build_application, build_tombstone
-
-
-def count_queries(clinic):
-    statements = []
-
-    def record_statement(connection, cursor, statement, *details):
-        statements.append(statement)
-
-    with clinic.app.app_context():
-        engine = db.engine
-    event.listen(engine, "before_cursor_execute", record_statement)
-    actions.list_visits(clinic)
-    event.remove(engine, "before_cursor_execute", record_statement)
-    return len(statements)
 
 
 def test_clinic_lists_only_its_own_items(patient, clinic, other_clinic):
@@ -63,12 +47,12 @@ def test_pages_hold_each_visit_once_although_one_is_added(patient, clinic):
 
 def test_query_count_does_not_depend_on_the_visit_count(patient, clinic):
     actions.add_pending_item(patient, clinic)
-    expected_count = count_queries(clinic)
+    expected_count = actions.count_queries(clinic, "/clinic/visits")
 
     for _ in range(5):
         actions.send_guideline(clinic, actions.add_pending_item(patient, clinic)["visitId"])
 
-    assert count_queries(clinic) == expected_count
+    assert actions.count_queries(clinic, "/clinic/visits") == expected_count
 
 
 def test_status_filter_returns_only_matching_items(patient, clinic):
