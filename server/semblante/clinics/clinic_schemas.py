@@ -129,3 +129,8 @@ class SuggestionsSchema(Schema):
     )
     professionals = fields.List(fields.String(), required=True)
     guidelines = fields.List(fields.String(), required=True)
+    standard_guidelines = fields.List(
+        fields.String(),
+        required=True,
+        metadata={"description": "The texts that at least two patients received. Any other may be personal."},
+    )

@@ -23,15 +23,25 @@ def list_suggestions(clinic_id: UUID) -> dict[str, Any]:
         content_schema.load(item.correction) if item.correction else get_content(item)
         for item in db.session.scalars(recent_items.limit(SCANNED_ROW_COUNT))
     ]
-    recent_bodies = select(Guideline.body).filter_by(clinic_id=clinic_id).order_by(Guideline.sent_at.desc())
-    bodies = dict.fromkeys(db.session.scalars(recent_bodies.limit(SCANNED_ROW_COUNT)))
+    recipient_ids_by_body = read_guideline_recipients(clinic_id)
+    standard_bodies = [body for body, recipient_ids in recipient_ids_by_body.items() if len(recipient_ids) > 1]
     professionals = [content["professional"] for content in list_distinct_contents(contents, "professional")]
     return {
         "products": list_products(contents)[:MAX_SUGGESTION_COUNT],
         "packages": list_distinct_contents(contents, "gtin"),
         "professionals": professionals[:MAX_SUGGESTION_COUNT],
-        "guidelines": list(bodies)[:MAX_SUGGESTION_COUNT],
+        "guidelines": list(recipient_ids_by_body)[:MAX_SUGGESTION_COUNT],
+        "standard_guidelines": standard_bodies[:MAX_SUGGESTION_COUNT],
     }
+
+
+def read_guideline_recipients(clinic_id: UUID) -> dict[str, set[UUID | None]]:
+    """Map each recent guideline text, newest first, to the ids of the patients who received it."""
+    guidelines = select(Guideline.body, Guideline.user_id).filter_by(clinic_id=clinic_id)
+    recipient_ids_by_body = defaultdict(set)
+    for body, patient_id in db.session.execute(guidelines.order_by(Guideline.sent_at.desc()).limit(SCANNED_ROW_COUNT)):
+        recipient_ids_by_body[body].add(patient_id)
+    return recipient_ids_by_body
 
 
 def list_products(contents: list[Content]) -> list[Content]:

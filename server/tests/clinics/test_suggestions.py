@@ -49,3 +49,30 @@ def test_no_suggestion_has_an_amount_or_a_region(patient, clinic):
 
     keys = {*suggestions["products"][0], *suggestions["packages"][0]}
     assert keys.isdisjoint({"amount", "regionIds", "regionAmounts"})
+
+
+@pytest.mark.parametrize("visit_count", [1, 2])
+def test_text_that_only_one_patient_received_is_not_standard(patient, clinic, visit_count):
+    for _ in range(visit_count):
+        actions.send_guideline(clinic, actions.start_visit(patient, clinic), body="Marina, stop the anticoagulant.")
+
+    assert get_suggestions(clinic)["standardGuidelines"] == []
+
+
+def test_text_that_two_patients_received_is_standard(patient, other_patient, clinic):
+    for recipient in (patient, other_patient):
+        actions.send_guideline(clinic, actions.start_visit(recipient, clinic), body="Avoid the sun.")
+
+    assert get_suggestions(clinic)["standardGuidelines"] == ["Avoid the sun."]
+
+
+def test_query_count_does_not_depend_on_the_item_count(patient, clinic):
+    actions.add_pending_item(patient, clinic)
+    expected_count = actions.count_queries(clinic, "/clinic/suggestions")
+
+    for index in range(5):
+        item = actions.add_reviewed_item(patient, clinic, productName=f"Product {index}")
+        actions.correct_item(clinic, item, batch="B2")
+        actions.send_guideline(clinic, item["visitId"], body=f"Text {index}")
+
+    assert actions.count_queries(clinic, "/clinic/suggestions") == expected_count
