@@ -73,6 +73,8 @@ test("a clinic's morning with five patients", async ({server, openDevice}) => {
   test.slow();
   const earlier = await createVisitParties(server);
   await earlier.sendGuideline((await earlier.startVisit({items: [FILLER, TOXIN]})).id, AFTERCARE);
+  const otherEarlier = await createVisitParties(server, {clinic: earlier.clinic});
+  await otherEarlier.sendGuideline((await otherEarlier.startVisit()).id, AFTERCARE);
   const page = await openDevice(earlier.clinic);
   async function openPatientCode(firstName) {
     const patientPage = await openDevice(await server.createAccount({displayName: `${firstName} Exemplo`}));

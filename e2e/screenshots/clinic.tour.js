@@ -77,6 +77,8 @@ defineTour('clinicDraft', async ({server, openDevice, t, capture}) => {
   const other = await addPatient(server, clinic, 'Beatriz Exemplo');
   const otherVisit = await other.startVisit({items: [FILLER, {...TOXIN, date: getToday()}], reference: '1093'});
   await other.sendGuideline(otherVisit.id, GUIDELINE);
+  const third = await addPatient(server, clinic, 'Carla Exemplo');
+  await third.sendGuideline((await third.startVisit({items: [FILLER]})).id, GUIDELINE);
   await startVisit();
   const page = await openDevice(clinic);
 
@@ -102,6 +104,10 @@ defineTour('clinicDraft', async ({server, openDevice, t, capture}) => {
   await capture(page, 'summary');
   await page.getByRole('checkbox').click();
   await capture(page, 'summary-guideline', page.getByRole('checkbox'));
+  await pressButton(page, t('common.back'));
+  await waitForText(page, t('clinic.reception.drafts'));
+  await capture(page, 'open-draft', getVisitCard(page));
+  await getVisitCard(page).click();
   await page.context().setOffline(true);
   await pressButton(page, t('clinic.draft.sendWithGuidelines', {count: 1}));
   await waitForText(page, t('clinic.draft.kept'));
@@ -144,6 +150,21 @@ defineTour('clinicRecords', async ({server, openDevice, t, capture}) => {
   await capture(page, 'visit-end', getButton(page, t('clinic.guideline.write')));
   await pressButton(page, t('clinic.guideline.write'));
   await capture(page, 'guideline');
+});
+
+defineTour('clinicFullVisit', async ({server, openDevice, t, capture}) => {
+  const clinic = await server.createClinic();
+  const {startVisit} = await addPatient(server, clinic, 'Maria-Guilhermina Exemplo');
+  await startVisit({items: Array(50).fill(FILLER)});
+  const page = await openDevice(clinic);
+
+  await getVisibleText(page, 'Maria-Guilhermina E.').click();
+  await pressButton(page, t('clinic.visit.addItem'));
+  await chooseChip(page, FILLER.productName);
+  await selectRegion(page, 'lips_upper');
+  await pressButton(page, t('clinic.form.review'));
+  await waitForText(page, t('clinic.draft.blocked.full'));
+  await capture(page, 'blocked');
 });
 
 defineTour('clinicSearch', async ({server, openDevice, t, capture}) => {

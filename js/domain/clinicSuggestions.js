@@ -1,6 +1,7 @@
 // Offers what the clinic itself has recorded recently. An amount is never offered.
 import {formatNumericDate} from './calendarDates';
 import {cleanText, normalizeSearchText} from './text';
+import {omitSentBodies} from './visitDraft';
 
 const MAX_GUIDELINE_OPTION_COUNT = 3;
 
@@ -39,11 +40,11 @@ export function findSelectedBatch(contents, values) {
   return contents.find((content) => content.batch === values.batch && isProductInForm(content, values));
 }
 
-/** Returns the first of `recentBodies` that the visit has not received, and any later one among `checkedBodies`. */
-export function listGuidelineOptions(recentBodies, sentGuidelines, checkedBodies) {
-  return recentBodies
-    .filter((body) => !sentGuidelines.some((guideline) => guideline.body === body))
-    .filter((body, index) => index < MAX_GUIDELINE_OPTION_COUNT || checkedBodies.includes(body));
+/** Returns the first of `standardBodies` and all of `checkedBodies`, except those that the visit has received. */
+export function listGuidelineOptions(standardBodies, sentGuidelines, checkedBodies) {
+  return omitSentBodies([...new Set([...standardBodies, ...checkedBodies])], sentGuidelines).filter(
+    (body, index) => index < MAX_GUIDELINE_OPTION_COUNT || checkedBodies.includes(body),
+  );
 }
 
 /**

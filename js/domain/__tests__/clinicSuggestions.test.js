@@ -98,4 +98,8 @@ describe('listGuidelineOptions', () => {
   test('keeps a checked text when newer ones arrive', () => {
     expect(listGuidelineOptions(bodies, [], ['E'])).toEqual(['A', 'B', 'C', 'E']);
   });
+
+  test('keeps a checked text that is no longer suggested', () => {
+    expect(listGuidelineOptions([], [], ['E'])).toEqual(['E']);
+  });
 });

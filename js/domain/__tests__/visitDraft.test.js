@@ -1,5 +1,5 @@
 import {buildItemContent} from '../../../dev/testing/createVisitDriver';
-import {isItemDelivered} from '../visitDraft';
+import {getBlockReason, isItemDelivered, listCheckedBodies, toggleGuideline} from '../visitDraft';
 
 describe('isItemDelivered', () => {
   const content = buildItemContent();
@@ -14,4 +14,21 @@ describe('isItemDelivered', () => {
   ])('when %s', (_, item, isDelivered) => {
     expect(isItemDelivered(item, [correctedItem])).toBe(isDelivered);
   });
+});
+
+test.each([
+  [49, 1, null],
+  [49, 2, 'full'],
+  [0, 51, null],
+])('a visit with %i items and %i in its draft has the block reason %s', (storedCount, draftCount, expectedReason) => {
+  const buildItems = (length, prefix) => Array.from({length}, (_, index) => ({id: prefix + index, content: {}}));
+  const visit = {patientName: 'Marina E.', items: buildItems(storedCount, 'stored')};
+
+  expect(getBlockReason(visit, buildItems(draftCount, 'draft'))).toBe(expectedReason);
+});
+
+test('toggling a checked guideline unchecks it for every item', () => {
+  const items = [{id: 'a', guidelineBodies: ['A', 'B']}, {id: 'b', guidelineBodies: ['A']}, {id: 'c'}];
+
+  expect(listCheckedBodies(toggleGuideline(items, 'A'))).toEqual(['B']);
 });

@@ -12,7 +12,7 @@ import {useToast} from '../../components/Toast';
 import {useFormatter} from '../../components/useFormatter';
 import {createFormValues} from '../../domain/applicationForm';
 import {getToday, toCalendarDate} from '../../domain/calendarDates';
-import {putDraftItem} from '../../domain/visitDraft';
+import {listCheckedBodies, putDraftItem} from '../../domain/visitDraft';
 import {useSession} from '../../session/SessionContext';
 import {ItemFields, ItemForm} from './ItemForm';
 import {useVisitText} from './useVisitText';
@@ -71,7 +71,7 @@ export function DraftItemScreen({navigation, route}) {
 
   function saveItem(fields) {
     return draftStore.updateItems(visit, (items) =>
-      putDraftItem(items, {id: item.id, isEdited: item.isEdited, ...fields}),
+      putDraftItem(items, {id: item.id, isEdited: item.isEdited, guidelineBodies: listCheckedBodies(items), ...fields}),
     );
   }
 

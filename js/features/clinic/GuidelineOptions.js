@@ -4,7 +4,10 @@ import {ListCard} from '../../components/Card';
 import {Icon} from '../../components/Icon';
 import {Column} from '../../components/layout';
 import {Text} from '../../components/Text';
+import {useToast} from '../../components/Toast';
 import {Touchable} from '../../components/Touchable';
+import {toggleGuideline} from '../../domain/visitDraft';
+import {useSession} from '../../session/SessionContext';
 import {sizes, spacing} from '../../theme/tokens';
 
 /** A row of a ListCard with the text of a guideline, which is truncated unless `isExpanded`. */
@@ -20,9 +23,17 @@ export function GuidelineRow({body, isExpanded, leading, trailing, ...props}) {
   );
 }
 
-/** Earlier guidelines to send with the draft. A checked one shows in full, because it cannot be changed afterwards. */
-export function GuidelineOptions({bodies, checkedBodies, onChange}) {
+/** Guidelines to send with the draft of `visit`. A checked one shows in full, because it cannot be changed afterwards. */
+export function GuidelineOptions({visit, bodies, checkedBodies}) {
   const {t} = useTranslation();
+  const {draftStore} = useSession();
+  const showToast = useToast();
+
+  function toggleOption(body) {
+    draftStore
+      .updateItems(visit, (items) => toggleGuideline(items, body))
+      .catch(() => showToast(t('clinic.form.autosaveFailed')));
+  }
 
   function renderOption(body) {
     const isChecked = checkedBodies.includes(body);
@@ -40,7 +51,7 @@ export function GuidelineOptions({bodies, checkedBodies, onChange}) {
             color={isChecked ? 'primary' : 'secondaryText'}
           />
         }
-        onPress={() => onChange(isChecked ? checkedBodies.filter((other) => other !== body) : [...checkedBodies, body])}
+        onPress={() => toggleOption(body)}
       />
     );
   }

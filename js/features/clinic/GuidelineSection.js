@@ -27,12 +27,13 @@ export function WriteGuidelineButton({visit, ...props}) {
 export function GuidelineSection({visit, children}) {
   const {t} = useTranslation();
   const {formatTimestamp} = useVisitText();
-  if (visit.guidelines.length === 0 && !visit.isLinkActive) {
+  const {guidelines = []} = visit;
+  if (guidelines.length === 0 && !children && !visit.isLinkActive) {
     return null;
   }
   return (
     <Section title={t('clinic.guideline.section')}>
-      {visit.guidelines.map((guideline) => (
+      {guidelines.map((guideline) => (
         <Card key={guideline.id}>
           <Text selectable>{guideline.body}</Text>
           <Row gap="small" isWrapping style={styles.details}>

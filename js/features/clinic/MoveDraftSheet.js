@@ -1,5 +1,7 @@
+import {useNavigation} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
 import {ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
 import {Sheet} from '../../components/Sheet';
@@ -11,9 +13,10 @@ import {moveDraft} from './draftActions';
 import {useVisitPages} from './queries';
 import {useVisitText} from './useVisitText';
 
-/** Moves the draft of a closed visit to an open one. The server matches the patient, because names can be equal. */
+/** Moves the draft of `visit` to another open one. The server matches the patient, because names can be equal. */
 export function MoveDraftSheet({visit, onMoved, onDismiss}) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const {formatError} = useFormatter();
   const {formatVisitCaption} = useVisitText();
   const {draftStore} = useSession();
@@ -31,11 +34,14 @@ export function MoveDraftSheet({visit, onMoved, onDismiss}) {
     );
   }
 
-  const targetVisits = query.data;
+  const targetVisits = query.data.filter(({id}) => id !== visit.id);
   const messageKey = targetVisits.length > 0 ? 'clinic.draft.moveMessage' : 'clinic.draft.moveUnavailable';
+  const startButton = (
+    <Button label={t('clinic.visits.start')} onPress={() => navigation.popTo('Tabs', {screen: 'Reception'})} />
+  );
 
   return (
-    <Sheet title={t('clinic.draft.move')} onDismiss={onDismiss}>
+    <Sheet title={t('clinic.draft.move')} footer={targetVisits.length > 0 ? null : startButton} onDismiss={onDismiss}>
       <Text color="secondaryText">{t(messageKey)}</Text>
       {targetVisits.map((targetVisit) => (
         <ListRow

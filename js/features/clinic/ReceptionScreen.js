@@ -18,30 +18,37 @@ function DraftVisitCard({visitId}) {
 export function ReceptionScreen() {
   const {t} = useTranslation();
   const query = useVisitPages({isOpen: true});
-  // A draft stays reachable without a connection, and after its visit has closed.
-  const unlistedDraftIds = Object.keys(useDrafts()).filter((id) => !query.data?.some((visit) => visit.id === id));
+  // A draft's card never moves into the list, so it stays reachable offline and is not remounted when the list loads.
+  const draftIds = Object.keys(useDrafts());
+  const otherVisits = query.data?.filter(({id}) => !draftIds.includes(id));
+  const hasOnlyDraftVisits = query.data?.length > 0 && otherVisits.length === 0;
 
   const header = (
     <>
       <ConnectionNotice isStale={query.isRefetchError} />
       <CodeEntryCard />
-      {unlistedDraftIds.length > 0 ? (
+      {draftIds.length > 0 ? (
         <Section title={t('clinic.reception.drafts')}>
-          {unlistedDraftIds.map((id) => (
+          {draftIds.map((id) => (
             <DraftVisitCard key={id} visitId={id} />
           ))}
         </Section>
       ) : null}
-      <SectionTitle>{t('clinic.reception.openVisits')}</SectionTitle>
+      {hasOnlyDraftVisits ? null : <SectionTitle>{t('clinic.reception.openVisits')}</SectionTitle>}
     </>
   );
   return (
     <Screen variant="tab" title={t('tabs.Reception')} isScrollable={false}>
       <VisitList
         query={query}
+        visits={otherVisits}
         header={header}
         renderVisit={(visit) => <VisitCard visit={visit} />}
-        emptyState={<Footnote icon="account-clock-outline" message={t('clinic.reception.noOpenVisits')} />}
+        emptyState={
+          hasOnlyDraftVisits ? null : (
+            <Footnote icon="account-clock-outline" message={t('clinic.reception.noOpenVisits')} />
+          )
+        }
       />
     </Screen>
   );

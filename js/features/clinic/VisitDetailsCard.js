@@ -12,24 +12,25 @@ import {VisitHeading} from './VisitHeading';
 const STATE_ICONS = {
   open: 'clock-outline',
   closed: 'lock-clock',
+  full: 'tray-full',
   revoked: 'link-off',
   anonymized: 'shield-lock-outline',
 };
 
 /**
- * Who the visit is with, and what it still accepts. With `isDraftBlocked`, the state is a warning.
+ * Who the visit is with, and what it still accepts. The `blockReason` of its draft shows as a warning.
  * With `isDraftReady`, the card is one row, which leaves the screen to the draft.
  */
-export function VisitDetailsCard({visit, isDraftBlocked, isDraftReady}) {
+export function VisitDetailsCard({visit, blockReason, isDraftReady}) {
   const {t} = useTranslation();
   const {formatTimestamp} = useVisitText();
   const [isEditingReference, setIsEditingReference] = useState(false);
   const state = getVisitState(visit);
-  const icon = STATE_ICONS[state];
+  const icon = STATE_ICONS[blockReason ?? state];
 
   let explanation = null;
-  if (isDraftBlocked) {
-    explanation = <Notice tone="warning" icon={icon} message={t(`clinic.draft.blocked.${state}`)} />;
+  if (blockReason) {
+    explanation = <Notice tone="warning" icon={icon} message={t(`clinic.draft.blocked.${blockReason}`)} />;
   } else if (visit.openUntil && !isDraftReady) {
     const time = formatTimestamp(visit.openUntil);
     explanation = <Footnote icon={icon} message={t(`clinic.visit.state.${state}`, {time})} />;

@@ -23,7 +23,7 @@ export function VisitHeading({visit, trailing}) {
         )}
       </View>
       <Fill>
-        <Text variant="cardTitle" color={initials ? 'text' : 'secondaryText'} numberOfLines={2}>
+        <Text variant="cardTitle" color={initials ? 'text' : 'secondaryText'} numberOfLines={3}>
           {formatPatientName(visit)}
         </Text>
         <Text variant="caption" color="secondaryText">

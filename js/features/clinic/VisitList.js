@@ -1,9 +1,9 @@
 import {CardList} from '../../components/clinics/CardList';
 import {ErrorState, LoadingState} from '../../components/states';
 
-/** The visits of `query`, which is the result of `useVisitPages`. It loads the next page near the end. */
-export function VisitList({query, renderVisit, header, emptyState}) {
-  const {data: visits = [], error, isFetching, isLoading, isFetchNextPageError, hasNextPage, fetchNextPage} = query;
+/** All or the given `visits` of `query`, which is the result of `useVisitPages`. It loads the next page near the end. */
+export function VisitList({query, visits = query.data ?? [], renderVisit, header, emptyState}) {
+  const {error, isFetching, isLoading, isFetchNextPageError, hasNextPage, fetchNextPage} = query;
 
   let firstPageState = emptyState;
   if (isLoading) {

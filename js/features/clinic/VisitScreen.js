@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {Footnote} from '../../components/Notice';
@@ -7,7 +6,7 @@ import {Section} from '../../components/Section';
 import {ErrorState, LoadingState} from '../../components/states';
 import {useRefreshControl} from '../../components/useRefreshControl';
 import {listGuidelineOptions} from '../../domain/clinicSuggestions';
-import {selectFinishedItems, selectNewItems} from '../../domain/visitDraft';
+import {getBlockReason, listCheckedBodies, selectSubmissionItems} from '../../domain/visitDraft';
 import {getVisitState} from '../../domain/visitState';
 import {useSuggestions} from '../../session/useSuggestions';
 import {ConnectionNotice} from './ConnectionNotice';
@@ -39,17 +38,17 @@ function SentItemSection({visit, hasDraft}) {
 function VisitContent({visit, isStale, navigation}) {
   const {t} = useTranslation();
   const refreshControl = useRefreshControl();
-  const {guidelines: recentBodies} = useSuggestions();
-  const [checkedBodies, setCheckedBodies] = useState([]);
+  const {standardGuidelines = []} = useSuggestions();
   const draftItems = useUnsentItems(visit);
-  const finishedCount = selectFinishedItems(draftItems).length;
+  const finishedCount = selectSubmissionItems(draftItems).length;
   const hasDraft = draftItems.length > 0;
-  const state = getVisitState(visit);
-  // A closed visit still accepts an edit of an item that it has.
-  const canSend = state === 'open' || (state === 'closed' && selectNewItems(draftItems, visit.items).length === 0);
-  const isDraftReady = canSend && finishedCount > 0;
-  const offeredBodies =
-    isDraftReady && visit.guidelines ? listGuidelineOptions(recentBodies, visit.guidelines, checkedBodies) : [];
+  const blockReason = hasDraft ? getBlockReason(visit, draftItems) : null;
+  const canAddItem = getVisitState(visit) === 'open' && !blockReason;
+  const isDraftReady = finishedCount > 0 && !blockReason;
+  const checkedBodies = listCheckedBodies(draftItems);
+  const offeredBodies = isDraftReady
+    ? listGuidelineOptions(standardGuidelines, visit.guidelines ?? [], checkedBodies)
+    : [];
 
   const addButton = (
     <Button
@@ -63,28 +62,26 @@ function VisitContent({visit, isStale, navigation}) {
   if (isDraftReady) {
     const guidelineBodies = offeredBodies.filter((body) => checkedBodies.includes(body));
     footer = <SendDraftButton visit={visit} itemCount={finishedCount} guidelineBodies={guidelineBodies} />;
-  } else if (state === 'open') {
+  } else if (canAddItem) {
     footer = addButton;
-  } else if (state === 'closed' && !canSend) {
+  } else if (blockReason === 'closed' || blockReason === 'full') {
     footer = <MoveDraftButton visit={visit} />;
   }
 
   // The name stays in view beside the send button, because visits overlap.
-  const title = visit.patientName ? t('clinic.visit.namedTitle', {name: visit.patientName}) : t('clinic.visit.title');
+  const title = visit.patientName ?? t('clinic.visit.title');
   return (
     <Screen title={title} footer={footer} refreshControl={refreshControl}>
       <ConnectionNotice isStale={isStale} />
-      <VisitDetailsCard visit={visit} isDraftBlocked={hasDraft && !canSend} isDraftReady={isDraftReady} />
+      <VisitDetailsCard visit={visit} blockReason={blockReason} isDraftReady={isDraftReady} />
       {hasDraft ? <DraftSection visit={visit} items={draftItems} /> : null}
-      {state === 'open' && finishedCount > 0 ? addButton : null}
+      {canAddItem && finishedCount > 0 ? addButton : null}
       {visit.items ? <SentItemSection visit={visit} hasDraft={hasDraft} /> : null}
-      {visit.guidelines ? (
-        <GuidelineSection visit={visit}>
-          {offeredBodies.length > 0 ? (
-            <GuidelineOptions bodies={offeredBodies} checkedBodies={checkedBodies} onChange={setCheckedBodies} />
-          ) : null}
-        </GuidelineSection>
-      ) : null}
+      <GuidelineSection visit={visit}>
+        {offeredBodies.length > 0 ? (
+          <GuidelineOptions visit={visit} bodies={offeredBodies} checkedBodies={checkedBodies} />
+        ) : null}
+      </GuidelineSection>
     </Screen>
   );
 }

@@ -1,16 +1,20 @@
 import {v5 as deriveUuid} from 'uuid';
 import {correctItem, submitItems} from '../../api/clinic';
-import {isItemDelivered, putDraftItem, selectFinishedItems, selectNewItems} from '../../domain/visitDraft';
+import {
+  isItemDelivered,
+  omitSentBodies,
+  putDraftItem,
+  selectNewItems,
+  selectSubmissionItems,
+} from '../../domain/visitDraft';
 import {sendGuidelines} from './guidelineActions';
-
-const MAX_SUBMISSION_ITEM_COUNT = 50;
 
 /**
  * Sends `guidelineBodies` and the finished items of the draft of `visitId`, and removes the items from it. A failure
  * leaves the draft as it was, and a repeated call makes no duplicates. `onStored` receives the server's visit.
  */
 export async function sendDraft(client, {draftStore, visitId, guidelineBodies = [], onStored}) {
-  const items = selectFinishedItems(draftStore.listItems(visitId)).slice(0, MAX_SUBMISSION_ITEM_COUNT);
+  const items = selectSubmissionItems(draftStore.listItems(visitId));
   // The guidelines go first, so that after any failure the draft remains and sending it again completes the request.
   for (const body of guidelineBodies) {
     await sendGuidelines(client, {formId: visitId, visitIds: [visitId], body});
@@ -33,10 +37,15 @@ export async function sendDraft(client, {draftStore, visitId, guidelineBodies = 
 /**
  * Moves a draft to another visit. The new ids are derived, so that repeating an interrupted move adds nothing.
  * An edit of an item that `sourceVisit` already has stays, because the patient would otherwise receive the item twice.
+ * For the same reason, a guideline that `sourceVisit` already has is unchecked.
  */
 export async function moveDraft(draftStore, sourceVisit, targetVisit) {
   const newItems = selectNewItems(draftStore.listItems(sourceVisit.id), sourceVisit.items);
-  const movedItems = newItems.map((item) => ({...item, id: deriveUuid(item.id, targetVisit.id)}));
+  const movedItems = newItems.map((item) => ({
+    ...item,
+    id: deriveUuid(item.id, targetVisit.id),
+    guidelineBodies: omitSentBodies(item.guidelineBodies ?? [], sourceVisit.guidelines),
+  }));
   await draftStore.updateItems(targetVisit, (items) => movedItems.reduce(putDraftItem, items));
   await draftStore.updateItems(sourceVisit, (items) => items.filter((item) => !newItems.includes(item)));
 }

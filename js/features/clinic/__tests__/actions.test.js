@@ -90,6 +90,18 @@ describe('sendDraft', () => {
     });
   });
 
+  test('sends everything once when it is called twice at the same time', async () => {
+    const device = await openClinicDevice();
+    await device.saveItem('A1');
+
+    await Promise.all([device.sendDraft(['Ligue.']), device.sendDraft(['Ligue.'])]);
+
+    expect(await device.readVisit(device.visit.id)).toMatchObject({
+      items: [{batch: 'A1'}],
+      guidelines: [{body: 'Ligue.'}],
+    });
+  });
+
   test('delivers the last edit after two lost responses', async () => {
     const device = await openClinicDevice();
     await device.saveItem('A1');
@@ -171,6 +183,17 @@ test('an edit of an item that has arrived is not moved to the new visit', async 
   await moveDraft(device.draftStore, await device.readVisit(device.visit.id), await device.startVisit());
 
   expect(Object.keys(device.draftStore.state.getState())).toEqual([device.visit.id]);
+});
+
+test('a moved draft keeps only the checked guidelines that have not arrived', async () => {
+  const device = await openClinicDevice();
+  await device.saveItem('A1', {guidelineBodies: ['Ligue.', 'Evite o sol.']});
+  await device.sendGuideline(device.visit.id, 'Ligue.');
+  const newVisit = await device.startVisit();
+
+  await moveDraft(device.draftStore, await device.readVisit(device.visit.id), newVisit);
+
+  expect(device.draftStore.listItems(newVisit.id)).toMatchObject([{guidelineBodies: ['Evite o sol.']}]);
 });
 
 describe('sendGuidelines', () => {
