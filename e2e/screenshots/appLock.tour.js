@@ -2,11 +2,11 @@ import {getVisibleText, openTab, pressButton} from '../support/actions';
 import {enableAppLock, setPromptResult} from '../support/appLock';
 import {defineTour} from './defineTour';
 
-defineTour('appLock', async ({server, openDevice, t, capture}) => {
+defineTour('appLock', async ({server, openDevice, t, captureState}) => {
   const account = await server.createAccount();
   const page = await openDevice(account);
 
-  const captureMessage = (key, stateName) => capture(page, stateName, getVisibleText(page, t(key)));
+  const captureMessage = (key, stateName) => captureState(page, stateName, getVisibleText(page, t(key)));
 
   await openTab(page, t('tabs.Profile'));
   await setPromptResult(page, 'noPasscode');

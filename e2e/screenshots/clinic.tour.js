@@ -26,7 +26,7 @@ async function waitForToastToClose(page) {
   await page.getByRole('status').waitFor({state: 'hidden'});
 }
 
-defineTour('clinicCode', async ({server, openDevice, t, capture}) => {
+defineTour('clinicCode', async ({server, openDevice, t, captureState}) => {
   const page = await openDevice(await server.createClinic());
   async function enterCode(code, expectedText) {
     await fillFields(page, {[t('clinic.code.label')]: code});
@@ -35,44 +35,44 @@ defineTour('clinicCode', async ({server, openDevice, t, capture}) => {
   }
 
   await waitForText(page, t('clinic.reception.noOpenVisits'));
-  await capture(page, 'empty');
+  await captureState(page, 'empty');
   await enterCode('K7M4X0', t('validation.codeLookAlike'));
-  await capture(page, 'look-alike');
+  await captureState(page, 'look-alike');
   await pressButton(page, t('clinic.code.scan'));
   await scanQrCode(page, 'https://example.com');
-  await capture(page, 'foreign-qr');
+  await captureState(page, 'foreign-qr');
   await pressButton(page, t('clinic.code.type'));
   await setCameraAccess(page, 'denied');
   await pressButton(page, t('clinic.code.scan'));
-  await capture(page, 'camera-denied');
+  await captureState(page, 'camera-denied');
   await pressButton(page, t('clinic.code.type'));
   for (const digit of '2345') {
     await enterCode(`K7M4X${digit}`, t('errors.code_not_found'));
   }
   await enterCode('K7M4X6', /\d+\smin\s\d+\ss/);
-  await capture(page, 'lockout');
+  await captureState(page, 'lockout');
   await openTab(page, t('tabs.ClinicVisits'));
   await waitForText(page, t('clinic.visits.emptyTitle'));
-  await capture(page, 'no-visits');
+  await captureState(page, 'no-visits');
   await page.context().setOffline(true);
   await chooseChip(page, t('clinic.filter.pending'));
   await waitForText(page, t('common.needsConnection'));
-  await capture(page, 'offline');
+  await captureState(page, 'offline');
   await page.context().setOffline(false);
   await waitForText(page, t('clinic.filter.empty.pending'));
-  await capture(page, 'no-pending');
+  await captureState(page, 'no-pending');
   const pendingRoutes = [];
   await page.route('**/clinic/visits?*', (route) => pendingRoutes.push(route));
   await chooseChip(page, t('clinic.filter.confirmed'));
-  await capture(page, 'loading');
+  await captureState(page, 'loading');
   await Promise.all(pendingRoutes.map((route) => route.fulfill({status: 404, json: {code: 'unknown'}})));
   await waitForText(page, t('common.loadFailed'));
-  await capture(page, 'error');
+  await captureState(page, 'error');
   await openTab(page, t('tabs.Account'));
-  await capture(page, 'account');
+  await captureState(page, 'account');
 });
 
-defineTour('clinicDraft', async ({server, openDevice, t, capture}) => {
+defineTour('clinicDraft', async ({server, openDevice, t, captureState}) => {
   const {clinic, startVisit, setLinkRevoked} = await createVisitParties(server);
   const other = await addPatient(server, clinic, 'Beatriz Exemplo');
   const otherVisit = await other.startVisit({items: [FILLER, {...TOXIN, date: getToday()}], reference: '1093'});
@@ -83,50 +83,50 @@ defineTour('clinicDraft', async ({server, openDevice, t, capture}) => {
   const page = await openDevice(clinic);
 
   await getVisitCard(page).waitFor();
-  await capture(page, 'open-visits', getVisitCard(page));
+  await captureState(page, 'open-visits', getVisitCard(page));
   await getVisitCard(page).click();
-  await capture(page, 'new-visit');
+  await captureState(page, 'new-visit');
   await pressButton(page, t('clinic.reference.add'));
-  await capture(page, 'reference');
+  await captureState(page, 'reference');
   await pressButton(page, t('common.close'));
   await pressButton(page, t('clinic.visit.addItem'));
   await chooseChip(page, `${TOXIN.productName} · ${TOXIN.batch}`);
-  await capture(page, 'form');
+  await captureState(page, 'form');
   await fillFields(page, {[t('application.amount')]: '36'});
   await selectRegion(page, 'forehead');
   await chooseChip(page, TOXIN.professional);
-  await capture(page, 'form-end', getField(page, t('application.notes')));
+  await captureState(page, 'form-end', getField(page, t('application.notes')));
   await pressButton(page, t('clinic.form.addAnotherLabel'));
   await page.getByRole('status').waitFor();
   await chooseChip(page, FILLER.productName);
   await pressButton(page, t('common.back'));
   await waitForToastToClose(page);
-  await capture(page, 'summary');
+  await captureState(page, 'summary');
   await page.getByRole('checkbox').click();
-  await capture(page, 'summary-guideline', page.getByRole('checkbox'));
+  await captureState(page, 'summary-guideline', page.getByRole('checkbox'));
   await pressButton(page, t('common.back'));
   await waitForText(page, t('clinic.reception.drafts'));
-  await capture(page, 'open-draft', getVisitCard(page));
+  await captureState(page, 'open-draft', getVisitCard(page));
   await getVisitCard(page).click();
   await page.context().setOffline(true);
   await pressButton(page, t('clinic.draft.sendWithGuidelines', {count: 1}));
   await waitForText(page, t('clinic.draft.kept'));
-  await capture(page, 'send-offline');
+  await captureState(page, 'send-offline');
   await page.context().setOffline(false);
   await setLinkRevoked(true);
   await waitForText(page, t('clinic.draft.blocked.revoked'));
-  await capture(page, 'revoked', getVisibleText(page, t('clinic.draft.blocked.revoked')));
+  await captureState(page, 'revoked', getVisibleText(page, t('clinic.draft.blocked.revoked')));
   await setLinkRevoked(false);
   await server.advanceClock(DAY_SECONDS + 60);
   await page.reload();
   await waitForText(page, t('clinic.reception.noOpenVisits'));
-  await capture(page, 'closed-draft', getVisitCard(page));
+  await captureState(page, 'closed-draft', getVisitCard(page));
   await getVisitCard(page).click();
   await pressButton(page, t('clinic.draft.move'));
-  await capture(page, 'move');
+  await captureState(page, 'move');
 });
 
-defineTour('clinicRecords', async ({server, openDevice, t, capture}) => {
+defineTour('clinicRecords', async ({server, openDevice, t, captureState}) => {
   const {clinic, startVisit, reviewItem, correctItem, sendGuideline} = await createVisitParties(server);
   const other = await addPatient(server, clinic, 'Maria-Auxiliadora-da-Conceição Exemplo');
   await other.startVisit({items: [LONG_ITEM, FILLER], reference: 'Prontuário 2099/000123, unidade Jardins, sala 4'});
@@ -138,21 +138,21 @@ defineTour('clinicRecords', async ({server, openDevice, t, capture}) => {
 
   await openTab(page, t('tabs.ClinicVisits'));
   await getVisitCard(page).waitFor();
-  await capture(page, 'list');
+  await captureState(page, 'list');
   await getVisitCard(page).click();
-  await capture(page, 'visit');
+  await captureState(page, 'visit');
   await pressButton(page, t('clinic.correction.withdraw'));
-  await capture(page, 'withdraw');
+  await captureState(page, 'withdraw');
   await pressButton(page, t('clinic.item.keep'));
   await pressButton(getItemCard(page, FILLER.productName), t('clinic.item.correct'));
-  await capture(page, 'correction');
+  await captureState(page, 'correction');
   await pressButton(page, t('common.close'));
-  await capture(page, 'visit-end', getButton(page, t('clinic.guideline.write')));
+  await captureState(page, 'visit-end', getButton(page, t('clinic.guideline.write')));
   await pressButton(page, t('clinic.guideline.write'));
-  await capture(page, 'guideline');
+  await captureState(page, 'guideline');
 });
 
-defineTour('clinicFullVisit', async ({server, openDevice, t, capture}) => {
+defineTour('clinicFullVisit', async ({server, openDevice, t, captureState}) => {
   const clinic = await server.createClinic();
   const {startVisit} = await addPatient(server, clinic, 'Maria-Guilhermina Exemplo');
   await startVisit({items: Array(50).fill(FILLER)});
@@ -164,10 +164,10 @@ defineTour('clinicFullVisit', async ({server, openDevice, t, capture}) => {
   await selectRegion(page, 'lips_upper');
   await pressButton(page, t('clinic.form.review'));
   await waitForText(page, t('clinic.draft.blocked.full'));
-  await capture(page, 'blocked');
+  await captureState(page, 'blocked');
 });
 
-defineTour('clinicSearch', async ({server, openDevice, t, capture}) => {
+defineTour('clinicSearch', async ({server, openDevice, t, captureState}) => {
   const {clinic, startVisit} = await createVisitParties(server);
   await (await addPatient(server, clinic, 'Beatriz Exemplo')).startVisit({items: [FILLER]});
   await startVisit({items: [FILLER, TOXIN]});
@@ -184,16 +184,16 @@ defineTour('clinicSearch', async ({server, openDevice, t, capture}) => {
 
   await openTab(page, t('tabs.ClinicVisits'));
   await pressButton(page, t('clinic.search.title'));
-  await capture(page, 'intro');
+  await captureState(page, 'intro');
   await searchBatch('X999', t('clinic.search.noResultTitle'));
-  await capture(page, 'no-result');
+  await captureState(page, 'no-result');
   await searchBatch('L2291', t('clinic.search.count', {count: 3}));
-  await capture(page, 'results');
+  await captureState(page, 'results');
   await pressButton(page, t('clinic.search.writeToAll', {batch: 'L2291'}));
   await waitForText(page, t('clinic.guideline.recipients', {count: 2}));
-  await capture(page, 'recall');
+  await captureState(page, 'recall');
   await pressButton(page, t('common.close'));
   await getVisitCard(page, t('clinic.visit.anonymous')).click();
   await waitForText(page, t('clinic.visit.state.anonymized'));
-  await capture(page, 'anonymized');
+  await captureState(page, 'anonymized');
 });

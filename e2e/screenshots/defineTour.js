@@ -29,14 +29,14 @@ async function listSeriousViolations(page) {
 }
 
 /**
- * Runs `visitScreens({server, openDevice, t, capture})` once for each language.
- * `capture(page, stateName, subject?)` saves the page as screenshots/<language>-<variant>/<tourName>-<stateName>.png in
+ * Runs `visitScreens({server, openDevice, t, captureState})` once for each language.
+ * `captureState(page, stateName, subject?)` saves the page as screenshots/<language>-<variant>/<tourName>-<stateName>.png in
  * every variant, with the locator `subject` scrolled into view, and checks it with axe.
  */
 export function defineTour(tourName, visitScreens) {
   for (const language of LANGUAGES) {
     test(`${tourName} (${language})`, async ({server, openDevice}) => {
-      async function capture(page, stateName, subject) {
+      async function captureState(page, stateName, subject) {
         for (const variant of VARIANTS) {
           await applyVariant(page, variant);
           await subject?.evaluate((element) => element.scrollIntoView({block: 'center'}));
@@ -49,7 +49,7 @@ export function defineTour(tourName, visitScreens) {
       }
 
       const {t} = createI18n(language);
-      await visitScreens({server, openDevice: (account) => openDevice(account, {locale: language}), t, capture});
+      await visitScreens({server, openDevice: (account) => openDevice(account, {locale: language}), t, captureState});
     });
   }
 }

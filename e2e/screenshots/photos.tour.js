@@ -7,7 +7,7 @@ import {defineTour} from './defineTour';
 const FILLER = 'Hialurônico Lips';
 const TOXIN = 'Toxina botulínica tipo A com um nome comercial muito comprido';
 
-defineTour('photos', async ({server, openDevice, t, capture}) => {
+defineTour('photos', async ({server, openDevice, t, captureState}) => {
   const account = await server.createAccount();
   const applications = [
     buildApplication({productName: FILLER}),
@@ -20,12 +20,12 @@ defineTour('photos', async ({server, openDevice, t, capture}) => {
   const addSample = (kind, result = {sample: kind}) => addPhoto(page, t(`photos.kinds.${kind}`), result, t);
 
   await openApplication(page, TOXIN);
-  await capture(page, 'section-empty', page.getByRole('button', {name: t('photos.add')}));
+  await captureState(page, 'section-empty', page.getByRole('button', {name: t('photos.add')}));
   await page.getByRole('button', {name: t('photos.add')}).click();
-  await capture(page, 'add');
+  await captureState(page, 'add');
   await queuePickerResult(page, {errorCode: 'camera_denied'});
   await pressButton(page, t('photos.takePhoto'));
-  await capture(page, 'camera-denied');
+  await captureState(page, 'camera-denied');
   await pressButton(page, t('common.close'));
   await addSample('before');
   await pressButton(page, t('common.back'));
@@ -38,34 +38,34 @@ defineTour('photos', async ({server, openDevice, t, capture}) => {
   await page.route('**/photos/*/image', (route) => route.abort());
   await addSample('label');
   await page.getByRole('status').waitFor({state: 'detached'});
-  await capture(page, 'section', page.getByRole('button', {name: t('photos.waiting')}));
+  await captureState(page, 'section', page.getByRole('button', {name: t('photos.waiting')}));
 
   await openPhoto(page, 'after');
   await waitForFadeIn(getButton(page, t('photos.zoomIn')));
-  await capture(page, 'viewer');
+  await captureState(page, 'viewer');
   await page.getByRole('radio').nth(3).click();
   await pressButton(page, t('photos.zoomIn'));
-  await capture(page, 'viewer-waiting');
+  await captureState(page, 'viewer-waiting');
   await page.getByRole('radio').nth(1).click();
   await pressButton(page, t('photos.compare'));
   await waitForFadeIn(page.getByRole('slider'));
-  await capture(page, 'comparison');
+  await captureState(page, 'comparison');
   await page.getByTestId('comparison-left').click();
   await waitForFadeIn(page.getByRole('heading', {name: t('photos.choose.left')}));
-  await capture(page, 'choice');
+  await captureState(page, 'choice');
 
   await page.reload();
   await getVisibleText(page, t('sync.waitingCount', {count: 2})).waitFor();
   await page.unroute('**/photos/*/image');
   await getVisibleText(page, t('sync.failedCount', {count: 1})).click();
-  await capture(page, 'refused');
+  await captureState(page, 'refused');
 
   const otherDevice = await openDevice(await server.signIn(account.email));
   await otherDevice.route('**/photos/*/image', (route) => route.abort());
   await openApplication(otherDevice, FILLER);
   await openPhoto(otherDevice, 'before');
   await waitForFadeIn(getButton(otherDevice, t('common.retry')));
-  await capture(otherDevice, 'viewer-offline');
+  await captureState(otherDevice, 'viewer-offline');
   await otherDevice.getByRole('radio').nth(2).click();
-  await capture(otherDevice, 'viewer-not-uploaded');
+  await captureState(otherDevice, 'viewer-not-uploaded');
 });

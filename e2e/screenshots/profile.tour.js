@@ -8,28 +8,28 @@ async function recordApplication(page, t) {
   await pressButton(page, t('application.save'));
 }
 
-defineTour('profile', async ({server, openDevice, t, capture}) => {
+defineTour('profile', async ({server, openDevice, t, captureState}) => {
   const page = await openDevice(await server.createAccount());
   await openTab(page, t('tabs.Profile'));
-  await capture(page, 'main');
+  await captureState(page, 'main');
   await page.getByRole('button', {name: t('profile.language')}).click();
-  await capture(page, 'language');
+  await captureState(page, 'language');
   await pressButton(page, t('common.close'));
   await page.getByRole('button', {name: 'Marina Exemplo'}).click();
-  await capture(page, 'name');
+  await captureState(page, 'name');
   await pressButton(page, t('common.close'));
   await pressButton(page, t('profile.changePassword'));
-  await capture(page, 'password');
+  await captureState(page, 'password');
   await pressButton(page, t('profile.forgotCurrentPassword'));
   await pressButton(page, t('auth.sendCode'));
   await getVisibleText(page, t('auth.code')).waitFor();
-  await capture(page, 'password-code');
+  await captureState(page, 'password-code');
   await pressButton(page, t('common.close'));
   await pressButton(page, t('sync.title'));
-  await capture(page, 'sync-done');
+  await captureState(page, 'sync-done');
 });
 
-defineTour('sync', async ({server, openDevice, t, capture}) => {
+defineTour('sync', async ({server, openDevice, t, captureState}) => {
   const page = await openDevice(await server.createAccount());
   // With the device's date a week ahead, the server refuses an application dated "today".
   await page.clock.setSystemTime(Date.now() + 7 * 24 * 60 * 60 * 1000);
@@ -38,19 +38,19 @@ defineTour('sync', async ({server, openDevice, t, capture}) => {
   await recordApplication(page, t);
   await pressButton(page, t('sync.offline', {count: 1}));
   await getVisibleText(page, t('application.saved')).waitFor({state: 'hidden'});
-  await capture(page, 'offline');
+  await captureState(page, 'offline');
 
   await page.context().setOffline(false);
   await getVisibleText(page, t('sync.fix')).waitFor();
-  await capture(page, 'failed-change');
+  await captureState(page, 'failed-change');
   await pressButton(page, t('common.back'));
-  await capture(page, 'failed-timeline');
+  await captureState(page, 'failed-timeline');
   await openTab(page, t('tabs.Profile'));
   await pressButton(page, t('profile.signOut'));
-  await capture(page, 'sign-out-warning');
+  await captureState(page, 'sign-out-warning');
 });
 
-defineTour('launch', async ({server, openDevice, t, capture}) => {
+defineTour('launch', async ({server, openDevice, t, captureState}) => {
   const account = await server.createAccount();
   const page = await openDevice(account);
   const metadataKey = `storage:account/${account.user.id}/store/metadata`;
@@ -62,13 +62,13 @@ defineTour('launch', async ({server, openDevice, t, capture}) => {
   await replaceMetadata('{}');
   await page.reload();
   await getVisibleText(page, t('timeline.loading')).waitFor();
-  await capture(page, 'first-pull');
+  await captureState(page, 'first-pull');
   await page.context().setOffline(true);
-  await capture(page, 'first-pull-offline');
+  await captureState(page, 'first-pull-offline');
 
   await page.context().setOffline(false);
   await replaceMetadata('{');
   await page.reload();
   await getVisibleText(page, t('common.failureTitle')).waitFor();
-  await capture(page, 'store-failure');
+  await captureState(page, 'store-failure');
 });

@@ -11,7 +11,7 @@ async function openForm({server, openDevice, t}, applications = []) {
   return page;
 }
 
-defineTour('productSearch', async ({t, capture, ...fixtures}) => {
+defineTour('productSearch', async ({t, captureState, ...fixtures}) => {
   const page = await openForm({...fixtures, t}, [
     buildApplication({productName: 'Peeling da clínica', type: 'other', brand: ''}),
     buildApplication({productName: 'BOTOX', type: 'toxin', brand: 'Allergan', registrationNumber: '101470045'}),
@@ -19,54 +19,54 @@ defineTour('productSearch', async ({t, capture, ...fixtures}) => {
   const searchProducts = (query) => fillFields(page, {[t('registry.searchLabel')]: query});
 
   await fillFields(page, {[t('application.productName')]: 'juv'});
-  await capture(page, 'suggestions', page.getByRole('button', {name: 'JUVÉDERM'}).first());
+  await captureState(page, 'suggestions', page.getByRole('button', {name: 'JUVÉDERM'}).first());
 
   await pressButton(page, t('registry.openSearch'));
   await pressButton(page, t('registry.clearSearch'));
   await getVisibleText(page, 'Peeling da clínica').waitFor();
-  await capture(page, 'recent');
+  await captureState(page, 'recent');
   await searchProducts('rennova');
   await getVisibleText(page, 'Cannula').waitFor();
-  await capture(page, 'results');
+  await captureState(page, 'results');
   await searchProducts('dysport');
   await page.getByRole('checkbox', {name: t('registry.includeExpired')}).click();
   await getVisibleText(page, t('registry.searching')).waitFor({state: 'hidden'});
-  await capture(page, 'expired', getVisibleText(page, t('registry.notCurrent')));
+  await captureState(page, 'expired', getVisibleText(page, t('registry.notCurrent')));
   await searchProducts('fenol');
   await getVisibleText(page, t('registry.noResultTitle')).waitFor();
-  await capture(page, 'no-result');
+  await captureState(page, 'no-result');
 
   await page.route('**/registry?*', (route) => route.abort());
   await searchProducts('sculptra');
-  await capture(page, 'error', getVisibleText(page, t('registry.searchFailed')));
+  await captureState(page, 'error', getVisibleText(page, t('registry.searchFailed')));
   await page.context().setOffline(true);
   await searchProducts('xeomin');
-  await capture(page, 'offline');
+  await captureState(page, 'offline');
   await page.getByRole('button', {name: 'XEOMIN'}).click();
-  await capture(page, 'chosen', getVisibleText(page, '188020001'));
+  await captureState(page, 'chosen', getVisibleText(page, '188020001'));
 });
 
-defineTour('productScan', async ({t, capture, ...fixtures}) => {
+defineTour('productScan', async ({t, captureState, ...fixtures}) => {
   const page = await openForm({...fixtures, t});
   await pressButton(page, t('registry.openSearch'));
-  await capture(page, 'search-intro');
+  await captureState(page, 'search-intro');
 
   await pressButton(page, t('registry.openScanner'));
-  await capture(page, 'camera');
+  await captureState(page, 'camera');
   await showCode(page, {format: 'qr-code', value: 'https://example.com/promotion'});
-  await capture(page, 'wrong-code', page.getByRole('alert'));
+  await captureState(page, 'wrong-code', page.getByRole('alert'));
   await showCode(page, {format: 'data-matrix', value: '01078900000000171737030110L2291'});
-  await capture(page, 'no-match', getVisibleText(page, t('registry.scanOutcomes.unmatched')));
+  await captureState(page, 'no-match', getVisibleText(page, t('registry.scanOutcomes.unmatched')));
 
   await pressButton(page, t('registry.openScanner'));
   await showCode(page, {format: 'data-matrix', value: '01078973168029391737063010C8123C3'});
-  await capture(page, 'match', getVisibleText(page, '198600019'));
+  await captureState(page, 'match', getVisibleText(page, '198600019'));
 
   for (const status of ['denied', 'unavailable']) {
     await setCameraAccess(page, status);
     await pressButton(page, t('registry.openScanner'));
     await getVisibleText(page, t(`scanner.${status}Title`)).waitFor();
-    await capture(page, status);
+    await captureState(page, status);
     await pressButton(page, t('registry.enterManually'));
   }
 });

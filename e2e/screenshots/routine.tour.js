@@ -6,64 +6,64 @@ import {defineTour} from './defineTour';
 
 const LONG_NAME = 'Sérum antioxidante concentrado com vitamina C estabilizada, ácido ferúlico e niacinamida';
 
-defineTour('routine', async ({server, openDevice, t, capture}) => {
+defineTour('routine', async ({server, openDevice, t, captureState}) => {
   const page = await openDevice(await server.signIn('marina@semblante.test', 'semblante-dev'));
   await openTab(page, t('tabs.Routine'));
   await getVisibleText(page, 'Vitamina C 10%').waitFor();
-  await capture(page, 'today');
+  await captureState(page, 'today');
   await pressButton(page, t('routine.openCalendar'));
-  await capture(page, 'calendar');
+  await captureState(page, 'calendar');
   await page.getByRole('dialog').getByRole('radio').nth(4).click();
-  await capture(page, 'past-day');
+  await captureState(page, 'past-day');
 
   await pressButton(page, t('homeProducts.title'));
-  await capture(page, 'products');
+  await captureState(page, 'products');
   await page.getByRole('radio', {name: t('homeProducts.filters.archived')}).click();
-  await capture(page, 'products-history');
+  await captureState(page, 'products-history');
   await page.getByRole('button', {name: 'Tônico calmante'}).click();
-  await capture(page, 'archived-product');
+  await captureState(page, 'archived-product');
   await pressButton(page, t('homeProducts.delete'));
-  await capture(page, 'delete');
+  await captureState(page, 'delete');
   await pressButton(page, t('common.cancel'));
   await pressButton(page, t('common.back'));
   await page.getByRole('radio', {name: t('homeProducts.filters.active')}).click();
   await page.getByRole('button', {name: 'Ácido glicólico'}).click();
   await pressButton(page, t('homeProducts.archive'));
-  await capture(page, 'archive');
+  await captureState(page, 'archive');
   await pressButton(page, t('common.close'));
   await pressButton(page, t('common.edit'));
-  await capture(page, 'edit', page.getByRole('group', {name: t('homeProducts.weekdays')}));
+  await captureState(page, 'edit', page.getByRole('group', {name: t('homeProducts.weekdays')}));
 });
 
-defineTour('newRoutine', async ({server, openDevice, t, capture}) => {
+defineTour('newRoutine', async ({server, openDevice, t, captureState}) => {
   const account = await server.createAccount();
   const page = await openDevice(account);
   await openTab(page, t('tabs.Routine'));
   await getButton(page, t('homeProducts.add')).waitFor();
-  await capture(page, 'empty');
+  await captureState(page, 'empty');
   await pressButton(page, t('homeProducts.title'));
-  await capture(page, 'no-products');
+  await captureState(page, 'no-products');
   await page.getByRole('radio', {name: t('homeProducts.filters.archived')}).click();
-  await capture(page, 'no-history');
+  await captureState(page, 'no-history');
 
   await pressButton(page, t('common.add'));
   await pressButton(page, t('homeProducts.save'));
-  await capture(page, 'form-errors');
+  await captureState(page, 'form-errors');
   await pressButton(page, t('homeProducts.scan'));
   await showCode(page, {format: 'ean-13', value: '7890000000018'});
-  await capture(page, 'scan-error');
+  await captureState(page, 'scan-error');
   await showCode(page, {format: 'ean-13', value: '7891234567895'});
   await getVisibleText(page, t('homeProducts.lookup.noMatch')).waitFor();
   await fillFields(page, {[t('homeProducts.name')]: LONG_NAME});
   await page.getByRole('radio', {name: t('routine.categories.serum')}).click();
   await page.getByRole('checkbox', {name: t('routine.slots.morning'), exact: true}).click();
-  await capture(page, 'form-scanned', getVisibleText(page, t('homeProducts.lookup.noMatch')));
+  await captureState(page, 'form-scanned', getVisibleText(page, t('homeProducts.lookup.noMatch')));
   await pressButton(page, t('homeProducts.save'));
   await getVisibleText(page, t('homeProducts.saved')).waitFor();
-  await capture(page, 'saved');
+  await captureState(page, 'saved');
   await getVisibleText(page, t('homeProducts.saved')).waitFor({state: 'hidden'});
   await page.getByRole('button', {name: LONG_NAME}).click();
-  await capture(page, 'long-name');
+  await captureState(page, 'long-name');
   await pressButton(page, t('common.back'));
   await pressButton(page, t('common.back'));
 
@@ -76,12 +76,12 @@ defineTour('newRoutine', async ({server, openDevice, t, capture}) => {
   await getVisibleText(page, sunscreen.name).waitFor();
   await page.context().setOffline(true);
   await page.getByRole('button', {name: t('routine.checkAll')}).click();
-  await capture(page, 'all-done-offline', getVisibleText(page, t('routine.allDoneToday')));
+  await captureState(page, 'all-done-offline', getVisibleText(page, t('routine.allDoneToday')));
   await page.getByRole('radio').first().click();
-  await capture(page, 'optional-product', getVisibleText(page, t('routine.optionalExplanation')));
+  await captureState(page, 'optional-product', getVisibleText(page, t('routine.optionalExplanation')));
 });
 
-defineTour('inactiveRoutine', async ({server, openDevice, t, capture}) => {
+defineTour('inactiveRoutine', async ({server, openDevice, t, captureState}) => {
   const account = await server.createAccount();
   const product = buildHomeProduct({startDate: addDays(getToday(), -9), archivedAt: addDays(getToday(), -2)});
   await server.pushRecords(account, {
@@ -91,10 +91,10 @@ defineTour('inactiveRoutine', async ({server, openDevice, t, capture}) => {
   const page = await openDevice(account);
   await openTab(page, t('tabs.Routine'));
   await getVisibleText(page, t('routine.nothingDue')).waitFor();
-  await capture(page, 'all-archived', getButton(page, t('homeProducts.add')));
+  await captureState(page, 'all-archived', getButton(page, t('homeProducts.add')));
 });
 
-defineTour('routineFirstPull', async ({server, openDevice, t, capture}) => {
+defineTour('routineFirstPull', async ({server, openDevice, t, captureState}) => {
   const account = await server.createAccount();
   const page = await openDevice(account);
   await getVisibleText(page, t('timeline.emptyTitle')).waitFor();
@@ -104,21 +104,21 @@ defineTour('routineFirstPull', async ({server, openDevice, t, capture}) => {
   await page.reload();
   await openTab(page, t('tabs.Routine'));
   await getVisibleText(page, t('routine.loading')).waitFor();
-  await capture(page, 'loading');
+  await captureState(page, 'loading');
   await page.context().setOffline(true);
   await getVisibleText(page, t('routine.notLoadedTitle')).waitFor();
-  await capture(page, 'offline');
+  await captureState(page, 'offline');
 });
 
-defineTour('reminders', async ({server, openDevice, t, capture}) => {
+defineTour('reminders', async ({server, openDevice, t, captureState}) => {
   const seededPage = await openDevice(await server.signIn('marina@semblante.test', 'semblante-dev'));
   await openTab(seededPage, t('tabs.Profile'));
   await getVisibleText(seededPage, t('reminders.blocked')).waitFor();
-  await capture(seededPage, 'profile-row', getVisibleText(seededPage, t('reminders.blocked')));
+  await captureState(seededPage, 'profile-row', getVisibleText(seededPage, t('reminders.blocked')));
   await seededPage.getByRole('button', {name: t('reminders.title')}).click();
-  await capture(seededPage, 'permission-missing');
+  await captureState(seededPage, 'permission-missing');
   await pressButton(seededPage, t('reminders.allow'));
-  await capture(seededPage, 'enabled');
+  await captureState(seededPage, 'enabled');
 
   const page = await openDevice(await server.createAccount());
   await page.evaluate(() => window.services.notifications.setPromptAnswer(false));
@@ -126,5 +126,5 @@ defineTour('reminders', async ({server, openDevice, t, capture}) => {
   await page.getByRole('button', {name: t('reminders.title')}).click();
   await page.getByRole('switch', {name: t('routine.slots.morning')}).click();
   await getButton(page, t('common.openSettings')).waitFor();
-  await capture(page, 'permission-denied');
+  await captureState(page, 'permission-denied');
 });

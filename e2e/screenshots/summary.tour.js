@@ -26,35 +26,35 @@ function holdNextWrite(page) {
 
 test.use({launchOptions: createLaunchOptions({needsPdfViewer: true})});
 
-defineTour('summary', async ({server, openDevice, t, capture}) => {
+defineTour('summary', async ({server, openDevice, t, captureState}) => {
   const page = await openDevice(await server.signIn('marina@semblante.test', 'semblante-dev'));
   await getVisibleText(page, 'Radiesse').waitFor();
   await openTab(page, t('tabs.Summary'));
-  await capture(page, 'full');
+  await captureState(page, 'full');
   await pressButton(page, t('summary.exportJson'));
-  await capture(page, 'json');
+  await captureState(page, 'json');
   await pressButton(page, t('common.cancel'));
-  await capture(page, 'products', getButton(page, /Juvéderm Voluma/));
+  await captureState(page, 'products', getButton(page, /Juvéderm Voluma/));
   await pressButton(page, /Restylane Kysse/);
-  await capture(page, 'product');
+  await captureState(page, 'product');
   await pressButton(page, t('common.close'));
-  await capture(page, 'routine', getVisibleText(page, 'Ácido glicólico'));
+  await captureState(page, 'routine', getVisibleText(page, 'Ácido glicólico'));
 
   await holdNextWrite(page);
   await pressButton(page, t('summary.exportPdf'));
   await page.waitForFunction(() => window.failWrite);
-  await capture(page, 'pdf-progress');
+  await captureState(page, 'pdf-progress');
   await page.evaluate(() => window.failWrite());
-  await capture(page, 'pdf-error');
+  await captureState(page, 'pdf-error');
   await pressButton(page, t('common.retry'));
   await waitForPreview(page);
-  await capture(page, 'pdf-preview');
+  await captureState(page, 'pdf-preview');
 
   const account = await server.createAccount();
   const otherPage = await openDevice(account);
   await getVisibleText(otherPage, t('timeline.emptyTitle')).waitFor();
   await openTab(otherPage, t('tabs.Summary'));
-  await capture(otherPage, 'empty');
+  await captureState(otherPage, 'empty');
 
   const applications = Array.from({length: 9}, (_, index) =>
     buildApplication({productName: LONG_NAME, notes: 'Exemplo', batch: `${index}`.padEnd(index ? 6 : 40, 'W')}),
@@ -63,10 +63,10 @@ defineTour('summary', async ({server, openDevice, t, capture}) => {
   const [{id: applicationId, createdAt, updatedAt}] = applications;
   const photos = [{id: randomUUID(), applicationId, kind: 'before', createdAt, updatedAt}];
   await server.pushRecords(await server.signIn(account.email), {applications, photos});
-  await capture(otherPage, 'long', getButton(otherPage, new RegExp(LONG_NAME)));
+  await captureState(otherPage, 'long', getButton(otherPage, new RegExp(LONG_NAME)));
   await pressButton(otherPage, t('summary.exportPdf'));
   await otherPage.getByRole('checkbox', {name: t('summary.includePhotos', {count: 1})}).click();
   await getVisibleText(otherPage, t('summary.missingPhotos', {count: 1})).waitFor();
   await waitForPreview(otherPage);
-  await capture(otherPage, 'pdf-missing-photo');
+  await captureState(otherPage, 'pdf-missing-photo');
 });

@@ -2,52 +2,52 @@ import {buildApplication} from '../../dev/testing/factories';
 import {fillFields, getButton, getVisibleText, pressButton} from '../support/actions';
 import {defineTour} from './defineTour';
 
-defineTour('timeline', async ({server, openDevice, t, capture}) => {
+defineTour('timeline', async ({server, openDevice, t, captureState}) => {
   const page = await openDevice(await server.signIn('marina@semblante.test', 'semblante-dev'));
   await getVisibleText(page, 'Radiesse').waitFor();
-  await capture(page, 'full');
+  await captureState(page, 'full');
   await page.getByRole('radio', {name: t('types.other')}).click();
-  await capture(page, 'empty-filter', page.getByRole('radio', {name: t('types.other')}));
+  await captureState(page, 'empty-filter', page.getByRole('radio', {name: t('types.other')}));
   await pressButton(page, t('timeline.showAll'));
 
   await pressButton(page, t('timeline.search'));
-  await capture(page, 'search');
+  await captureState(page, 'search');
   await fillFields(page, {[t('timeline.searchLabel')]: 'X999'});
-  await capture(page, 'search-no-result');
+  await captureState(page, 'search-no-result');
   await fillFields(page, {[t('timeline.searchLabel')]: 'c-6104'});
-  await capture(page, 'search-result');
+  await captureState(page, 'search-result');
 
   await page.getByRole('button', {name: 'Botox'}).click();
-  await capture(page, 'detail');
+  await captureState(page, 'detail');
   await pressButton(page, t('common.edit'));
-  await capture(page, 'edit');
-  await capture(page, 'edit-regions', getVisibleText(page, t('application.splitByRegion')));
+  await captureState(page, 'edit');
+  await captureState(page, 'edit-regions', getVisibleText(page, t('application.splitByRegion')));
   await pressButton(page, t('common.close'));
   await pressButton(page, t('application.delete'));
-  await capture(page, 'delete');
+  await captureState(page, 'delete');
 });
 
-defineTour('form', async ({server, openDevice, t, capture}) => {
+defineTour('form', async ({server, openDevice, t, captureState}) => {
   const account = await server.createAccount();
   const page = await openDevice(account);
   await getVisibleText(page, t('timeline.emptyTitle')).waitFor();
-  await capture(page, 'empty-timeline');
+  await captureState(page, 'empty-timeline');
 
   await pressButton(page, t('timeline.addFirst'));
-  await capture(page, 'new');
+  await captureState(page, 'new');
   await fillFields(page, {[t('application.expiryDate')]: '03/20', [t('application.amount')]: '1.000'});
   await pressButton(page, t('application.save'));
-  await capture(page, 'errors', getVisibleText(page, t('validation.typeRequired')));
-  await capture(page, 'errors-amount', getVisibleText(page, t('validation.ambiguousAmount')));
+  await captureState(page, 'errors', getVisibleText(page, t('validation.typeRequired')));
+  await captureState(page, 'errors-amount', getVisibleText(page, t('validation.ambiguousAmount')));
   await page.getByRole('button', {name: t('application.unit')}).click();
-  await capture(page, 'unit');
+  await captureState(page, 'unit');
   await page.getByRole('radio', {name: t('units.long.mL')}).click();
   await pressButton(page, t('face.openList'));
   await page.getByRole('checkbox', {name: t('regions.chin'), exact: true}).click();
-  await capture(page, 'region-list');
+  await captureState(page, 'region-list');
   await pressButton(page, t('common.done'));
   await pressButton(page, t('common.close'));
-  await capture(page, 'discard');
+  await captureState(page, 'discard');
   await pressButton(page, t('common.discard'));
 
   const longName = 'Ácido hialurônico reticulado com lidocaína para volumização profunda do terço médio';
@@ -80,12 +80,12 @@ defineTour('form', async ({server, openDevice, t, capture}) => {
   });
   await getVisibleText(page, longName).waitFor();
   await page.context().setOffline(true);
-  await capture(page, 'long-text-offline');
+  await captureState(page, 'long-text-offline');
   await getVisibleText(page, longName).click();
-  await capture(page, 'long-detail');
+  await captureState(page, 'long-detail');
 });
 
-defineTour('pastTreatments', async ({server, openDevice, t, capture}) => {
+defineTour('pastTreatments', async ({server, openDevice, t, captureState}) => {
   const account = await server.createAccount();
   const toxin = {type: 'toxin', productName: 'BOTOX', brand: 'Allergan', amount: 42, unit: 'U'};
   await server.pushRecords(account, {
@@ -103,20 +103,20 @@ defineTour('pastTreatments', async ({server, openDevice, t, capture}) => {
   });
   const page = await openDevice(account);
   await pressButton(page, t('common.add'));
-  await capture(page, 'recent-products');
+  await captureState(page, 'recent-products');
 
   await page.getByRole('radio', {name: 'BOTOX'}).click();
   await fillFields(page, {[t('application.date')]: '12 ago 23'});
   await page.getByRole('radio', {name: 'Dra. Helena'}).click();
-  await capture(page, 'same-date', getVisibleText(page, t('application.sameDateWarning')));
+  await captureState(page, 'same-date', getVisibleText(page, t('application.sameDateWarning')));
   await fillFields(page, {[t('application.date')]: '14/03/22'});
   const regionsChip = page.getByRole('radio', {name: t('regions.glabella')});
   await regionsChip.click();
-  await capture(page, 'recent-regions', regionsChip);
+  await captureState(page, 'recent-regions', regionsChip);
 
   await pressButton(page, t('application.saveAndAddAnother'));
   await getButton(page, t('common.done')).waitFor();
-  await capture(page, 'next');
+  await captureState(page, 'next');
   await pressButton(page, t('common.done'));
-  await capture(page, 'added', page.getByRole('heading', {name: '2022'}));
+  await captureState(page, 'added', page.getByRole('heading', {name: '2022'}));
 });
