@@ -20,23 +20,24 @@ export function ApplicationChanges({before, after}) {
   }
 
   const [oldFacts, newFacts] = [before, after].map(listFacts);
-  const getValue = (facts, label) => facts.find((fact) => fact.label === label)?.value || t('changes.empty');
+  const findValue = (facts, label) => facts.find((fact) => fact.label === label)?.value;
   const changes = [...new Map([...oldFacts, ...newFacts].map((fact) => [fact.label, fact])).values()]
     .map(({label, isMono}) => ({
       label,
       isMono,
-      oldValue: getValue(oldFacts, label),
-      newValue: getValue(newFacts, label),
+      hasOldValue: Boolean(findValue(oldFacts, label)),
+      oldValue: findValue(oldFacts, label) || t('changes.empty'),
+      newValue: findValue(newFacts, label) || t('changes.empty'),
     }))
     .filter(({oldValue, newValue}) => oldValue !== newValue);
 
-  return changes.map(({label, isMono, oldValue, newValue}) => (
+  return changes.map(({label, isMono, hasOldValue, oldValue, newValue}) => (
     <View key={label} accessible role="group" aria-label={t('changes.description', {label, oldValue, newValue})}>
       <Text variant="caption" color="secondaryText">
         {label}
       </Text>
       <Row gap="tiny" isWrapping>
-        <Text color="secondaryText" isMono={isMono} style={styles.oldValue}>
+        <Text color="secondaryText" isMono={isMono} style={[styles.value, hasOldValue && styles.replacedValue]}>
           {oldValue}
         </Text>
         <Icon name="arrow-right" size={16} color="secondaryText" />
@@ -50,5 +51,5 @@ export function ApplicationChanges({before, after}) {
 
 const styles = StyleSheet.create({
   value: {flexShrink: 1},
-  oldValue: {flexShrink: 1, textDecorationLine: 'line-through'},
+  replacedValue: {textDecorationLine: 'line-through'},
 });
