@@ -29,7 +29,7 @@ export function ApplicationList({applications, highlightedId, ...listProps}) {
   const failedIds = useMemo(() => new Set(queue.filter(({error}) => error).map(({record}) => record.id)), [queue]);
   const listRef = useRef(null);
   const [isLoaded, setIsLoaded] = useState(false);
-  const highlightedIndex = rows.findIndex(({key}) => key === highlightedId);
+  const highlightedIndex = highlightedId ? rows.findIndex(({key}) => key === highlightedId) : -1;
   const isHighlightNearEnd = highlightedIndex >= rows.length - END_ROW_COUNT;
 
   useEffect(() => {
