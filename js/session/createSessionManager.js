@@ -82,7 +82,7 @@ export function createSessionManager({services, apiUrl}) {
     }
   }
 
-  /** Ignores an unchanged `user`: every live update fetches it, and a new object renders every screen again. */
+  /** Ignores an unchanged `user`: every reconnection fetches it, and a new object renders every screen again. */
   async function updateUser(user) {
     const {session, user: currentUser} = state.getState();
     if (session?.userId === user.id && JSON.stringify(user) !== JSON.stringify(currentUser)) {
